@@ -1,0 +1,55 @@
+export const PERMISSIONS = [
+  'sell',
+  'void_sale',
+  'manage_products',
+  'adjust_stock',
+  'purchase',
+  'manage_contacts',
+  'manage_debts',
+  'expenses',
+  'view_reports',
+  'view_cost',
+  'manage_staff',
+  'manage_branches',
+] as const;
+
+export type Permission = (typeof PERMISSIONS)[number];
+
+/** The roles that a new business starts with. */
+export const STARTING_ROLES = {
+  Owner: PERMISSIONS,
+  Manager: PERMISSIONS.filter((permission) => !['manage_staff', 'manage_branches'].includes(permission)),
+  Cashier: ['sell'],
+} satisfies Record<string, readonly Permission[]>;
+
+/** What a member may do, and where. The owner has every permission and branch, whatever the lists hold. */
+export interface Access {
+  owner: boolean;
+  permissions: readonly Permission[];
+  branchIds: readonly string[];
+}
+
+export const OWNER_ACCESS: Access = { owner: true, permissions: PERMISSIONS, branchIds: [] };
+
+/** Whether the member has at least one of the permissions. */
+export const can = (access: Access, ...anyOf: Permission[]): boolean =>
+  access.owner || anyOf.some((permission) => access.permissions.includes(permission));
+
+export const inBranch = (access: Access, branchId: string): boolean =>
+  access.owner || access.branchIds.includes(branchId);
+
+/** Staff managers may grant or touch only what they hold themselves, and never the owner. */
+export const covers = (access: Access, other: Access): boolean =>
+  !other.owner &&
+  other.permissions.every((permission) => can(access, permission)) &&
+  other.branchIds.every((branchId) => inBranch(access, branchId));
+
+export const seesSupplierDebts = (access: Access): boolean =>
+  can(access, 'purchase', 'manage_debts', 'view_reports');
+
+export const seesSuppliers = (access: Access): boolean =>
+  seesSupplierDebts(access) || can(access, 'manage_contacts');
+
+/** Equal for two members exactly when they may do and see the same. */
+export const accessKey = (access: Access): string =>
+  access.owner ? 'owner' : `${[...access.permissions].sort().join()}@${[...access.branchIds].sort().join()}`;

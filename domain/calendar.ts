@@ -1,0 +1,59 @@
+import { DateTime, IANAZone } from 'luxon';
+
+/** Milliseconds since 1970, UTC. */
+export type Instant = number;
+/** A calendar day in the business's time zone, as `YYYY-MM-DD`. */
+export type Day = string;
+
+/** Both ends are included. */
+export interface DayRange {
+  from: Day;
+  to: Day;
+}
+
+/** `start` is included and `end` is not. */
+export interface TimeSpan {
+  start: Instant;
+  end: Instant;
+}
+
+export const DAY_MS = 86_400_000;
+/** The last instant of the year 9999. */
+export const LAST_INSTANT: Instant = 253_402_300_799_999;
+export const ALL_TIME: TimeSpan = { start: 0, end: LAST_INSTANT + 1 };
+
+export const isTimeZone = (name: string): boolean => IANAZone.isValidZone(name);
+
+// Day arithmetic runs in UTC, where every day has 24 hours.
+const utcMidnight = (day: Day): Instant => Date.parse(`${day}T00:00:00Z`);
+
+export const dayOf = (at: Instant, timeZone: string): Day =>
+  DateTime.fromMillis(at, { zone: timeZone }).toISODate() ?? '';
+
+export const addDays = (day: Day, days: number): Day =>
+  new Date(utcMidnight(day) + days * DAY_MS).toISOString().slice(0, 10);
+
+export const daysBetween = (from: Day, to: Day): number => (utcMidnight(to) - utcMidnight(from)) / DAY_MS;
+
+export const startOfDay = (day: Day, timeZone: string): Instant =>
+  DateTime.fromISO(day, { zone: timeZone }).toMillis();
+
+/** The instant at which the business's clocks show `time` (`HH:mm`) on `day`. */
+export const instantOf = (day: Day, time: string, timeZone: string): Instant =>
+  DateTime.fromISO(`${day}T${time}`, { zone: timeZone }).toMillis();
+
+export const spanOf = ({ from, to }: DayRange, timeZone: string): TimeSpan => ({
+  start: startOfDay(from, timeZone),
+  end: startOfDay(addDays(to, 1), timeZone),
+});
+
+/** Each day of the range with its span, oldest first. */
+export function spansByDay({ from, to }: DayRange, timeZone: string): (TimeSpan & { day: Day })[] {
+  let start = startOfDay(from, timeZone);
+  return Array.from({ length: Math.max(0, daysBetween(from, to) + 1) }, (_, index) => {
+    const day = addDays(from, index);
+    const span = { day, start, end: startOfDay(addDays(day, 1), timeZone) };
+    start = span.end;
+    return span;
+  });
+}

@@ -1,0 +1,11 @@
+export const DEFAULT_CURRENCY = 'TZS';
+
+// ISO 4217 currencies with no minor unit. Intl is not used: its figures follow CLDR and vary by device.
+const WHOLE_UNIT_CURRENCIES = new Set(
+  'BIF CLP DJF GNF ISK JPY KMF KRW PYG RWF UGX UYI VND VUV XAF XOF XPF'.split(' '),
+);
+
+export const currencyDecimals = (currency: string): 0 | 2 => (WHOLE_UNIT_CURRENCIES.has(currency) ? 0 : 2);
+
+/** The currency's smallest amount, in hundredths. */
+export const minorUnit = (currency: string): 1 | 100 => (currencyDecimals(currency) === 0 ? 100 : 1);

@@ -1,0 +1,84 @@
+import { checkAmount, QUANTITY_LIMIT, tooManyDecimals, type Money, type Quantity } from './money';
+import { Refusal, refuse, type RefusalCode } from './refusal';
+
+const MAX_TYPED_LENGTH = 40;
+// Letters such as "k" or "m" are not listed: "2k" must get a message, not become 2.
+const CURRENCY_MARK = '(?:[tku]?shs?\\.?|[$€£¥₦₹฿])';
+const DIGITS = /^(\d*|[1-9]\d{0,2}(?:,\d{3})+|[1-9]\d{0,2}(?: \d{3})+)(?:\.(\d*))?$/;
+
+interface Digits {
+  whole: string;
+  fraction: string;
+}
+
+function readDigits(text: string, code: RefusalCode): Digits {
+  const match = text.length <= MAX_TYPED_LENGTH ? DIGITS.exec(text.replace(/\s+/g, ' ')) : null;
+  if (match && /\d/.test(text)) {
+    return { whole: (match[1] ?? '').replace(/\D/g, ''), fraction: match[2] ?? '' };
+  }
+  if (text.startsWith('-')) throw new Refusal(code, 'This cannot be below 0.');
+  if (/^\d{1,12},\d{1,3}$/.test(text)) {
+    throw new Refusal(code, `"${text}" is unclear. For decimals use a point: ${text.replace(',', '.')}.`);
+  }
+  throw new Refusal(code, `"${text.slice(0, MAX_TYPED_LENGTH)}" is not a number. Type it like 2,000 or 2.5.`);
+}
+
+/** The digits as a whole number of hundredths or thousandths; undefined if they have more decimals. */
+function scale({ whole, fraction }: Digits, decimals: number): number | undefined {
+  if (/[1-9]/.test(fraction.slice(decimals))) return undefined;
+  return Number(whole + fraction.slice(0, decimals).padEnd(decimals, '0'));
+}
+
+/** Takes off what people write around an amount: `TSh 2,000`, `2000 TZS`, `2000/=`. */
+export function withoutCurrencyMarks(text: string, currency: string): string {
+  const mark = `(?:${currency}|${CURRENCY_MARK})`;
+  return text
+    .trim()
+    .replace(new RegExp(`^${mark}`, 'i'), '')
+    .replace(new RegExp(`(?:/[=-]|${mark})$`, 'i'), '')
+    .trim();
+}
+
+/** Reads an amount as people type it. Throws a Refusal that names the cause. */
+export function parseAmount(text: string, currency: string): Money {
+  const bare = withoutCurrencyMarks(text, currency);
+  if (bare === '') throw new Refusal('invalid_amount', 'Enter an amount.');
+  if (/^[1-9]\d{0,2}\.\d{3}$/.test(bare)) {
+    throw new Refusal(
+      'invalid_amount',
+      `"${bare}" is unclear. For thousands type ${bare.replace('.', ',')}; decimals take at most 2 digits.`,
+    );
+  }
+  const amount = scale(readDigits(bare, 'invalid_amount'), 2);
+  if (amount === undefined) throw tooManyDecimals(currency);
+  return checkAmount(amount, currency);
+}
+
+/** Reads a quantity above 0, or from 0 for a count or a reorder level. */
+export function parseQuantity(text: string, { allowZero = false } = {}): Quantity {
+  if (text.trim() === '') throw new Refusal('invalid_quantity', 'Enter a quantity.');
+  const qty = scale(readDigits(text.trim(), 'invalid_quantity'), 3);
+  if (qty === undefined) throw new Refusal('invalid_quantity', 'A quantity has at most 3 decimals.');
+  if (qty >= QUANTITY_LIMIT || (qty === 0 && !allowZero)) refuse('invalid_quantity');
+  return qty;
+}
+
+/** Reads a percentage from 0 to 100, in hundredths of a percent. */
+export function parsePercent(text: string): number {
+  const percent = scale(readDigits(text.replace(/%\s*$/, '').trim(), 'invalid_amount'), 2);
+  if (percent === undefined || percent > 100_00) {
+    throw new Refusal('invalid_amount', 'Enter a percentage from 0 to 100, with at most 2 decimals.');
+  }
+  return percent;
+}
+
+function decimalText(scaled: number, decimals: number): string {
+  const digits = String(Math.abs(scaled)).padStart(decimals + 1, '0');
+  return `${scaled < 0 ? '-' : ''}${digits.slice(0, -decimals)}.${digits.slice(-decimals)}`;
+}
+
+/** `2000` or `2000.50`: no grouping, for fields and files. */
+export const plainAmount = (amount: Money): string => decimalText(amount, 2).replace(/\.00$/, '');
+
+/** `3` or `1.005`: no grouping, for fields and files. */
+export const plainQuantity = (qty: Quantity): string => decimalText(qty, 3).replace(/\.?0+$/, '');
