@@ -1,6 +1,32 @@
 const moduleNameMapper = { '^@/(.*)$': '<rootDir>/$1' };
 const modulePathIgnorePatterns = ['<rootDir>/dist/', '<rootDir>/bench/'];
 
+/** Libraries that are published as untransformed modules. */
+const untransformed = [
+  'react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  '@react-navigation',
+  'standard-navigation',
+  'gifted-charts-core',
+];
+
+const phoneProject = (displayName, preset, folder) => ({
+  displayName,
+  preset,
+  testMatch: [`<rootDir>/tests/${folder}/**/*.test.{ts,tsx}`],
+  resolver: 'react-native-worklets/jest/resolver.js',
+  setupFiles: ['<rootDir>/tests/support/phone-setup.ts'],
+  transformIgnorePatterns: [
+    `/node_modules/(?!${untransformed.join('|')})`,
+    '/node_modules/react-native-reanimated/plugin/',
+    '/node_modules/@react-native/babel-preset/',
+  ],
+  moduleNameMapper,
+  modulePathIgnorePatterns,
+});
+
 module.exports = {
   testTimeout: 60_000,
   projects: [
@@ -12,5 +38,8 @@ module.exports = {
       moduleNameMapper,
       modulePathIgnorePatterns,
     },
+    phoneProject('screens', 'jest-expo', 'screens'),
+    phoneProject('ios', 'jest-expo/ios', 'native'),
+    phoneProject('android', 'jest-expo/android', 'native'),
   ],
 };
