@@ -1,0 +1,32 @@
+import type { Money } from './money';
+
+export const METHODS = ['cash', 'mobile', 'card', 'bank'] as const;
+export type Method = (typeof METHODS)[number];
+
+/** Credit can settle a sale, but moves no money. */
+export const TENDER_METHODS = [...METHODS, 'credit'] as const;
+export type TenderMethod = (typeof TENDER_METHODS)[number];
+
+export type ProviderMethod = Exclude<Method, 'cash'>;
+
+export interface PaymentRoute {
+  method: Method;
+  provider?: string;
+  reference?: string;
+}
+
+export interface Payment extends PaymentRoute {
+  amount: Money;
+}
+
+/** One part of a split, as handed over: cash may include what goes back as change. */
+export interface Tender extends Omit<Payment, 'method'> {
+  method: TenderMethod;
+}
+
+export const perMethod = <T>(valueOf: (method: Method) => T): Record<Method, T> => ({
+  cash: valueOf('cash'),
+  mobile: valueOf('mobile'),
+  card: valueOf('card'),
+  bank: valueOf('bank'),
+});

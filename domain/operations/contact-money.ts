@@ -1,0 +1,112 @@
+import { z } from 'zod';
+import { can, inBranch, seesSupplierDebts, type Access } from '../access';
+import { debtEffects, IN, moneyEffects, OUT } from '../effects';
+import * as fields from '../fields';
+import { TENDER_METHODS } from '../methods';
+import { checkAmount, type Money } from '../money';
+import { refuse, Refusal } from '../refusal';
+import { requireContact, type Facts } from './facts';
+import { datedStamp, type OperationKind } from './kind';
+
+const onAccount = z.strictObject({
+  ...datedStamp,
+  contactId: fields.recordId,
+  contactType: z.enum(['customer', 'supplier']),
+  amount: fields.positiveAmount,
+  note: fields.note.optional(),
+});
+
+type OnAccount = z.output<typeof onAccount>;
+
+const accountRules = {
+  enteredLate: true,
+  permits: (_: OnAccount, access: Access) => can(access, 'manage_debts'),
+  needs: (input: OnAccount) => ({ subjects: [input.contactId] }),
+  complete<Input extends OnAccount>(input: Input, facts: Facts): Input {
+    checkAmount(input.amount, facts.currency, 'amount');
+    requireContact(facts, input.contactId, input.contactType, 'contactId');
+    return input;
+  },
+  shownTo: <Stored extends OnAccount>(stored: Stored, access: Access) =>
+    inBranch(access, stored.branchId) && (stored.contactType === 'customer' || seesSupplierDebts(access))
+      ? stored
+      : undefined,
+};
+
+const summaryOf = ({ amount, contactId, contactType }: OnAccount) => ({
+  total: amount,
+  contactId,
+  label: contactType,
+});
+
+const paymentSchema = onAccount.extend({ method: fields.method, ...fields.paymentDetails });
+
+/** A customer pays us, or we pay a supplier. */
+export const payment: OperationKind<z.output<typeof paymentSchema>> = {
+  ...accountRules,
+  schema: paymentSchema,
+  permits: (input, access) =>
+    can(access, 'manage_debts') || (input.contactType === 'customer' && can(access, 'sell')),
+  heldWhenForbidden: (input) => input.contactType === 'customer',
+  effects: (stored) => ({
+    debts: debtEffects(stored.contactId, -stored.amount, stored.amount),
+    money: moneyEffects(stored.branchId, stored.contactType === 'customer' ? IN : OUT, [stored]),
+    summary: summaryOf(stored),
+  }),
+};
+
+const refundSchema = onAccount.extend({
+  /** `credit` takes a supplier's refund off what we owe. */
+  method: z.enum(TENDER_METHODS),
+  ...fields.paymentDetails,
+  /** Of a supplier's refund in money, the part that pays back an overpayment of ours. */
+  settles: fields.amount.optional(),
+});
+
+type Refund = z.output<typeof refundSchema>;
+
+/** As much of a supplier's refund as we have overpaid them. */
+export const proposedSettlement = (amount: Money, balance: Money): Money =>
+  Math.max(0, Math.min(amount, -balance));
+
+export function refundBalanceChange(
+  refund: Pick<Refund, 'contactType' | 'method' | 'amount' | 'settles'>,
+): Money {
+  if (refund.contactType === 'customer') return refund.amount;
+  return refund.method === 'credit' ? -refund.amount : (refund.settles ?? 0);
+}
+
+/** We pay a customer back, or a supplier refunds us. */
+export const refund: OperationKind<Refund> = {
+  ...accountRules,
+  schema: refundSchema,
+  complete(input, facts) {
+    if (input.contactType === 'customer' && input.method === 'credit') {
+      throw new Refusal('invalid_input', 'Choose how the money is paid back.', 'method');
+    }
+    if (checkAmount(input.settles ?? 0, facts.currency, 'settles') > input.amount) {
+      refuse('overpayment', 'settles');
+    }
+    return accountRules.complete(input, facts);
+  },
+  effects(stored) {
+    const { contactId, contactType, branchId, method, amount } = stored;
+    const change = refundBalanceChange(stored);
+    const direction = contactType === 'customer' ? OUT : IN;
+    return {
+      debts: debtEffects(contactId, change, method === 'credit' ? 0 : -amount),
+      money: method === 'credit' ? [] : moneyEffects(branchId, direction, [{ ...stored, method }]),
+      summary: summaryOf(stored),
+    };
+  },
+};
+
+/** We give up a bad debt. */
+export const writeOff: OperationKind<OnAccount> = {
+  ...accountRules,
+  schema: onAccount,
+  effects: (stored) => ({
+    debts: debtEffects(stored.contactId, -stored.amount, 0),
+    summary: summaryOf(stored),
+  }),
+};

@@ -1,0 +1,63 @@
+import { z } from 'zod';
+import { can, seesSupplierDebts, seesSuppliers } from '../access';
+import { debtEffects } from '../effects';
+import * as fields from '../fields';
+import { LIMITS } from '../limits';
+import { checkAmount } from '../money';
+import { refuse } from '../refusal';
+import { requireContact } from './facts';
+import { stamp, type OperationKind } from './kind';
+
+/** Only the fields that change are given. Null clears one. */
+export const contactFields = z
+  .strictObject({
+    name: fields.name,
+    phone: fields.text(LIMITS.phone).nullable(),
+    note: fields.note.nullable(),
+    archived: z.boolean(),
+  })
+  .partial();
+
+const schema = z.strictObject({
+  ...stamp,
+  /** Left out for a new contact, whose id is that of this operation. */
+  contactId: fields.recordId.optional(),
+  /** Never changes, since it decides whose devices get the contact. */
+  type: z.enum(['customer', 'supplier']),
+  set: contactFields,
+  /** Replaces any earlier opening balance, and is owed since `when`. Negative is the other way round. */
+  opening: fields.signedAmount.optional(),
+  when: fields.instant.optional(),
+});
+
+type Contact = z.output<typeof schema>;
+
+const isNewCustomer = (input: Contact) => input.contactId === undefined && input.type === 'customer';
+
+export const contact: OperationKind<Contact> = {
+  schema,
+  permits(input, access) {
+    if (input.opening !== undefined) return can(access, 'manage_contacts') && can(access, 'manage_debts');
+    return can(access, 'manage_contacts') || (isNewCustomer(input) && can(access, 'sell'));
+  },
+  enteredLate: true,
+  heldWhenForbidden: isNewCustomer,
+  needs: (input) => ({ subjects: [input.contactId] }),
+
+  complete(input, facts) {
+    checkAmount(Math.abs(input.opening ?? 0), facts.currency, 'opening');
+    if (input.contactId === undefined && input.set.name === undefined) refuse('invalid_name', 'set.name');
+    requireContact(facts, input.contactId, input.type, 'type');
+    return input;
+  },
+
+  family: (stored) => stored.contactId,
+
+  effects: ({ opening }, _, familyId) => ({ debts: opening ? debtEffects(familyId, opening, 0) : [] }),
+
+  shownTo(stored, access) {
+    if (stored.type === 'customer' || seesSupplierDebts(access)) return stored;
+    const { v, at, contactId, type, set } = stored;
+    return seesSuppliers(access) ? { v, at, contactId, type, set } : undefined;
+  },
+};

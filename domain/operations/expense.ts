@@ -1,0 +1,29 @@
+import { z } from 'zod';
+import { can, inBranch } from '../access';
+import { moneyEffects, OUT } from '../effects';
+import * as fields from '../fields';
+import { checkAmount } from '../money';
+import { datedStamp, type OperationKind } from './kind';
+
+const schema = z.strictObject({
+  ...datedStamp,
+  category: fields.name,
+  ...fields.payment.shape,
+  note: fields.note.optional(),
+});
+
+export const expense: OperationKind<z.output<typeof schema>> = {
+  schema,
+  permits: (_, access) => can(access, 'expenses'),
+  enteredLate: true,
+  complete(input, facts) {
+    checkAmount(input.amount, facts.currency, 'amount');
+    return input;
+  },
+  effects: (stored) => ({
+    money: moneyEffects(stored.branchId, OUT, [stored]),
+    summary: { total: stored.amount, label: stored.category },
+  }),
+  shownTo: (stored, access) =>
+    inBranch(access, stored.branchId) && can(access, 'expenses', 'view_reports') ? stored : undefined,
+};

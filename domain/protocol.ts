@@ -1,0 +1,179 @@
+import { z } from 'zod';
+import { PERMISSIONS, type Access, type Permission } from './access';
+import type { Instant } from './calendar';
+import * as fields from './fields';
+import { LIMITS } from './limits';
+import type { Operation } from './operations/registry';
+
+// What device and server say to each other: request schemas, and the types of the replies.
+
+const email = z
+  .string()
+  .trim()
+  .toLowerCase()
+  .max(LIMITS.email)
+  .pipe(z.email('Enter an e-mail address such as name@example.com.'));
+const password = z.string().min(1, 'Enter your password.').max(LIMITS.passwordMax);
+export const newPassword = z
+  .string()
+  .min(LIMITS.passwordMin, `Use at least ${LIMITS.passwordMin} characters.`)
+  .max(LIMITS.passwordMax, `Use at most ${LIMITS.passwordMax} characters.`);
+const singleUseCode = z.string().trim().min(1, 'Enter the code.').max(40, 'That code is too long.');
+const branchIds = z.array(fields.branchId).min(1, 'Choose at least one branch.').max(1000);
+const permissions = z.array(z.enum(PERMISSIONS)).max(PERMISSIONS.length);
+/** Names one device database, so that it keeps its device code from one sign-in to the next. */
+const deviceKey = fields.recordId;
+
+export const syncItem = z.object({ id: fields.recordId, path: z.string().max(40), payload: z.unknown() });
+
+export const requests = {
+  session: z.object({ email, password, displayName: fields.name.optional() }),
+  changePassword: z.object({ currentPassword: password, newPassword }),
+  resetPassword: z.object({ email, code: singleUseCode, newPassword }),
+  acceptInvite: z.object({ code: singleUseCode }),
+  createBusiness: z.object({
+    name: fields.name,
+    currency: fields.currency,
+    timeZone: fields.timeZone,
+    branchName: fields.name,
+    deviceKey,
+  }),
+  chooseBusiness: z.object({ businessId: fields.recordId, deviceKey }),
+  changeCurrency: z.object({ currency: fields.currency }),
+  handIn: z.object({
+    /** `author` is who the device says made the item, where that is not the token's member. */
+    items: z.array(syncItem.extend({ author: fields.recordId.optional() })).max(LIMITS.batchItems),
+  }),
+  addBranch: z.object({ name: fields.name }),
+  editBranch: z.object({ name: fields.name, archived: z.boolean() }).partial(),
+  saveRole: z.object({ name: fields.name, permissions }),
+  invite: z.object({ email, roleId: fields.recordId, branchIds }),
+  editMember: z
+    .object({
+      displayName: fields.name,
+      roleId: fields.recordId,
+      branchIds,
+      status: z.enum(['active', 'deactivated']),
+    })
+    .partial(),
+};
+
+export type RequestOf<Name extends keyof typeof requests> = z.input<(typeof requests)[Name]>;
+export type SyncItem = z.output<typeof syncItem>;
+
+/** The body of every 4xx and 5xx reply. `id` is there only when it refuses that one item. */
+export interface Failure {
+  id?: string;
+  code: string;
+  message: string;
+  field?: string;
+}
+
+export const NAME_REQUIRED = 'name_required';
+export const MEMBER_DEACTIVATED = 'member_deactivated';
+
+export interface Membership {
+  businessId: string;
+  businessName: string;
+  role: string;
+  permissions: readonly Permission[];
+  branchIds: readonly string[];
+}
+
+export interface SessionReply {
+  token: string;
+  user: { email: string; displayName: string };
+  memberships: Membership[];
+  /** Invites for this e-mail address that wait for their code. */
+  invites: { businessName: string }[];
+}
+
+export interface Branch {
+  /** Its code: A, B, … */
+  id: string;
+  name: string;
+  archived: boolean;
+}
+
+/** What a device must know beside the log. */
+export interface Profile {
+  /** `name` and `timeZone` are where the business's settings start from; `settings` operations override them. */
+  business: { id: string; name: string; currency: string; timeZone: string };
+  /** Changes whenever the server's database is restored from a backup. */
+  epoch: string;
+  deviceCode: number;
+  me: { uid: string; email: string; displayName: string; role: string };
+  access: Access;
+  /** Every branch of the business, since goods and money can be sent to any. */
+  branches: Branch[];
+  /** Names for the authors of records, past members included. */
+  people: { uid: string; displayName: string }[];
+  /** How many items wait for the owner's review; 0 for anyone else. */
+  held: number;
+}
+
+/** The reply to creating or choosing a business. */
+export interface EntryReply {
+  profile: Profile;
+  serverTime: Instant;
+}
+
+export type SyncResult =
+  { id: string; status: 'accepted'; seq: number } | ({ id: string; status: 'refused' | 'held' } & Failure);
+
+export interface SyncReply {
+  results: SyncResult[];
+  serverTime: Instant;
+}
+
+export interface ChangesReply {
+  /** The cursor was stale: drop the download, and take this page as the first. */
+  reset: boolean;
+  /** Sent when it has changed since the cursor, and always with a first page. */
+  profile?: Profile;
+  operations: Operation[];
+  cursor: string;
+  more: boolean;
+  /** The last log position that this page covers, and the last there is. */
+  through: number;
+  head: number;
+  serverTime: Instant;
+}
+
+export interface HeldItem extends SyncItem {
+  author: string;
+  /** Set when another member's device handed it in under the author's name. */
+  handedInBy?: string;
+  heldAt: Instant;
+  /** A refusal code, `member_deactivated` or `handed_in`. */
+  reason: string;
+}
+
+export interface Role {
+  id: string;
+  name: string;
+  permissions: readonly Permission[];
+  /** The Owner role cannot be edited or given. */
+  owner: boolean;
+}
+
+export interface Member {
+  uid: string;
+  email: string;
+  displayName: string;
+  roleId: string;
+  branchIds: readonly string[];
+  status: 'invited' | 'active' | 'deactivated';
+}
+
+export interface StaffReply {
+  members: Member[];
+  roles: Role[];
+}
+
+/** An invite or reset code. It is shown once; the server keeps only its hash. */
+export interface CodeReply {
+  uid: string;
+  code: string;
+  expiresAt: Instant;
+}

@@ -1,0 +1,42 @@
+import type { Payment, Tender } from './methods';
+import { checkAmount, sum, type Money } from './money';
+import { refuse } from './refusal';
+
+export interface Settlement {
+  paid: Money;
+  balance: Money;
+  change: Money;
+  /** The money kept: no credit, no empty parts, and cash net of change. */
+  payments: Payment[];
+}
+
+/** How the parts of a split settle a total. Change comes out of the last cash parts first. */
+export function settle(total: Money, tenders: readonly Tender[]): Settlement {
+  const change = Math.max(0, sum(tenders, (tender) => tender.amount) - total);
+  const payments: Payment[] = [];
+  let changeLeft = change;
+  for (const { method, amount, provider, reference } of [...tenders].reverse()) {
+    if (method === 'credit') continue;
+    const givenBack = method === 'cash' ? Math.min(changeLeft, amount) : 0;
+    changeLeft -= givenBack;
+    if (amount > givenBack) payments.unshift({ method, amount: amount - givenBack, provider, reference });
+  }
+  const paid = sum(payments, (payment) => payment.amount);
+  return { paid, balance: total - paid, change, payments };
+}
+
+export function checkedSettlement(
+  total: Money,
+  sale: { tenders: readonly Tender[]; customerId?: string },
+  currency: string,
+): Settlement {
+  const { tenders } = sale;
+  tenders.forEach((tender, index) => checkAmount(tender.amount, currency, `tenders.${index}.amount`));
+  if (sum(tenders, (tender) => (tender.method === 'cash' ? 0 : tender.amount)) > total) {
+    refuse('overpayment', 'tenders');
+  }
+  if (sum(tenders, (tender) => tender.amount) < total) refuse('split_short', 'tenders');
+  const settlement = settle(total, tenders);
+  if (settlement.balance > 0 && !sale.customerId) refuse('customer_required', 'customerId');
+  return settlement;
+}
