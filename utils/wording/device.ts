@@ -1,0 +1,4 @@
+export const deviceWording = {
+  /** Listed in Android's notification settings. */
+  alertChannel: 'Stock alerts',
+};
