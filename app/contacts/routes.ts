@@ -1,0 +1,12 @@
+import type { Route } from '@/app/navigation/route';
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList {
+      Contacts: { type?: 'customer' | 'supplier'; owing?: boolean } | undefined;
+      ContactDetail: { id: string };
+    }
+  }
+}
+
+export const contactsRoutes: Route[] = [];

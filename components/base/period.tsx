@@ -1,0 +1,75 @@
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { useFormat } from '@/contexts/format';
+import { addDays, type Day, type DayRange } from '@/domain/calendar';
+import { space } from '@/theme';
+import { presetRange, RANGE_PRESETS, type RangePreset } from '@/utils/day-ranges';
+import { formatWeekday } from '@/utils/format';
+import { common } from '@/utils/wording/common';
+import { IconButton } from './button';
+import { cardSurface } from './card';
+import { optionsOf, Segments } from './choices';
+import { DateInput } from './date-input';
+import { Row, Stack } from './layout';
+import { Text } from './text';
+
+/** Steps through the days up to today. */
+export function DayStepper({ day, onChange }: { day: Day; onChange: (day: Day) => void }) {
+  const format = useFormat();
+  return (
+    <Row spread style={[cardSurface, styles.stepper]}>
+      <IconButton icon="chevron-back" label={common.previousDay} onPress={() => onChange(addDays(day, -1))} />
+      <Text variant="strong" aria-live="polite">
+        {format.day(day)} · {formatWeekday(day)}
+      </Text>
+      <IconButton
+        icon="chevron-forward"
+        label={common.nextDay}
+        disabled={day >= format.today}
+        onPress={() => onChange(addDays(day, 1))}
+      />
+    </Row>
+  );
+}
+
+/** Today, the last seven days, this month, or any two dates. */
+export function RangePicker({ range, onChange }: { range: DayRange; onChange: (range: DayRange) => void }) {
+  const { today } = useFormat();
+  const [picked, setPicked] = useState<RangePreset | 'custom'>('today');
+  const fits = (preset: RangePreset) => range.to === today && presetRange(preset, today).from === range.from;
+  // Two presets can be the same range, as on the 7th of a month: the one that was tapped wins.
+  const period = picked === 'custom' ? picked : ([picked, ...RANGE_PRESETS].find(fits) ?? 'custom');
+  const end = (label: string, value: Day, change: (day: Day) => DayRange) => (
+    <Stack grow gap="xs">
+      <Text variant="label">{label}</Text>
+      <DateInput
+        mode="date"
+        label={label}
+        value={value}
+        latest={today}
+        onChange={(day) => onChange(change(day))}
+      />
+    </Stack>
+  );
+  return (
+    <Stack gap="sm">
+      <Segments
+        label={common.period}
+        options={optionsOf(common.periods)}
+        value={period}
+        onChange={(next) => {
+          setPicked(next);
+          if (next !== 'custom') onChange(presetRange(next, today));
+        }}
+      />
+      {period === 'custom' && (
+        <Row top>
+          {end(common.from, range.from, (from) => ({ from, to: from > range.to ? from : range.to }))}
+          {end(common.to, range.to, (to) => ({ from: to < range.from ? to : range.from, to }))}
+        </Row>
+      )}
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({ stepper: { padding: space.xs } });

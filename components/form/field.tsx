@@ -1,0 +1,72 @@
+import { useEffect, type ReactNode } from 'react';
+import { useController, type FieldValues, type Path } from 'react-hook-form';
+import { Stack, Text } from '@/components/base';
+import { attempt } from '@/domain/refusal';
+import type { RecordForm } from '@/hooks/use-record-form';
+import { formWords } from '@/utils/wording/common';
+
+export interface FieldProps<Values extends FieldValues> {
+  form: RecordForm<Values>;
+  name: Path<Values>;
+  label: string;
+  hint?: string;
+  optional?: boolean;
+}
+
+/** Returns a message or throws a Refusal when the value is wrong. Anything else means that it is right. */
+export type Check<T> = (value: T) => unknown;
+
+/** Binds a field of one's own to a form. */
+export function useField<Values extends FieldValues, T>(
+  { form, name }: Pick<FieldProps<Values>, 'form' | 'name'>,
+  check?: Check<T>,
+) {
+  const { field, fieldState } = useController({
+    control: form.control,
+    name,
+    rules: {
+      validate(value) {
+        const outcome = attempt(() => check?.(value));
+        if (!outcome.ok) return outcome.refusal.message;
+        return typeof outcome.value === 'string' ? outcome.value : true;
+      },
+    },
+  });
+  const { showField } = form;
+  useEffect(() => showField(name), [showField, name]);
+  return {
+    value: field.value as T,
+    onChange: field.onChange as (value: T) => void,
+    onBlur: field.onBlur,
+    focusTarget: field.ref,
+    error: fieldState.error?.message,
+  };
+}
+
+interface LabelledProps {
+  label: string;
+  hint?: string;
+  optional?: boolean;
+  error?: string;
+  children: ReactNode;
+}
+
+/** A label above a control, and its error or hint below. */
+export function Labelled({ label, hint, optional, error, children }: LabelledProps) {
+  return (
+    <Stack gap="xs">
+      <Text variant="label">
+        {label}
+        {optional && <Text variant="detail"> ({formWords.optional})</Text>}
+      </Text>
+      {children}
+      {error ? (
+        <Text role="alert" variant="label" tone="red">
+          {error}
+        </Text>
+      ) : hint ? (
+        <Text variant="detail">{hint}</Text>
+      ) : null}
+    </Stack>
+  );
+}

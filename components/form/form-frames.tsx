@@ -1,0 +1,70 @@
+import type { ReactNode } from 'react';
+import type { FieldValues } from 'react-hook-form';
+import { Button, Dialog, Notice, Page, type PageProps } from '@/components/base';
+import { confirmDiscard, useLeaveGuard } from '@/hooks/use-leave-guard';
+import type { RecordForm } from '@/hooks/use-record-form';
+import { common } from '@/utils/wording/common';
+
+interface SaveProps<Values extends FieldValues> {
+  form: RecordForm<Values>;
+  submitLabel?: string;
+  danger?: boolean;
+}
+
+/** The submit button, under the reason for a failed save. */
+export function SaveBar<Values extends FieldValues>({ form, submitLabel, danger }: SaveProps<Values>) {
+  return (
+    <>
+      {form.failure !== undefined && <Notice kind="failed" message={form.failure} />}
+      <Button
+        label={submitLabel ?? common.save}
+        variant={danger ? 'danger' : 'primary'}
+        busy={form.busy}
+        onPress={form.submit}
+      />
+    </>
+  );
+}
+
+/** A page that saves from its footer, and asks before unsaved input is left. */
+export function FormPage<Values extends FieldValues>(props: SaveProps<Values> & PageProps) {
+  const { form, submitLabel, danger, footer, ...page } = props;
+  useLeaveGuard(form);
+  return (
+    <Page
+      width="narrow"
+      {...page}
+      footer={
+        <>
+          {footer}
+          <SaveBar form={form} submitLabel={submitLabel} danger={danger} />
+        </>
+      }
+    />
+  );
+}
+
+interface FormDialogProps<Values extends FieldValues> extends SaveProps<Values> {
+  title: string;
+  onClose: () => void;
+  children: ReactNode;
+}
+
+/** The same for a dialog. */
+export function FormDialog<Values extends FieldValues>({
+  title,
+  onClose,
+  children,
+  ...save
+}: FormDialogProps<Values>) {
+  const { form } = save;
+  useLeaveGuard(form);
+  async function close() {
+    if (!form.dirty || (await confirmDiscard())) onClose();
+  }
+  return (
+    <Dialog title={title} onClose={close} footer={<SaveBar {...save} />}>
+      {children}
+    </Dialog>
+  );
+}

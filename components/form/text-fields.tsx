@@ -1,0 +1,122 @@
+import { useState } from 'react';
+import type { FieldValues } from 'react-hook-form';
+import type { ZodType } from 'zod';
+import { IconButton, Input, Text, type InputProps } from '@/components/base';
+import { useFormat } from '@/contexts/format';
+import { parseFields } from '@/domain/fields';
+import { parseAmount, parseQuantity } from '@/domain/typed-numbers';
+import { space } from '@/theme';
+import { formWords } from '@/utils/wording/common';
+import { Labelled, useField, type Check, type FieldProps } from './field';
+
+interface TextFieldProps<Values extends FieldValues>
+  extends FieldProps<Values>, Omit<InputProps, 'label' | 'value' | 'onChangeText' | 'ref'> {
+  /** A schema from domain/, such as `fields.name`, so that form and server share the rule. */
+  schema?: ZodType;
+  check?: Check<string>;
+  /** Shown when a required field is left blank. */
+  blankMessage?: string;
+  /** What a screen reader calls it, where several fields share a label. */
+  spokenLabel?: string;
+}
+
+/** Required unless `optional`. Its value is exactly what was typed, and Enter submits the form. */
+export function TextField<Values extends FieldValues>(props: TextFieldProps<Values>) {
+  const { form, name, label, hint, optional, schema, check, blankMessage, spokenLabel, ...input } = props;
+  const { value, onChange, onBlur, focusTarget, error } = useField({ form, name }, (text: string = '') => {
+    const blank = text.trim() === '';
+    if (blank && optional) return;
+    if (schema) parseFields(schema, text);
+    return blank ? (blankMessage ?? formWords.required) : check?.(text);
+  });
+  return (
+    <Labelled label={label} hint={hint} optional={optional} error={error}>
+      <Input
+        ref={focusTarget}
+        label={spokenLabel ?? label}
+        value={value ?? ''}
+        invalid={error !== undefined}
+        onChangeText={onChange}
+        onBlur={onBlur}
+        autoComplete="off"
+        {...(!input.multiline && { onSubmitEditing: form.submit, blurOnSubmit: false })}
+        {...input}
+      />
+    </Labelled>
+  );
+}
+
+export function PasswordField<Values extends FieldValues>(props: TextFieldProps<Values>) {
+  const [shown, setShown] = useState(false);
+  return (
+    <TextField
+      secureTextEntry={!shown}
+      autoCapitalize="none"
+      autoCorrect={false}
+      trailing={
+        <IconButton
+          tone="grey"
+          icon={shown ? 'eye-off-outline' : 'eye-outline'}
+          label={shown ? formWords.hidePassword : formWords.showPassword}
+          onPress={() => setShown(!shown)}
+        />
+      }
+      {...props}
+    />
+  );
+}
+
+type NumberFieldProps<Values extends FieldValues> = Omit<TextFieldProps<Values>, 'check' | 'schema'> & {
+  /** A further rule for the parsed value. */
+  check?: Check<number>;
+};
+
+const numeric = { inputMode: 'decimal', selectTextOnFocus: true, autoCorrect: false } as const;
+
+/** Takes 0 or more; with `positive`, only more. */
+export function AmountField<Values extends FieldValues>({
+  positive,
+  check,
+  ...props
+}: NumberFieldProps<Values> & { positive?: boolean }) {
+  const { currency } = useFormat();
+  return (
+    <TextField
+      {...numeric}
+      leading={<Text variant="detail">{currency}</Text>}
+      blankMessage={formWords.enterAmount}
+      check={(text) => {
+        const amount = parseAmount(text, currency);
+        return positive && amount === 0 ? formWords.aboveZero : check?.(amount);
+      }}
+      {...props}
+    />
+  );
+}
+
+/** Takes more than 0; with `allowZero`, also 0. */
+export function QuantityField<Values extends FieldValues>({
+  allowZero,
+  unit,
+  check,
+  ...props
+}: NumberFieldProps<Values> & { allowZero?: boolean; unit?: string }) {
+  return (
+    <TextField
+      {...numeric}
+      trailing={
+        unit ? (
+          <Text variant="detail" numberOfLines={1} style={{ paddingRight: space.md }}>
+            {unit}
+          </Text>
+        ) : undefined
+      }
+      blankMessage={formWords.enterQuantity}
+      check={(text) => {
+        const qty = parseQuantity(text, { allowZero });
+        return check?.(qty);
+      }}
+      {...props}
+    />
+  );
+}

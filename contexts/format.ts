@@ -1,0 +1,5 @@
+import type { Formatter } from '@/utils/format';
+import { requiredContext } from './required-context';
+
+/** Amounts and times as this business writes them, and its `currency`, `timeZone` and `today`. */
+export const [FormatContext, useFormat] = requiredContext<Formatter>('Format');

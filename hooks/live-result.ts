@@ -1,0 +1,15 @@
+/** What a live query gives a screen. */
+export interface Live<T> {
+  data: T | undefined;
+  /** True only until the first answer. Later refreshes keep the data on show. */
+  loading: boolean;
+  /** The data answers the previous parameters; the new answer is on its way. */
+  outdated: boolean;
+  error: Error | null;
+  retry: () => void;
+}
+
+export interface LivePages<T> extends Live<T[]> {
+  hasMore: boolean;
+  loadMore: () => void;
+}

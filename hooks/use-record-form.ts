@@ -1,0 +1,108 @@
+import { useEffect, useRef, useState } from 'react';
+import {
+  useForm,
+  type DefaultValues,
+  type FieldValues,
+  type Path,
+  type UseFormReturn,
+} from 'react-hook-form';
+import { messageOf } from '@/utils/errors';
+import { formWords } from '@/utils/wording/common';
+
+interface RecordFormOptions<Values extends FieldValues, Result> {
+  defaults: DefaultValues<Values>;
+  /** Runs once every field is valid. Whatever it throws is shown, and what was typed stays. */
+  save: (values: Values) => Promise<Result>;
+  onSaved?: (result: Result, values: Values) => void;
+  /** The form's field for a refusal's payload path, where their names differ. */
+  fieldFor?: (path: string) => string | undefined;
+}
+
+export interface RecordForm<Values extends FieldValues> extends UseFormReturn<Values> {
+  submit: () => void;
+  busy: boolean;
+  dirty: boolean;
+  /** Why the last submit failed, where no field says it. */
+  failure: string | undefined;
+  /** True from a successful save until the next edit. It is right even before the next render. */
+  isSaved: () => boolean;
+  /** A field calls this while it is on screen, and so can show a refusal. */
+  showField: (name: string) => () => void;
+}
+
+/** A second tap this soon after a save, with nothing edited, is the same tap. */
+const SAME_TAP_MS = 1000;
+
+const pathOf = (error: unknown): string | undefined =>
+  error instanceof Error && 'field' in error && typeof error.field === 'string' ? error.field : undefined;
+
+export function useRecordForm<Values extends FieldValues, Result = unknown>({
+  defaults,
+  save,
+  onSaved,
+  fieldFor,
+}: RecordFormOptions<Values, Result>): RecordForm<Values> {
+  const form = useForm<Values>({ defaultValues: defaults });
+  const [failure, setFailure] = useState<string>();
+  const running = useRef(false);
+  const savedAt = useRef<number>(undefined);
+  const [fields] = useState(() => {
+    const names = new Set<string>();
+    const show = (name: string) => {
+      names.add(name);
+      return () => void names.delete(name);
+    };
+    return { names, show };
+  });
+
+  const { subscribe } = form;
+  useEffect(() => {
+    const onEdit = () => {
+      savedAt.current = undefined;
+      setFailure(undefined);
+    };
+    return subscribe({ formState: { values: true }, callback: onEdit });
+  }, [subscribe]);
+
+  function showFailure(error: unknown) {
+    const path = pathOf(error);
+    const name = path && (fieldFor?.(path) ?? path);
+    if (name && fields.names.has(name)) {
+      form.setError(name as Path<Values>, { message: messageOf(error) }, { shouldFocus: true });
+    } else {
+      setFailure(messageOf(error) || formWords.notSaved);
+    }
+  }
+
+  async function run(values: Values) {
+    let result: Result;
+    try {
+      result = await save(values);
+    } catch (error) {
+      return showFailure(error);
+    }
+    form.reset(values, { keepValues: true });
+    savedAt.current = Date.now();
+    onSaved?.(result, values);
+  }
+
+  function submit() {
+    if (running.current || Date.now() - (savedAt.current ?? 0) < SAME_TAP_MS) return;
+    running.current = true;
+    setFailure(undefined);
+    void form
+      .handleSubmit(run)()
+      .finally(() => (running.current = false));
+  }
+
+  const { isSubmitting, isDirty } = form.formState;
+  return {
+    ...form,
+    submit,
+    busy: isSubmitting,
+    dirty: isDirty,
+    failure,
+    isSaved: () => savedAt.current !== undefined,
+    showField: fields.show,
+  };
+}

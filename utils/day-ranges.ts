@@ -1,0 +1,10 @@
+import { addDays, type Day, type DayRange } from '@/domain/calendar';
+
+export const RANGE_PRESETS = ['today', 'week', 'month'] as const;
+export type RangePreset = (typeof RANGE_PRESETS)[number];
+
+/** Today, the last seven days, or this month so far. */
+export function presetRange(preset: RangePreset, today: Day): DayRange {
+  const from = { today, week: addDays(today, -6), month: `${today.slice(0, 8)}01` }[preset];
+  return { from, to: today };
+}
