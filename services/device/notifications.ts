@@ -24,10 +24,11 @@ const openChannel = () =>
   });
 
 function permissionOf({
-  granted,
+  status,
   canAskAgain,
 }: Notifications.NotificationPermissionsStatus): NotificationPermission {
-  if (granted) return 'granted';
+  // Not `granted`: on Android that stays true when the app's notifications are switched off.
+  if (status === 'granted') return 'granted';
   return canAskAgain ? 'unasked' : 'denied';
 }
 
