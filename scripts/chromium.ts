@@ -8,7 +8,7 @@ function findChromium(): string {
     process.env.CHROMIUM_PATH ??
     (process.env.PATH ?? '')
       .split(delimiter)
-      .flatMap((folder) => commonNames.map((name) => join(folder, name)))
+      .flatMap((folder: string) => commonNames.map((name) => join(folder, name)))
       .find(existsSync);
   if (!found)
     throw new Error('Chromium was not found. Install it, or set CHROMIUM_PATH to Chrome or Chromium.');

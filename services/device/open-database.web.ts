@@ -6,16 +6,30 @@ import { InsecureAddressError, NoStorageError } from './storage-errors';
 /** After a reload the page's earlier self holds the lock for a moment, which is not worth a message. */
 const OTHER_TAB_AFTER_MS = 700;
 
-let ownership: Promise<void> | undefined;
-
 /** SQLite's worker keeps its files open for as long as the page lives, so the lock is never given back. */
-function ownDatabase(): Promise<void> {
-  ownership ??= new Promise((resolve, reject) => {
+const takeLock = () =>
+  new Promise<void>((resolve, reject) => {
     const holdForGood = () => new Promise<never>(() => resolve());
     navigator.locks.request('business-manager-database', holdForGood).catch(reject);
   });
-  return ownership;
+
+/**
+ * A page that was closed or reloaded in the middle of a query gives up the lock seconds before its
+ * worker gives up the files, and expo-sqlite never recovers from a failed open.
+ */
+async function awaitFiles() {
+  const worker = new Worker(new URL('./await-files.worker', window.location.href));
+  await new Promise((resolve) => (worker.onmessage = worker.onerror = resolve));
+  worker.terminate();
 }
+
+async function takeOwnership(onOtherTab: () => void) {
+  const notice = setTimeout(onOtherTab, OTHER_TAB_AFTER_MS);
+  await takeLock().finally(() => clearTimeout(notice));
+  await awaitFiles();
+}
+
+let ownership: Promise<void> | undefined;
 
 async function requireStorage() {
   if (!window.isSecureContext) throw new InsecureAddressError();
@@ -38,8 +52,7 @@ async function prepare(database: SQLiteDatabase, sql: string) {
 
 export const openDeviceDatabase: typeof Phone.openDeviceDatabase = async (onOtherTab = () => {}) => {
   await requireStorage();
-  const notice = setTimeout(onOtherTab, OTHER_TAB_AFTER_MS);
-  await ownDatabase().finally(() => clearTimeout(notice));
+  await (ownership ??= takeOwnership(onOtherTab));
   // Keeps unsent sales from being evicted when the disk runs low. Firefox asks the user, so do not wait.
   void navigator.storage.persist();
   // The browser has no shared memory for SQLite, and without it WAL needs exclusive locking.

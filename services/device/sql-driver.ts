@@ -21,24 +21,33 @@ async function openDriver(tuning: Tuning, onClosed: () => void): Promise<SqlDriv
 
   // A Map keeps insertion order, so its first key is the least recently used.
   const prepared = new Map<string, SQLiteStatement>();
-  async function execute<Row>(sql: string, params: readonly SqlValue[]) {
+  async function discard(sql: string) {
+    const statement = prepared.get(sql);
+    prepared.delete(sql);
+    // Finalizing always frees the statement, but repeats the error of its last run.
+    await statement?.finalizeAsync().catch(() => {});
+  }
+
+  async function withStatement<Result>(sql: string, work: (statement: SQLiteStatement) => Promise<Result>) {
     const statement = prepared.get(sql) ?? (await prepare(database, sql));
     prepared.delete(sql);
     prepared.set(sql, statement);
-    if (prepared.size > MAX_PREPARED) {
-      const [oldestSql, oldest] = prepared.entries().next().value!;
-      prepared.delete(oldestSql);
-      // Finalizing always frees the statement, but repeats the error of its last run.
-      await oldest.finalizeAsync().catch(() => {});
+    if (prepared.size > MAX_PREPARED) await discard(prepared.keys().next().value!);
+    try {
+      return await work(statement);
+    } catch (error) {
+      // In the browser, running it again would raise this error a second time.
+      await discard(sql);
+      throw error;
     }
-    return statement.executeAsync<Row>([...params]);
   }
 
   return {
     exec: (script) => database.execAsync(script),
-    run: async (sql, params) => void (await execute(sql, params)),
-    all: async <Row>(sql: string, params: readonly SqlValue[]) =>
-      (await execute<Row>(sql, params)).getAllAsync(),
+    run: (sql, params) =>
+      withStatement(sql, async (statement) => void (await statement.executeAsync([...params]))),
+    all: <Row>(sql: string, params: readonly SqlValue[]) =>
+      withStatement(sql, async (statement) => (await statement.executeAsync<Row>([...params])).getAllAsync()),
     async close() {
       await database.closeAsync();
       onClosed();
