@@ -1,4 +1,5 @@
 import type { ExpoConfig } from 'expo/config';
+import { withEntitlementsPlist } from 'expo/config-plugins';
 import { version } from './package.json';
 
 const identifier = process.env.APP_ID ?? 'app.businessmanager.till';
@@ -42,4 +43,8 @@ const config: ExpoConfig = {
   extra: { serverUrl: process.env.SERVER_URL ?? '' },
 };
 
-export default config;
+// expo-notifications asks for push, which only a paid Apple account may sign. The app's alerts are local.
+export default withEntitlementsPlist(config, (withPlist) => {
+  delete withPlist.modResults['aps-environment'];
+  return withPlist;
+});
