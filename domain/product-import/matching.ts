@@ -1,0 +1,84 @@
+import type { Product } from '../edits';
+import type { Money, Quantity } from '../money';
+import { codeKey, searchKey } from '../search';
+import type { ProductRow, ReadRows } from './rows';
+
+/** A product that the business already has. */
+export interface KnownProduct extends Omit<Product, 'createdAt'> {
+  cost: Money | null;
+  /** In the current branch. Null if it has had no movement there. */
+  stock: Quantity | null;
+  /** Whether a record names it, which fixes its kind. */
+  used: boolean;
+}
+
+function indexBy(products: readonly KnownProduct[], keyOf: (product: KnownProduct) => string | null) {
+  const index = new Map<string, KnownProduct[]>();
+  for (const product of products) {
+    const key = keyOf(product);
+    if (!key) continue;
+    const alike = index.get(key);
+    if (alike) alike.push(product);
+    else index.set(key, [product]);
+  }
+  return index;
+}
+
+/** Those that pass the test, if any do. */
+function preferring<T>(items: T[], test: (item: T) => boolean): T[] {
+  const preferred = items.filter(test);
+  return preferred.length > 0 ? preferred : items;
+}
+
+/** A code that a spreadsheet has robbed of its leading zeros is still the product's code. */
+export const isSameCode = (known: string, given: string): boolean =>
+  codeKey(known) === codeKey(given) || (/^\d+$/.test(known) && known.replace(/^0+/, '') === given);
+
+/**
+ * Finds the product that each row is about: by code, else by name. No product is given to two rows.
+ * A row maps to `'unclear'` if it has no code and its name fits several products.
+ */
+export function matchRows(
+  file: ReadRows,
+  known: readonly KnownProduct[],
+): Map<ProductRow, KnownProduct | 'unclear'> {
+  const matches = new Map<ProductRow, KnownProduct | 'unclear'>();
+  if (known.length === 0) return matches;
+  const byCode = indexBy(known, ({ code }) => code && codeKey(code));
+  const byName = indexBy(known, ({ name }) => searchKey(name));
+  const codesInFile = new Set(file.codes.map(codeKey));
+  const taken = new Set<KnownProduct>();
+
+  function pass(candidatesFor: (row: ProductRow) => KnownProduct[], onSeveral: 'first' | 'unclear' | 'none') {
+    for (const row of file.products) {
+      if (matches.has(row)) continue;
+      const free = candidatesFor(row).filter((product) => !taken.has(product));
+      const [first, second] = preferring(free, (product) => !product.archived);
+      if (second && onSeveral === 'unclear') matches.set(row, 'unclear');
+      else if (first && (!second || onSeveral === 'first')) {
+        matches.set(row, first);
+        taken.add(first);
+      }
+    }
+  }
+  const withCode = (codes: string[]) => codes.flatMap((code) => byCode.get(codeKey(code)) ?? []);
+  // A product whose code is in the file belongs to that row, even if the row has a problem.
+  const withName = ({ name }: ProductRow) =>
+    preferring(
+      (byName.get(searchKey(name ?? '')) ?? []).filter(
+        ({ code }) => !code || !codesInFile.has(codeKey(code)),
+      ),
+      ({ code }) => !code,
+    );
+
+  // Rows that share a barcode are told apart by name and SKU, in whatever order the file lists them.
+  pass(
+    ({ codes, name }) =>
+      withCode([...codes].reverse()).filter((product) => searchKey(product.name) === searchKey(name ?? '')),
+    'first',
+  );
+  pass(({ codes }) => withCode(codes), 'first');
+  pass((row) => (row.codes.length === 0 ? withName(row) : []), 'unclear');
+  pass(withName, 'none');
+  return matches;
+}
