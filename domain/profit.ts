@@ -1,0 +1,30 @@
+import { extend, type Money, type Quantity } from './money';
+
+/** Sale lines that have the same quantity and buying price. Quantity and net are negative for returned lines. */
+export interface LikeLines {
+  qty: Quantity;
+  cost: Money | null;
+  lines: number;
+  net: Money;
+}
+
+export interface Margin {
+  /** The net of the lines whose cost is known. */
+  revenue: Money;
+  cost: Money;
+  /** How many sale lines were left out for want of a buying price. */
+  costUnknown: number;
+}
+
+export function marginOf(sold: readonly LikeLines[], currency: string): Margin {
+  const margin: Margin = { revenue: 0, cost: 0, costUnknown: 0 };
+  for (const { qty, cost, lines, net } of sold) {
+    if (cost === null) {
+      if (qty > 0) margin.costUnknown += lines;
+    } else {
+      margin.revenue += net;
+      margin.cost += Math.sign(qty) * lines * extend(Math.abs(qty), cost, currency);
+    }
+  }
+  return margin;
+}

@@ -1,0 +1,22 @@
+import type { KeyValueStore } from '../ports';
+
+const KEY = 'session';
+
+export type SignedOutReason = 'switching' | 'expired' | 'deactivated' | 'signed_out';
+
+/** The token stays after the screen locks or the member leaves, until the last unsent item has gone. */
+export interface Credentials {
+  token: string;
+  /** Absent while the member is signed in. */
+  ended?: SignedOutReason;
+}
+
+/** Whether the member's data is to leave this device, rather than wait behind the sign-in screen. */
+export const isLeaving = (credentials: Credentials | null): boolean =>
+  credentials?.ended === 'deactivated' || credentials?.ended === 'signed_out';
+
+export const loadCredentials = async (store: KeyValueStore): Promise<Credentials | null> =>
+  JSON.parse((await store.getItem(KEY)) ?? 'null') as Credentials | null;
+
+export const saveCredentials = (store: KeyValueStore, credentials: Credentials | null): Promise<void> =>
+  credentials ? store.setItem(KEY, JSON.stringify(credentials)) : store.removeItem(KEY);

@@ -1,0 +1,37 @@
+import { monotonicFactory } from 'ulid';
+import { Database } from '../database/database';
+import { migrate } from '../database/migrate';
+import type { Ports } from '../ports';
+import { Clock } from '../sync/clock';
+import { Replica } from '../sync/replica';
+import { loadCredentials } from './credentials';
+import { Session } from './session';
+import type { Shop } from './shop';
+
+/** Opens this device's database and starts syncing. It needs no network. */
+export async function openApp(ports: Ports): Promise<Shop> {
+  const db = new Database(ports.driver);
+  await migrate(db);
+  // Ids that grow with time keep the indexes on them compact.
+  const nextUlid = monotonicFactory(ports.random);
+  const replica = await Replica.open(db, () => nextUlid(ports.now()));
+  const { clockOffset, clockFloor, profile } = replica.state;
+  const clock = new Clock(ports.now, { clockOffset, clockFloor });
+  // A token without its database is worthless: a new database must get a new device code.
+  const session = new Session(ports, replica, clock, profile && (await loadCredentials(ports.store)));
+  session.sync.start();
+
+  return {
+    db,
+    replica,
+    session,
+    clock,
+    transport: ports.transport,
+    newId: () => nextUlid(clock.now()),
+    author: () => ({ uid: replica.profile.me.uid, access: replica.profile.access }),
+    async close() {
+      await session.sync.stop();
+      await db.close();
+    },
+  };
+}

@@ -1,0 +1,64 @@
+import { Admission, isPermitted, needsOf, parseSubmission } from '@/domain/operations/admission';
+import { OPERATION_VERSION } from '@/domain/operations/kind';
+import type { InputOf, Operation, OperationOf, Path } from '@/domain/operations/registry';
+import { refuse } from '@/domain/refusal';
+import type { Transaction } from '../database/database';
+import { recordsWithFamilies } from '../database/repositories/operations';
+import { enqueue, nextUnsentSeq } from '../database/repositories/queue';
+import { subjectsById } from '../database/repositories/subjects';
+import type { Shop } from './shop';
+
+/** What a person enters for an operation. The version and the time are added here. */
+export type Entered<P extends Path> = Omit<InputOf<P>, 'v' | 'at' | 'derived'>;
+
+export type NewOperation = { [P in Path]: { path: P; entered: Entered<P>; id?: string } }[Path];
+
+/** Judges operations, applies them and queues them, within the caller's transaction. Throws the first Refusal. */
+export async function recordAll(
+  shop: Shop,
+  tx: Transaction,
+  wanted: readonly NewOperation[],
+): Promise<Operation[]> {
+  const author = shop.author();
+  const at = shop.clock.stamp();
+  const submissions = wanted.map(({ path, entered, id = shop.newId() }) => {
+    const payload = { v: OPERATION_VERSION, at, ...entered };
+    // Someone who may not do this at all should hear that, not what is wrong with their figures.
+    if (!isPermitted({ path, input: payload }, author.access)) refuse('forbidden');
+    return parseSubmission({ id, path, payload });
+  });
+
+  const { business, branches } = shop.replica.profile;
+  const needs = needsOf(submissions);
+  const admission = new Admission({
+    currency: business.currency,
+    branchIds: branches.map((branch) => branch.id),
+    subjects: await subjectsById(tx, needs.subjects),
+    records: await recordsWithFamilies(tx, needs.records),
+  });
+  const firstSeq = await nextUnsentSeq(tx);
+  const operations = submissions.map((submission, index) =>
+    admission.admit(submission, author, firstSeq + index, at),
+  );
+
+  await enqueue(tx, operations);
+  await shop.replica.change(tx, { put: operations });
+  await shop.replica.save(tx, shop.clock.state);
+  tx.onCommit(() => shop.session.sync.soon());
+  return operations;
+}
+
+export async function recordIn<P extends Path>(
+  shop: Shop,
+  tx: Transaction,
+  path: P,
+  entered: Entered<P>,
+  id?: string,
+): Promise<OperationOf<P>> {
+  const [operation] = await recordAll(shop, tx, [{ path, entered, id } as NewOperation]);
+  return operation as OperationOf<P>;
+}
+
+/** Makes one operation. It is on disk and in the queue when this resolves. */
+export const record = <P extends Path>(shop: Shop, path: P, entered: Entered<P>): Promise<OperationOf<P>> =>
+  shop.db.transaction((tx) => recordIn(shop, tx, path, entered));

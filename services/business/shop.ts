@@ -1,0 +1,51 @@
+import { inBranch, type Access } from '@/domain/access';
+import { ALL_TIME, dayOf, spanOf, type Day, type DayRange, type TimeSpan } from '@/domain/calendar';
+import type { Database } from '../database/database';
+import type { Transport } from '../ports';
+import type { Clock } from '../sync/clock';
+import type { Replica, Workplace } from '../sync/replica';
+import type { Session } from './session';
+
+/** One open device: what every business service takes as its first argument. */
+export interface Shop {
+  db: Database;
+  replica: Replica;
+  session: Session;
+  clock: Clock;
+  transport: Transport;
+  newId(): string;
+  /** Who makes new records, and with what rights. */
+  author(): { uid: string; access: Access };
+  close(): Promise<void>;
+}
+
+export function workplaceOf(shop: Shop): Workplace {
+  const workplace = shop.replica.workplace.get();
+  if (!workplace) throw new Error('Nobody is signed in on this device.');
+  return workplace;
+}
+
+export const currencyOf = (shop: Shop): string => workplaceOf(shop).profile.business.currency;
+export const timeZoneOf = (shop: Shop): string => workplaceOf(shop).settings.timeZone;
+export const today = (shop: Shop): Day => dayOf(shop.clock.now(), timeZoneOf(shop));
+
+/** The span of some days in the business's time zone. An end that is left out is open. */
+export function spanOfDays(shop: Shop, { from, to }: Partial<DayRange>): TimeSpan {
+  const spanOfDay = (day: Day) => spanOf({ from: day, to: day }, timeZoneOf(shop));
+  return {
+    start: from === undefined ? ALL_TIME.start : spanOfDay(from).start,
+    end: to === undefined ? ALL_TIME.end : spanOfDay(to).end,
+  };
+}
+
+export const ALL_BRANCHES = 'all';
+
+/** A branch's id, or `ALL_BRANCHES` for all of the member's, archived ones included. */
+export type BranchScope = string;
+
+export function branchesIn(shop: Shop, scope: BranchScope): string[] {
+  const { branches, access } = workplaceOf(shop).profile;
+  return branches
+    .map(({ id }) => id)
+    .filter((id) => inBranch(access, id) && (scope === ALL_BRANCHES || scope === id));
+}

@@ -1,0 +1,115 @@
+import { contactFrom, productFrom } from '@/domain/edits';
+import { entriesOf } from '@/domain/ledger';
+import { familyOf, type Operation } from '@/domain/operations/registry';
+import type { Viewer } from '@/domain/operations/visibility';
+import { postFamily, type Posting } from '@/domain/posting';
+import type { Topic, Transaction } from './database';
+import type { TableWriter } from './repositories/bulk';
+import { contactsTable } from './repositories/contacts';
+import { writeCountedLedger } from './repositories/counted-ledger';
+import { writeDebtLedger } from './repositories/debt-ledger';
+import { writeDocuments } from './repositories/documents';
+import { moneyLedger } from './repositories/money-ledger';
+import { familyMembers, isUnsent, operationsTable } from './repositories/operations';
+import { productsTable } from './repositories/products';
+import { costEntriesTable, stockLedger } from './repositories/stock-ledger';
+
+export interface OperationChanges {
+  /** Added, or put in place of the operation with the same id. */
+  put?: readonly Operation[];
+  /** This device's own copies to take out. */
+  remove?: readonly Operation[];
+}
+
+interface FamilyChange {
+  before: Operation[];
+  after: Operation[];
+}
+
+async function changeFamilies(tx: Transaction, { put = [], remove = [] }: OperationChanges) {
+  const families = new Map<string, FamilyChange>();
+  for (const operation of [...put, ...remove]) families.set(familyOf(operation), { before: [], after: [] });
+
+  const stored = await familyMembers(tx, [...families.keys()]);
+  const current = new Map(stored.map((operation) => [operation.id, operation]));
+  for (const { id, seq } of remove) if (current.get(id)?.seq === seq) current.delete(id);
+  for (const operation of put) {
+    const known = current.get(operation.id);
+    // The server's copy always outranks the device's own.
+    if (!known || isUnsent(known) || !isUnsent(operation)) current.set(operation.id, operation);
+  }
+
+  for (const operation of stored) families.get(familyOf(operation))?.before.push(operation);
+  for (const operation of current.values()) families.get(familyOf(operation))?.after.push(operation);
+  const unchanged = new Set(stored.filter((operation) => current.get(operation.id) === operation));
+  await operationsTable.remove(
+    tx,
+    stored.filter((operation) => !unchanged.has(operation)),
+  );
+  await operationsTable.insert(
+    tx,
+    [...current.values()].filter((operation) => !unchanged.has(operation)),
+  );
+  return [...families.values()];
+}
+
+/** Saves the product or contact that each family adds up to, and gives their ids. */
+async function writeSubjects<Subject extends { id: string }>(
+  tx: Transaction,
+  table: TableWriter<Subject>,
+  families: readonly FamilyChange[],
+  subjectFrom: (family: readonly Operation[]) => Subject | undefined,
+): Promise<string[]> {
+  const saved: Subject[] = [];
+  const gone: Subject[] = [];
+  for (const { before, after } of families) {
+    const subject = subjectFrom(after);
+    const former = subject ? undefined : subjectFrom(before);
+    if (subject) saved.push(subject);
+    if (former) gone.push(former);
+  }
+  await table.remove(tx, gone);
+  await table.insert(tx, saved);
+  return [...saved, ...gone].map(({ id }) => id);
+}
+
+/**
+ * The only way in which operations, and all that is derived from them, change: a new sale, a pulled page, the
+ * server's copy of an own operation and a refusal all come here. Each touched family is taken out as it was
+ * and put back as it is now. Gives the products whose stock or details may have changed.
+ */
+export async function applyOperations(
+  tx: Transaction,
+  changes: OperationChanges,
+  { access, currency }: Viewer,
+): Promise<string[]> {
+  const families = await changeFamilies(tx, changes);
+  const posted = (side: keyof FamilyChange): Posting[] =>
+    families.flatMap((family) => (family[side].length > 0 ? postFamily(family[side], currency) : []));
+  const [postedBefore, postedAfter] = [posted('before'), posted('after')];
+  const before = entriesOf(postedBefore, access);
+  const after = entriesOf(postedAfter, access);
+
+  await writeDocuments(tx, postedBefore, postedAfter);
+  await writeCountedLedger(tx, stockLedger, before.stock, after.stock);
+  await writeCountedLedger(tx, moneyLedger, before.money, after.money);
+  await writeDebtLedger(tx, before.debts, after.debts);
+  await costEntriesTable.remove(tx, before.costs);
+  await costEntriesTable.insert(tx, after.costs);
+
+  const familiesOf = (path: Operation['path']) =>
+    families.filter((family) => (family.after[0] ?? family.before[0])?.path === path);
+  const products = await writeSubjects(tx, productsTable, familiesOf('product'), productFrom);
+  const contacts = await writeSubjects(tx, contactsTable, familiesOf('contact'), contactFrom);
+
+  const touched: [Topic, number][] = [
+    ['documents', families.length],
+    ['products', products.length + before.costs.length + after.costs.length],
+    ['contacts', contacts.length],
+    ['stock', before.stock.length + after.stock.length],
+    ['money', before.money.length + after.money.length],
+    ['debts', before.debts.length + after.debts.length],
+  ];
+  for (const [topic, count] of touched) if (count > 0) tx.announce(topic);
+  return [...new Set([...products, ...[...before.stock, ...after.stock].map((entry) => entry.productId)])];
+}

@@ -1,0 +1,57 @@
+import type { Transaction } from '../database';
+import type { SqlValue } from '../driver';
+
+/** `x IN ${LIST}`, with the list bound as JSON text: one statement for any length. */
+export const LIST = '(SELECT value FROM json_each(?))';
+
+/** The same for rows of several columns, bound as a JSON array of arrays. */
+export const rowList = (width: number): string =>
+  `(SELECT ${Array.from({ length: width }, (_, column) => `value ->> ${column}`).join(', ')} FROM json_each(?))`;
+
+export interface TableShape<Item> {
+  table: string;
+  /** The primary key's columns come first. */
+  columns: readonly string[];
+  keyWidth: number;
+  row(item: Item): SqlValue[];
+  onConflict?: string;
+}
+
+export interface TableWriter<Item> {
+  insert(tx: Transaction, items: readonly Item[]): Promise<void>;
+  remove(tx: Transaction, items: readonly Item[]): Promise<void>;
+}
+
+// Only a few sizes, so that drivers keep few statements prepared.
+const rowsAtOnce = (left: number) => (left >= 128 ? 128 : left >= 8 ? 8 : left);
+
+/** Set-based inserts and deletes for one table. */
+export function tableWriter<Item>(shape: TableShape<Item>): TableWriter<Item> {
+  const { table, columns, keyWidth, row, onConflict = '' } = shape;
+  const placeholders = `(${columns.map(() => '?').join()})`;
+  const inserts: string[] = [];
+  const insertOf = (count: number) =>
+    (inserts[count] ??=
+      `INSERT INTO ${table} (${columns.join()}) VALUES ${Array(count).fill(placeholders).join()} ${onConflict}`);
+  const removal = `DELETE FROM ${table} WHERE (${columns.slice(0, keyWidth).join()}) IN ${rowList(keyWidth)}`;
+
+  return {
+    async insert(tx, items) {
+      for (let done = 0; done < items.length;) {
+        const count = rowsAtOnce(items.length - done);
+        const params: SqlValue[] = [];
+        for (const item of items.slice(done, done + count)) params.push(...row(item));
+        await tx.run(insertOf(count), params);
+        done += count;
+      }
+    },
+    async remove(tx, items) {
+      if (items.length === 0) return;
+      await tx.run(removal, [JSON.stringify(items.map((item) => row(item).slice(0, keyWidth)))]);
+    },
+  };
+}
+
+/** An upsert clause that overwrites the given columns. */
+export const overwrite = (columns: readonly string[]): string =>
+  `ON CONFLICT DO UPDATE SET ${columns.map((column) => `${column} = excluded.${column}`).join(', ')}`;

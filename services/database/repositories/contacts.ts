@@ -1,0 +1,90 @@
+import type { Charge } from '@/domain/ageing';
+import type { Contact } from '@/domain/edits';
+import type { Money } from '@/domain/money';
+import type { ContactType } from '@/domain/operations/facts';
+import { searchKey } from '@/domain/search';
+import type { Sql } from '../database';
+import { overwrite, tableWriter } from './bulk';
+
+const FIELDS = ['type', 'name', 'phone', 'note', 'archived', 'created_at', 'name_key', 'search'];
+
+export const contactsTable = tableWriter<Contact>({
+  table: 'contacts',
+  columns: ['id', ...FIELDS],
+  keyWidth: 1,
+  row({ id, type, name, phone, note, archived, createdAt }) {
+    const nameKey = searchKey(name);
+    // Without its spaces and dashes too, since nobody types a number the way it was saved.
+    const search = phone ? `${nameKey} ${searchKey(phone)} ${phone.replace(/\D/g, '')}` : nameKey;
+    return [id, type, name, phone || null, note || null, +archived, createdAt, nameKey, search];
+  },
+  onConflict: overwrite(FIELDS),
+});
+
+export interface ContactWithBalance extends Contact {
+  /** Positive when a customer owes us, or we owe a supplier. */
+  balance: Money;
+  /** What was billed is `balance + paid`. */
+  paid: Money;
+  /** How many ledger entries there are; any at all is history. */
+  entries: number;
+}
+
+export type ContactRow = Omit<ContactWithBalance, 'archived'> & { archived: number };
+
+export const SELECT_CONTACTS = `
+  SELECT id, type, name, phone, note, archived, created_at AS createdAt,
+    COALESCE(balance, 0) AS balance, COALESCE(paid, 0) AS paid, COALESCE(entries, 0) AS entries
+  FROM contacts LEFT JOIN contact_balances ON contact_id = id`;
+
+export const toContact = (row: ContactRow): ContactWithBalance => ({ ...row, archived: row.archived === 1 });
+
+export async function contactById(sql: Sql, id: string): Promise<ContactWithBalance | undefined> {
+  const row = await sql.first<ContactRow>(`${SELECT_CONTACTS} WHERE id = ?`, [id]);
+  return row && toContact(row);
+}
+
+/** The contacts in use whose name or phone holds every term, by name. */
+export async function contactsMatching(
+  sql: Sql,
+  query: { type: ContactType; terms: readonly string[]; limit: number; offset: number },
+): Promise<ContactWithBalance[]> {
+  const { type, terms, limit, offset } = query;
+  const rows = await sql.all<ContactRow>(
+    `${SELECT_CONTACTS} WHERE type = ? AND NOT archived ${terms.map(() => 'AND instr(search, ?)').join(' ')}
+     ORDER BY name_key, id LIMIT ? OFFSET ?`,
+    [type, ...terms, limit, offset],
+  );
+  return rows.map(toContact);
+}
+
+/** The sum of the positive balances: what customers owe us, or what we owe suppliers. */
+export async function totalOwed(sql: Sql, type: ContactType): Promise<Money> {
+  const row = await sql.first<{ owed: Money | null }>(
+    `SELECT SUM(balance) AS owed FROM contact_balances CROSS JOIN contacts ON id = contact_id
+     WHERE balance > 0 AND type = ?`,
+    [type],
+  );
+  return row?.owed ?? 0;
+}
+
+const CHARGES_AT_ONCE = 50;
+
+/** A contact's newest charges, going back no further than it takes to cover the balance. */
+export async function chargesCovering(
+  sql: Sql,
+  contactId: string,
+  balance: Money,
+): Promise<(Charge & { seq: number })[]> {
+  let charges: (Charge & { seq: number })[] = [];
+  for (let limit = CHARGES_AT_ONCE, covered = 0; covered < balance; limit *= 8) {
+    charges = await sql.all(
+      `SELECT at, seq, owed FROM debt_entries WHERE contact_id = ? AND owed > 0
+       ORDER BY at DESC, seq DESC LIMIT ?`,
+      [contactId, limit],
+    );
+    if (charges.length < limit) break;
+    covered = charges.reduce((total, charge) => total + charge.owed, 0);
+  }
+  return charges;
+}

@@ -1,0 +1,58 @@
+import { actsAt, familyOf, type Operation } from '@/domain/operations/registry';
+import type { Sql } from '../database';
+import { LIST, tableWriter } from './bulk';
+
+/** An operation that has not come back from the server stands at this plus its queue position: after the log. */
+export const UNSENT_SEQ = 2 ** 48;
+export const isUnsent = (operation: Operation): boolean => operation.seq >= UNSENT_SEQ;
+
+export interface OperationRow {
+  seq: number;
+  id: string;
+  path: string;
+  author: string;
+  payload: string;
+}
+
+export const OPERATION_COLUMNS = 'seq, id, path, author, payload';
+
+export const toOperation = ({ seq, id, path, author, payload }: OperationRow): Operation =>
+  ({ seq, id, path, by: author, payload: JSON.parse(payload) }) as Operation;
+
+export const operationsTable = tableWriter<Operation>({
+  table: 'operations',
+  columns: ['seq', 'id', 'family', 'path', 'author', 'at', 'payload'],
+  keyWidth: 1,
+  row(operation) {
+    const { seq, id, path, by, payload } = operation;
+    const family = familyOf(operation);
+    return [seq, id, family === id ? null : family, path, by, actsAt(payload), JSON.stringify(payload)];
+  },
+});
+
+/** Every operation of these families, in log order. */
+export async function familyMembers(sql: Sql, familyIds: readonly string[]): Promise<Operation[]> {
+  if (familyIds.length === 0) return [];
+  const rows = await sql.all<OperationRow>(
+    `WITH wanted (name) AS MATERIALIZED ${LIST}
+     SELECT ${OPERATION_COLUMNS} FROM wanted CROSS JOIN operations ON id = name AND family IS NULL
+     UNION ALL
+     SELECT ${OPERATION_COLUMNS} FROM wanted CROSS JOIN operations ON family = name
+     ORDER BY seq`,
+    [JSON.stringify(familyIds)],
+  );
+  return rows.map(toOperation);
+}
+
+/** These records with everything else in their families, in log order. */
+export async function recordsWithFamilies(sql: Sql, ids: readonly string[]): Promise<Operation[]> {
+  if (ids.length === 0) return [];
+  const rows = await sql.all<{ family: string }>(
+    `SELECT DISTINCT COALESCE(family, id) AS family FROM operations WHERE id IN ${LIST}`,
+    [JSON.stringify(ids)],
+  );
+  return familyMembers(
+    sql,
+    rows.map((row) => row.family),
+  );
+}

@@ -1,0 +1,29 @@
+import { isLow } from '@/domain/low-stock';
+import type { Transaction } from '../database/database';
+import {
+  lowStockTable,
+  markWatched,
+  stockToReview,
+  type WatchedStock,
+} from '../database/repositories/low-stock';
+
+export type LowStockAlert = Pick<WatchedStock, 'productId' | 'branchId' | 'name' | 'unit' | 'qty'>;
+
+/** Brings the list of low stock up to date, and gives the crossings: products known before that have become low. */
+export async function reviewLowStock(
+  tx: Transaction,
+  branchIds: readonly string[],
+  productIds?: readonly string[],
+): Promise<LowStockAlert[]> {
+  if (productIds?.length === 0) return [];
+  const stock = await stockToReview(tx, branchIds, productIds);
+  const low = (row: WatchedStock) => isLow({ ...row, archived: row.archived === 1 }, row.qty);
+  const fallen = stock.filter((row) => !row.wasLow && low(row));
+  const risen = stock.filter((row) => row.wasLow && !low(row));
+
+  await lowStockTable.remove(tx, risen);
+  await lowStockTable.insert(tx, fallen);
+  await markWatched(tx, [...new Set(stock.filter((row) => !row.watched).map((row) => row.productId))]);
+  if (fallen.length + risen.length > 0) tx.announce('lowStock');
+  return fallen.filter((row) => row.watched);
+}

@@ -1,0 +1,135 @@
+import { accessKey, inBranch } from '@/domain/access';
+import { settingsFrom } from '@/domain/edits';
+import { SETTINGS_FAMILY, startingSettings, type BusinessSettings } from '@/domain/operations/settings';
+import type { Profile } from '@/domain/protocol';
+import { applyOperations, type OperationChanges } from '../database/apply-operations';
+import type { Database, Sql, Transaction } from '../database/database';
+import { Emitter, Observable } from '../database/observable';
+import { loadDeviceState, saveDeviceState, type DeviceState } from '../database/repositories/device-state';
+import { clearDownload } from '../database/repositories/download';
+import { forgetLowStock } from '../database/repositories/low-stock';
+import { familyMembers } from '../database/repositories/operations';
+import { pendingItems, requeueDelivered } from '../database/repositories/queue';
+import { reviewLowStock, type LowStockAlert } from './low-stock-review';
+
+/** The business that this device holds a copy of, as the signed-in member sees it. */
+export interface Workplace {
+  profile: Profile;
+  settings: BusinessSettings;
+}
+
+const loadSettings = async (sql: Sql, profile: Profile) =>
+  settingsFrom(startingSettings(profile.business), await familyMembers(sql, [SETTINGS_FAMILY]));
+
+/** Equal for two profiles exactly when one download serves both. */
+export const downloadKey = ({ business, epoch, access }: Profile): string =>
+  [business.id, business.currency, epoch, accessKey(access)].join(' ');
+
+export const wasRestored = (before: Profile | null, after: Profile): boolean =>
+  before?.business.id === after.business.id && before.epoch !== after.epoch;
+
+const watchedBranches = ({ branches, access }: Profile) =>
+  branches.filter((branch) => !branch.archived && inBranch(access, branch.id)).map((branch) => branch.id);
+
+/** The device's copy of one business. What it keeps in memory changes only when a transaction commits. */
+export class Replica {
+  readonly alerts = new Emitter<LowStockAlert[]>();
+
+  private constructor(
+    readonly db: Database,
+    public state: DeviceState,
+    readonly workplace: Observable<Workplace | null>,
+  ) {}
+
+  static async open(db: Database, newDeviceKey: () => string): Promise<Replica> {
+    return db.transaction(async (tx) => {
+      const saved = await loadDeviceState(tx);
+      const state: DeviceState = {
+        deviceKey: saved.deviceKey ?? newDeviceKey(),
+        receiptCounters: {},
+        profile: null,
+        cursor: null,
+        downloading: false,
+        clockOffset: 0,
+        clockFloor: 0,
+        lastSyncedAt: null,
+        ...saved,
+      };
+      if (!saved.deviceKey) await saveDeviceState(tx, { deviceKey: state.deviceKey });
+      const { profile } = state;
+      return new Replica(
+        db,
+        state,
+        new Observable(profile && { profile, settings: await loadSettings(tx, profile) }),
+      );
+    });
+  }
+
+  get profile(): Profile {
+    if (!this.state.profile) throw new Error('Nobody is signed in on this device.');
+    return this.state.profile;
+  }
+
+  async save(tx: Transaction, changes: Partial<DeviceState>): Promise<void> {
+    await saveDeviceState(tx, changes);
+    tx.onCommit(() => (this.state = { ...this.state, ...changes }));
+  }
+
+  /** Changes operations and what follows from them, and fires the low-stock alerts that this causes. */
+  async change(tx: Transaction, changes: OperationChanges): Promise<void> {
+    await this.review(tx, this.profile, await this.apply(tx, this.profile, changes));
+  }
+
+  /** The first half of `change`, for a caller that reviews low stock later. */
+  async apply(tx: Transaction, profile: Profile, changes: OperationChanges): Promise<string[]> {
+    const { put = [], remove = [] } = changes;
+    const products = await applyOperations(tx, changes, {
+      access: profile.access,
+      currency: profile.business.currency,
+    });
+    if ([put, remove].some((operations) => operations.some(({ path }) => path === 'settings'))) {
+      await this.publish(tx, profile);
+    }
+    return products;
+  }
+
+  async review(tx: Transaction, profile: Profile, productIds?: readonly string[]): Promise<void> {
+    const alerts = await reviewLowStock(tx, watchedBranches(profile), productIds);
+    if (alerts.length > 0) tx.onCommit(() => this.alerts.emit(alerts));
+  }
+
+  /** Takes on a profile. Starts the download anew if told to or if the old one does not serve it, and says whether it did. */
+  async adopt(tx: Transaction, profile: Profile, { anew = false } = {}): Promise<boolean> {
+    const before = this.state.profile;
+    const restarts = anew || !before || downloadKey(before) !== downloadKey(profile);
+    if (wasRestored(before, profile)) await requeueDelivered(tx);
+    if (restarts) {
+      await this.dropDownload(tx);
+      await this.apply(tx, profile, { put: await pendingItems(tx) });
+    } else if (watchedBranches(before).join() !== watchedBranches(profile).join()) {
+      // A new branch has nothing in stock, which is no reason for a thousand alerts.
+      await forgetLowStock(tx);
+      await this.review(tx, profile);
+    }
+    await this.save(tx, { profile });
+    await this.publish(tx, profile);
+    return restarts;
+  }
+
+  async dropDownload(tx: Transaction): Promise<void> {
+    await clearDownload(tx);
+    await this.save(tx, { cursor: null, downloading: true, lastSyncedAt: null });
+  }
+
+  async forgetProfile(tx: Transaction): Promise<void> {
+    await this.save(tx, { profile: null });
+    tx.onCommit(() => this.workplace.set(null));
+  }
+
+  private async publish(tx: Transaction, profile: Profile): Promise<void> {
+    const workplace = { profile, settings: await loadSettings(tx, profile) };
+    tx.onCommit(() => {
+      if (JSON.stringify(workplace) !== JSON.stringify(this.workplace.get())) this.workplace.set(workplace);
+    });
+  }
+}

@@ -1,0 +1,103 @@
+import { LIMITS } from '@/domain/limits';
+import type { Operation } from '@/domain/operations/registry';
+import type { SyncReply } from '@/domain/protocol';
+import {
+  countAttempt,
+  failedItems,
+  markFailed,
+  markSent,
+  pendingItems,
+  type FailedItem,
+} from '../database/repositories/queue';
+import type { Clock } from './clock';
+import type { Replica } from './replica';
+import { ServerError, UnreachableError, type ServerCall } from './server-calls';
+
+const asItem = ({ id, path, payload }: Operation) => ({ id, path, payload });
+
+/** Sends the queue in order. An item stays pending until a reply names it. */
+export class Sender {
+  private batchSize: number = LIMITS.batchItems;
+
+  constructor(
+    private readonly replica: Replica,
+    private readonly clock: Clock,
+  ) {}
+
+  async sendAll(call: ServerCall): Promise<void> {
+    const { db, profile } = this.replica;
+    const isOwn = (operation: Operation) => operation.by === profile.me.uid;
+    for (;;) {
+      const batch = await db.read((sql) => pendingItems(sql, this.batchSize));
+      const [first] = batch;
+      if (!first) return;
+      // After a restore the queue can hold an earlier member's items, which must not go out under this name.
+      const end = batch.findIndex((operation) => isOwn(operation) !== isOwn(first));
+      const run = end < 0 ? batch : batch.slice(0, end);
+      await this.attempt(run, () => (isOwn(first) ? this.send(call, run) : this.handIn(call, run)));
+    }
+  }
+
+  /** Gives the server everything that it has neither accepted nor held, to hold for the owner. */
+  async handInAll(call: ServerCall): Promise<void> {
+    for (;;) {
+      const batch = await this.replica.db.read(async (sql) => {
+        const refused = (await failedItems(sql)).filter((item) => !item.held).map((item) => item.operation);
+        const unsent = [...refused, ...(await pendingItems(sql, this.batchSize))];
+        return unsent.sort((a, b) => a.seq - b.seq).slice(0, this.batchSize);
+      });
+      if (batch.length === 0) return;
+      await this.attempt(batch, () => this.handIn(call, batch));
+    }
+  }
+
+  /** Halves the batch when it may have been too large for the server or the line, and grows it back on success. */
+  private async attempt(batch: readonly Operation[], deliver: () => Promise<void>): Promise<void> {
+    try {
+      await deliver();
+      this.batchSize = Math.min(LIMITS.batchItems, Math.ceil(this.batchSize * 1.5));
+    } catch (error) {
+      const tooLarge = error instanceof ServerError && error.status === 413;
+      if (tooLarge || error instanceof UnreachableError) this.batchSize = Math.ceil(batch.length / 2);
+      if (tooLarge && batch.length > 1) return;
+      await this.replica.db.transaction((tx) => countAttempt(tx, batch));
+      throw error;
+    }
+  }
+
+  private async send(call: ServerCall, batch: readonly Operation[]): Promise<void> {
+    const reply = await call<Partial<SyncReply> | null>('POST', '/sync', batch.map(asItem));
+    const results = new Map(
+      Array.isArray(reply?.results) ? reply.results.map((result) => [result.id, result]) : [],
+    );
+    const sent: { operation: Operation; loggedSeq: number }[] = [];
+    const failed: FailedItem[] = [];
+    for (const operation of batch) {
+      const result = results.get(operation.id);
+      if (result?.status === 'accepted') sent.push({ operation, loggedSeq: result.seq });
+      else if (result)
+        failed.push({
+          operation,
+          code: result.code,
+          message: result.message,
+          held: result.status === 'held',
+        });
+    }
+    if (sent.length + failed.length === 0 || reply?.serverTime === undefined) throw new ServerError(200);
+
+    this.clock.heardFromServer(reply.serverTime);
+    await this.replica.db.transaction(async (tx) => {
+      await markSent(tx, sent, this.clock.now());
+      await markFailed(tx, failed);
+      if (failed.length > 0) await this.replica.change(tx, { remove: failed.map((item) => item.operation) });
+    });
+  }
+
+  private async handIn(call: ServerCall, batch: readonly Operation[]): Promise<void> {
+    const items = batch.map((operation) => ({ ...asItem(operation), author: operation.by }));
+    const reply = await call<{ held?: number } | null>('POST', '/sync/hand-in', { items });
+    if (reply?.held === undefined) throw new ServerError(200);
+    const sent = batch.map((operation) => ({ operation, loggedSeq: 0 }));
+    await this.replica.db.transaction((tx) => markSent(tx, sent, this.clock.now()));
+  }
+}

@@ -1,0 +1,54 @@
+import { MEMBER_DEACTIVATED, type Failure } from '@/domain/protocol';
+import type { ServerRequest, Transport } from '../ports';
+
+/** No reply came: no network, no server, or too slow. */
+export class UnreachableError extends Error {
+  constructor(cause: unknown) {
+    super('The server cannot be reached. Check the connection and try again.', { cause });
+    this.name = 'UnreachableError';
+  }
+}
+
+/** A reply other than the one asked for. `code` is set only if it came from our server, not from a proxy. */
+export class ServerError extends Error {
+  readonly code?: string;
+  readonly field?: string;
+
+  constructor(
+    readonly status: number,
+    body?: unknown,
+  ) {
+    const failure = (typeof body === 'object' && body !== null ? body : {}) as Partial<Failure>;
+    super(failure.message ?? `The server gave an unexpected answer (${status}). Try again later.`);
+    this.name = 'ServerError';
+    this.code = failure.code;
+    this.field = failure.field;
+  }
+}
+
+export const isDeactivation = (error: unknown): boolean =>
+  error instanceof ServerError && error.code === MEMBER_DEACTIVATED;
+
+export const isTokenRefused = (error: unknown): boolean =>
+  error instanceof ServerError && error.status === 401 && error.code !== undefined;
+
+export const isConnectionFault = (error: unknown): boolean =>
+  error instanceof UnreachableError || error instanceof ServerError;
+
+export type ServerCall = <Reply>(
+  method: ServerRequest['method'],
+  path: string,
+  body?: unknown,
+) => Promise<Reply>;
+
+export const callsWith =
+  (transport: Transport, token?: string): ServerCall =>
+  async <Reply>(method: ServerRequest['method'], path: string, body?: unknown) => {
+    const reply = await transport({ method, path, token, body }).catch((cause: unknown) => {
+      throw new UnreachableError(cause);
+    });
+    // A hotspot's sign-in page answers 200 too, but not with JSON.
+    const succeeded = reply.status === 204 || (reply.status < 300 && reply.body !== undefined);
+    if (!succeeded) throw new ServerError(reply.status, reply.body);
+    return reply.body as Reply;
+  };
