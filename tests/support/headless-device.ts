@@ -1,0 +1,99 @@
+import { inviteMember, listStaff, saveRole } from '@/services/business/administration';
+import { openApp } from '@/services/business/open-app';
+import type { Shop } from '@/services/business/shop';
+import { acceptInvite, createBusiness, enterBusiness, signIn } from '@/services/business/sign-in';
+import type { Transport } from '@/services/ports';
+import { httpTransport } from '@/services/sync/http-transport';
+import { nodeDriver } from './node-driver';
+
+export const PASSWORD = 'a long enough password';
+
+export function memoryStore() {
+  const items = new Map();
+  return {
+    getItem: async (key) => items.get(key) ?? null,
+    setItem: async (key, value) => void items.set(key, value),
+    removeItem: async (key) => void items.delete(key),
+  };
+}
+
+export interface DeviceOptions {
+  /** A server's address, or a transport that leads to one. */
+  server: string | Transport;
+  /** Needed for `restart`; without it the database is in memory. */
+  file?: string;
+  now?: () => number;
+  random?: () => number;
+}
+
+/** The app without its screens: the same services, SQL and sync code. It syncs only when told to. */
+export class HeadlessDevice {
+  shop!: Shop;
+  online = true;
+  /** Makes the server commit the next send, and drops its reply. */
+  losesNextReply = false;
+  readonly alerts = [];
+  private readonly store = memoryStore();
+
+  private constructor(private readonly options: DeviceOptions) {}
+
+  static async open(options: DeviceOptions) {
+    const device = new HeadlessDevice(options);
+    await device.start();
+    return device;
+  }
+
+  private async start() {
+    const { server, file, now = Date.now, random = Math.random } = this.options;
+    const reach = typeof server === 'string' ? httpTransport(() => server) : server;
+    const transport = async (request) => {
+      if (!this.online) throw new Error('offline');
+      const reply = await reach(request);
+      if (!this.losesNextReply || request.path !== '/sync') return reply;
+      this.losesNextReply = false;
+      throw new Error('reply lost');
+    };
+    this.shop = await openApp({ driver: nodeDriver(file), store: this.store, transport, now, random });
+    this.shop.replica.alerts.subscribe((alerts) => this.alerts.push(...alerts));
+  }
+
+  /** Sends the queue and pulls. Resolves to whether it got through. */
+  sync() {
+    return this.shop.session.sync.syncNow();
+  }
+
+  async restart() {
+    await this.close();
+    await this.start();
+  }
+
+  close() {
+    return this.shop.close();
+  }
+
+  /** Creates an account and its business. */
+  async found({ email = 'owner@example.com', displayName = 'Owner', ...business } = {}) {
+    const account = await signIn(this.shop, { email, password: PASSWORD, displayName });
+    const defaults = { name: 'Duka', currency: 'TZS', timeZone: 'Africa/Dar_es_Salaam', branchName: 'Main' };
+    await createBusiness(this.shop, account, { ...defaults, ...business });
+    await this.sync();
+    return this;
+  }
+
+  /** Signs in to the member's first business, or with an invite code to the one that it is for. */
+  async signIn(email, { code = undefined, displayName = email.split('@')[0], password = PASSWORD } = {}) {
+    const account = await signIn(this.shop, { email, password, displayName });
+    const membership = code ? await acceptInvite(this.shop, account, code) : account.memberships[0];
+    await enterBusiness(this.shop, account, membership.businessId);
+    await this.sync();
+    return this;
+  }
+
+  /** Invites someone to a starting role, or to a new role of the given permissions. Gives `{uid, code}`. */
+  async invite(email, { role = 'Cashier', permissions = undefined, branchIds = ['A'] } = {}) {
+    const { id: roleId } = permissions
+      ? await saveRole(this.shop, undefined, { name: `Role of ${email}`, permissions })
+      : (await listStaff(this.shop)).roles.find(({ name }) => name === role);
+    return inviteMember(this.shop, { email, roleId, branchIds });
+  }
+}
