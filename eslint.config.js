@@ -30,9 +30,13 @@ const zones = [
   ),
   forbid(
     'services/device',
-    ['app', 'components', 'hooks', 'contexts', 'services/business', 'services/sync'],
+    ['app', 'components', 'hooks', 'contexts', 'services/business'],
     'Device services know nothing of the screens or the business.',
   ),
+  forbid('services/device', 'services/sync', 'Device services only supply the connection.', [
+    './http-transport.ts',
+    './nudges.ts',
+  ]),
   forbid('services/device', 'services/database', 'Device services only supply the driver.', ['./driver.ts']),
   forbid(appCode, ['server', ...tooling], 'The app does not contain the server or the tooling.'),
   forbid(

@@ -1,0 +1,29 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import type { Ports } from '../ports';
+import { httpTransport } from '../sync/http-transport';
+import { socketNudges } from '../sync/nudges';
+import { keepAppOffline } from './app-copy';
+import { watchForeground, watchNetwork } from './connection';
+import { openDeviceDatabase } from './open-database';
+import { secureRandom } from './random';
+import { serverAddress } from './server-address';
+
+/**
+ * All that `openApp` needs from this phone or browser. While another tab has the database it calls
+ * `onOtherTab` and waits. It may reject with one of `storage-errors.ts`.
+ */
+export async function openDevicePorts(onOtherTab?: () => void): Promise<Ports> {
+  await Promise.all([keepAppOffline(), serverAddress.get()]);
+  return {
+    driver: await openDeviceDatabase(onOtherTab),
+    store: AsyncStorage,
+    transport: httpTransport(serverAddress.current),
+    now: Date.now,
+    random: secureRandom,
+    signals: {
+      onNetwork: watchNetwork,
+      onForeground: watchForeground,
+      onNudge: socketNudges(serverAddress.current),
+    },
+  };
+}
