@@ -9,8 +9,8 @@ export const withoutFormulaGuard = (cell: string): string =>
 
 /** Spreadsheets drop leading zeros and round long numbers, unless an apostrophe comes first. */
 export const guardedCode = (code: string): string =>
-  /^(?:0\d+|\d{12,}|\d+(?:[.,]\d+)?e\+?\d+|'+\d.*)$/is.test(code) ? `'${code}` : code;
+  /^(?:0\d+|\d{12,}|\d+\.0|\d+(?:[.,]\d+)?e\+?\d+|'+\d.*)$/is.test(code) ? `'${code}` : code;
 
-/** Also reads `="0012"`, which other programs write for the same reason. */
+/** Also reads `="0012"`, which other programs write for the same reason, and `12.0`, which was once a number. */
 export const withoutCodeGuard = (cell: string): string =>
-  cell.replace(/^'(?='*\d)/, '').replace(/^="(\d+)"$/, '$1');
+  cell.replace(/^'(?='*\d)|^="(\d+)"$|^(\d+)\.0$/, '$1$2');

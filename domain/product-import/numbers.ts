@@ -16,7 +16,8 @@ const NEGATIVE = /^[-−] ?(.+)$|^\((.+)\)$|^(.+\d)-$/;
 /** A cell without its sign and currency marks. */
 function bare(cell: string, currency: string): { negative: boolean; digits: string } {
   if (/^[\d.,]*$/.test(cell) || cell.length > MAX_LENGTH) return { negative: false, digits: cell };
-  const unmarked = withoutCurrencyMarks(cell, currency);
+  const narrow = cell.replace(/[０-９．，]/g, (wide) => wide.normalize('NFKC'));
+  const unmarked = withoutCurrencyMarks(narrow, currency);
   const unsigned = NEGATIVE.exec(unmarked)?.slice(1).join('');
   return {
     negative: unsigned !== undefined,
