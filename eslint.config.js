@@ -9,8 +9,7 @@ const layers = [
   ['hooks', 'contexts'],
   ['services/business'],
   ['services/sync'],
-  ['services/database'],
-  ['services/ports.ts'],
+  ['services/database', 'services/ports.ts'],
   ['theme', 'utils'],
   ['domain'],
 ];
