@@ -4,6 +4,8 @@ declare global {
   namespace ReactNavigation {
     interface RootParamList {
       Purchases: undefined;
+      PurchaseForm:
+        { isReturn?: boolean; supplierId?: string; productId?: string; again?: string } | undefined;
     }
   }
 }
