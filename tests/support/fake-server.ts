@@ -96,6 +96,14 @@ export class FakeServer {
     const operations = this.log.slice(since, since + Number(query.get('limit')));
     const through = since + operations.length;
     const head = this.log.length;
-    return { reset: false, profile: this.profile, operations, cursor: `${through}`, more: through < head, through, head };
+    return {
+      reset: false,
+      profile: this.profile,
+      operations,
+      cursor: `${through}`,
+      more: through < head,
+      through,
+      head,
+    };
   }
 }

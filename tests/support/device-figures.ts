@@ -1,0 +1,39 @@
+import { can } from '@/domain/access';
+import { METHODS } from '@/domain/methods';
+import { moneyBalances, moneyFlow } from '@/services/business/money-figures';
+import { ALL_BRANCHES, branchesIn } from '@/services/business/shop';
+import { profitFigures, salesFigures } from '@/services/business/trade-figures';
+import { productsById } from '@/services/database/repositories/products';
+import { withoutZeros } from './recompute';
+
+/** What a device holds, in the shape of `recompute`. */
+export async function deviceFigures(shop) {
+  const { access } = shop.replica.profile;
+  const all = (query) => shop.db.read((sql) => sql.all(query));
+  const totals = async (query) => withoutZeros(Object.fromEntries((await all(query)).map(Object.values)));
+  const productIds = (await all('SELECT id FROM products')).map(({ id }) => id);
+  const products = await shop.db.read((sql) => productsById(sql, productIds, []));
+
+  const money = {};
+  const overShort = {};
+  for (const scope of branchesIn(shop, ALL_BRANCHES)) {
+    const [balances, flow] = [await moneyBalances(shop, scope), await moneyFlow(shop, { scope })];
+    for (const method of METHODS) {
+      money[`${scope} ${method}`] = balances[method];
+      overShort[`${scope} ${method}`] = flow[method].overShort;
+    }
+  }
+  const { profit, costUnknown } = await profitFigures(shop, { scope: ALL_BRANCHES });
+
+  return {
+    products: Object.fromEntries(
+      products.map(({ id, name, price, archived, cost }) => [id, { name, price, archived, cost }]),
+    ),
+    stock: await totals("SELECT product_id || ' ' || branch_id, balance FROM stock_levels"),
+    debts: await totals('SELECT contact_id, balance FROM contact_balances'),
+    money: withoutZeros(money),
+    overShort: withoutZeros(overShort),
+    sales: await salesFigures(shop, { scope: ALL_BRANCHES }),
+    profit: can(access, 'view_cost') && can(access, 'view_reports') ? { profit, costUnknown } : null,
+  };
+}
