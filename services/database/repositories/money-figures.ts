@@ -15,6 +15,8 @@ export function balancesByMethod(
   );
 }
 
+export const IN_AND_OUT = 'SUM(MAX(change, 0)) AS "in", SUM(MAX(-change, 0)) AS out';
+
 export interface MoneyMoved {
   method: Method;
   source: Path;
@@ -25,9 +27,28 @@ export interface MoneyMoved {
 /** Money in and out during a span, by method and kind of record. */
 export function moneyMoved(sql: Sql, branchIds: readonly string[], span: TimeSpan): Promise<MoneyMoved[]> {
   return sql.all<MoneyMoved>(
-    `SELECT method, source, SUM(MAX(change, 0)) AS "in", SUM(MAX(-change, 0)) AS out FROM money_entries
+    `SELECT method, source, ${IN_AND_OUT} FROM money_entries
      WHERE branch_id IN ${LIST} AND method IN ${LIST} AND at >= ? AND at < ?
      GROUP BY method, source`,
     [JSON.stringify(branchIds), JSON.stringify(METHODS), span.start, span.end],
+  );
+}
+
+/** The same for each of several spans. `span` is its position in the list. */
+export function moneyMovedBySpan(
+  sql: Sql,
+  branchIds: readonly string[],
+  spans: readonly TimeSpan[],
+): Promise<(MoneyMoved & { span: number })[]> {
+  return sql.all(
+    `SELECT span.key AS span, method, source, ${IN_AND_OUT}
+     FROM json_each(?) AS span CROSS JOIN money_entries
+       ON branch_id IN ${LIST} AND method IN ${LIST} AND at >= span.value ->> 0 AND at < span.value ->> 1
+     GROUP BY span.key, method, source`,
+    [
+      JSON.stringify(spans.map(({ start, end }) => [start, end])),
+      JSON.stringify(branchIds),
+      JSON.stringify(METHODS),
+    ],
   );
 }

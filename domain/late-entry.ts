@@ -1,0 +1,46 @@
+import type { Instant } from './calendar';
+import type { Method } from './methods';
+import { actsAt, type Operation } from './operations/registry';
+
+/** A cash-up or stock count that a late record must stand before or after. A long count lasts from `first` to `last`. */
+export interface Counting {
+  id: string;
+  path: 'cash_up' | 'count';
+  first: Instant;
+  last: Instant;
+}
+
+/** What a record changes, and so which countings concern it. */
+export interface Touched {
+  methods?: readonly Method[];
+  productIds?: readonly string[];
+}
+
+export function countingOf(
+  operation: Operation,
+  { methods = [], productIds = [] }: Touched,
+): Counting | undefined {
+  const { id, path, payload } = operation;
+  const at = actsAt(payload);
+  if (path === 'cash_up') {
+    return payload.rows.some((row) => methods.includes(row.method))
+      ? { id, path, first: at, last: at }
+      : undefined;
+  }
+  if (path !== 'count') return undefined;
+  const times = payload.lines
+    .filter((line) => productIds.includes(line.productId))
+    .map((line) => Math.min(line.at ?? at, at));
+  return times.length > 0 ? { id, path, first: Math.min(...times), last: Math.max(...times) } : undefined;
+}
+
+export type Side = 'before' | 'after';
+
+/** A new record at the very time of a counting comes later in the log, and so after it. */
+export function sideOf(at: Instant, { first, last }: Counting): Side | undefined {
+  if (at < first) return 'before';
+  return at >= last ? 'after' : undefined;
+}
+
+export const timeOnSide = (side: Side, { first, last }: Counting): Instant =>
+  side === 'before' ? first - 1 : last;

@@ -1,0 +1,52 @@
+import { sum, type Money } from './money';
+import { isCashFlow } from './operations/record-kinds';
+
+export interface InAndOut {
+  in: Money;
+  out: Money;
+}
+
+export const netOf = (moved: InAndOut): Money => moved.in - moved.out;
+
+/** How a balance changed: opening + in − out + moves + overShort = closing. */
+export interface Flow {
+  /** Cash flow. */
+  in: Money;
+  out: Money;
+  /** The part of `out` that voids paid back. */
+  reversed: Money;
+  /** What moves added, less what they took. */
+  moves: Money;
+  /** Over is positive, and short is negative. */
+  overShort: Money;
+}
+
+export function flowOf(moved: readonly (InAndOut & { source: string })[]): Flow {
+  const trade = moved.filter((row) => isCashFlow(row.source));
+  const from = (source: string) => moved.filter((row) => row.source === source);
+  return {
+    in: sum(trade, (row) => row.in),
+    out: sum(trade, (row) => row.out),
+    reversed: sum(from('void'), (row) => row.out),
+    moves: sum(from('move'), netOf),
+    overShort: sum(from('cash_up'), netOf),
+  };
+}
+
+export interface Subtotal<Key> extends InAndOut {
+  key: Key;
+}
+
+/** Adds up rows that share a key. The most money in comes first, and the most money out last. */
+export function subtotalsBy<Row extends InAndOut, Key>(
+  rows: readonly Row[],
+  keyOf: (row: Row) => Key,
+): Subtotal<Key>[] {
+  const subtotals = new Map<Key, Subtotal<Key>>();
+  for (const row of rows) {
+    const key = keyOf(row);
+    const before = subtotals.get(key) ?? { in: 0, out: 0 };
+    subtotals.set(key, { key, in: before.in + row.in, out: before.out + row.out });
+  }
+  return [...subtotals.values()].sort((a, b) => netOf(b) - netOf(a));
+}
