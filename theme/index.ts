@@ -32,7 +32,7 @@ export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 20, xxl: 24, xxxl: 32 }
 
 export const radius = { small: 6, card: 10, large: 14, sheet: 20, round: 999 } as const;
 
-export const sizes = { target: 44, control: 48, rail: 216, railCompact: 88, dialog: 480 } as const;
+export const sizes = { target: 44, control: 48, rail: 232, dialog: 480 } as const;
 
 /** The widest that a page's column grows. */
 export const pageWidths = { narrow: 640, regular: 880, wide: 1280 } as const;

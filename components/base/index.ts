@@ -7,6 +7,7 @@ export { DateInput } from './date-input';
 export { Dialog } from './dialog';
 export { FigureTile } from './figure-tile';
 export { Icon, IconDisc, type IconName } from './icon';
+export { InBranch } from './in-branch';
 export { Input, SearchBox, type InputProps } from './input';
 export { Columns, Divided, Divider, Grid, Row, Stack } from './layout';
 export { Notice, type NoticeProps } from './notice';

@@ -77,9 +77,9 @@ export function Grid({
 export const Divider = () => <View style={styles.divider} />;
 
 /** Draws a line between its children. */
-export function Divided({ children }: { children: ReactNode }) {
+export function Divided({ children, ...rest }: ViewProps) {
   return (
-    <View>
+    <View {...rest}>
       {Children.toArray(children).map((child, index) => (
         <Fragment key={(child as { key?: string }).key ?? index}>
           {index > 0 && <Divider />}

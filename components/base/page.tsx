@@ -1,17 +1,22 @@
 import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import type { BranchMode } from '@/contexts/branch';
 import { useNav } from '@/hooks/use-nav';
 import { useScreenWidth } from '@/hooks/use-screen-width';
 import { colors, pageWidths, radius, space } from '@/theme';
 import { common } from '@/utils/wording/common';
+import { BranchSwitcher } from './branch-switcher';
 import { IconButton } from './button';
 import { cardSurface } from './card';
 import { Row, Stack } from './layout';
+import { SyncBanner } from './sync-banner';
 import { Heading } from './text';
 
 export interface PageProps {
   title: string;
+  /** Shows the branch switcher. Give `useBranch` the same mode. */
+  branch?: BranchMode;
   /** Icon buttons at the header's right. */
   actions?: ReactNode;
   /** Stays in view above the content: a search box, segments. */
@@ -27,6 +32,7 @@ export interface PageProps {
 /** The shell of every screen. */
 export function Page({
   title,
+  branch,
   actions,
   toolbar,
   footer,
@@ -67,7 +73,9 @@ export function Page({
               {title}
             </Heading>
             {actions}
+            {branch && <BranchSwitcher mode={branch} />}
           </Row>
+          <SyncBanner />
           {toolbar}
         </Stack>
         {scroll ? (

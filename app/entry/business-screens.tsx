@@ -1,0 +1,122 @@
+import { DateTime } from 'luxon';
+import type { ReactNode } from 'react';
+import { Divided, ListRow, LoadingState } from '@/components/base';
+import { EntryPage } from '@/components/entry/entry-page';
+import { SaveBar, TextField } from '@/components/form';
+import { useShop } from '@/contexts/shop';
+import { DEFAULT_CURRENCY } from '@/domain/currency';
+import * as fields from '@/domain/fields';
+import { requests, type Membership, type SessionReply } from '@/domain/protocol';
+import { useAction } from '@/hooks/use-action';
+import { useRecordForm } from '@/hooks/use-record-form';
+import { acceptInvite, createBusiness, enterBusiness } from '@/services/business/sign-in';
+import { space } from '@/theme';
+import { entryWords } from '@/utils/wording/entry';
+
+interface StepProps {
+  account: SessionReply;
+  links: ReactNode;
+}
+
+export function ChooseBusinessScreen({ account, links }: StepProps) {
+  const shop = useShop();
+  const enter = useAction((businessId: string) => enterBusiness(shop, account, businessId));
+  return (
+    <EntryPage title={entryWords.chooseTitle} links={links}>
+      {enter.busy ? (
+        <LoadingState />
+      ) : (
+        <Divided style={{ marginHorizontal: -space.lg }}>
+          {account.memberships.map(({ businessId, businessName, role }) => (
+            <ListRow
+              key={businessId}
+              icon="storefront-outline"
+              title={businessName}
+              detail={role}
+              onPress={() => enter.run(businessId)}
+            />
+          ))}
+        </Divided>
+      )}
+    </EntryPage>
+  );
+}
+
+export function JoinScreen({
+  account,
+  links,
+  onJoined,
+}: StepProps & { onJoined: (joined: Membership) => void }) {
+  const shop = useShop();
+  const form = useRecordForm({
+    defaults: { code: '' },
+    async save({ code }) {
+      // The code works once. If entering then fails, the business can still be chosen.
+      const joined = await acceptInvite(shop, account, code);
+      await enterBusiness(shop, account, joined.businessId).catch(() => onJoined(joined));
+    },
+  });
+  const names = account.invites.map(({ businessName }) => businessName);
+  return (
+    <EntryPage
+      title={entryWords.joinTitle}
+      message={names.length > 0 ? entryWords.invitedBy(names) : entryWords.joinHelp}
+      links={links}
+    >
+      <TextField
+        form={form}
+        name="code"
+        label={entryWords.inviteCode}
+        schema={requests.acceptInvite.shape.code}
+        autoCapitalize="characters"
+        autoCorrect={false}
+        autoFocus
+      />
+      <SaveBar form={form} submitLabel={entryWords.join} />
+    </EntryPage>
+  );
+}
+
+const currencyCode = (typed: string) => typed.trim().toUpperCase();
+
+export function CreateBusinessScreen({ account, links }: StepProps) {
+  const shop = useShop();
+  const form = useRecordForm({
+    defaults: { name: '', currency: DEFAULT_CURRENCY, branchName: entryWords.firstBranch },
+    save: (typed) =>
+      createBusiness(shop, account, {
+        ...typed,
+        currency: currencyCode(typed.currency),
+        timeZone: DateTime.local().zoneName,
+      }),
+  });
+  return (
+    <EntryPage title={entryWords.createTitle} message={entryWords.createHelp} links={links}>
+      <TextField
+        form={form}
+        name="name"
+        label={entryWords.businessName}
+        schema={fields.name}
+        autoCapitalize="words"
+        autoFocus
+      />
+      <TextField
+        form={form}
+        name="currency"
+        label={entryWords.currency}
+        hint={entryWords.currencyHint}
+        check={(typed) => void fields.parseFields(fields.currency, currencyCode(typed))}
+        autoCapitalize="characters"
+        autoCorrect={false}
+      />
+      <TextField
+        form={form}
+        name="branchName"
+        label={entryWords.branchName}
+        schema={fields.name}
+        autoCapitalize="words"
+      />
+      <SaveBar form={form} submitLabel={entryWords.create} />
+    </EntryPage>
+  );
+}

@@ -1,0 +1,97 @@
+import { useState } from 'react';
+import { Button, Notice } from '@/components/base';
+import { EntryPage } from '@/components/entry/entry-page';
+import { PasswordField, SaveBar, TextField } from '@/components/form';
+import { useShop } from '@/contexts/shop';
+import * as fields from '@/domain/fields';
+import { NAME_REQUIRED, requests, type SessionReply } from '@/domain/protocol';
+import { useRecordForm } from '@/hooks/use-record-form';
+import type { SignedOutReason } from '@/services/business/credentials';
+import { signIn } from '@/services/business/sign-in';
+import { ServerError } from '@/services/sync/server-calls';
+import { entryWords } from '@/utils/wording/entry';
+
+export const emailInput = {
+  label: entryWords.email,
+  schema: requests.session.shape.email,
+  inputMode: 'email',
+  autoComplete: 'email',
+  autoCapitalize: 'none',
+  autoCorrect: false,
+} as const;
+
+interface SignInProps {
+  reason?: SignedOutReason;
+  onAccount: (account: SessionReply) => Promise<void>;
+  onReset: () => void;
+  /** Given where the server's address can be changed. */
+  server?: { address: string; onChange: () => void };
+}
+
+export function SignInScreen({ reason, onAccount, onReset, server }: SignInProps) {
+  const shop = useShop();
+  const [unknownEmail, setUnknownEmail] = useState<string>();
+  const form = useRecordForm({
+    defaults: {
+      email: (reason === 'expired' && shop.replica.state.profile?.me.email) || '',
+      password: '',
+      displayName: '',
+    },
+    async save({ email, password, displayName }) {
+      try {
+        const name = email === unknownEmail ? { displayName } : {};
+        await onAccount(await signIn(shop, { email, password, ...name }));
+      } catch (error) {
+        if (!(error instanceof ServerError && error.code === NAME_REQUIRED)) throw error;
+        setUnknownEmail(email);
+      }
+    },
+  });
+  const isNew = form.watch('email') === unknownEmail;
+  const locked = reason === 'expired';
+  return (
+    <EntryPage
+      title={locked ? entryWords.lockedTitle : entryWords.signIn}
+      message={
+        locked ? entryWords.lockedHelp : reason === 'switching' ? entryWords.switching : entryWords.signInHelp
+      }
+      links={
+        <>
+          <Button compact variant="quiet" label={entryWords.haveResetCode} onPress={onReset} />
+          {server && (
+            <Button
+              compact
+              variant="quiet"
+              label={entryWords.changeServer(server.address)}
+              onPress={server.onChange}
+            />
+          )}
+        </>
+      }
+    >
+      {reason === 'deactivated' && <Notice kind="warning" message={entryWords.deactivated} />}
+      <TextField form={form} name="email" {...emailInput} onSubmitEditing={() => form.setFocus('password')} />
+      <PasswordField
+        form={form}
+        name="password"
+        label={entryWords.password}
+        schema={requests.session.shape.password}
+        autoComplete={isNew ? 'new-password' : 'current-password'}
+      />
+      {isNew && (
+        <>
+          <Notice message={entryWords.newAccount} />
+          <TextField
+            form={form}
+            name="displayName"
+            label={entryWords.yourName}
+            schema={fields.name}
+            autoComplete="name"
+            autoFocus
+          />
+        </>
+      )}
+      <SaveBar form={form} submitLabel={entryWords.signIn} />
+    </EntryPage>
+  );
+}

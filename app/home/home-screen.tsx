@@ -1,0 +1,57 @@
+import { Button, Card, Columns, Grid, LineGraph, Loaded, Page } from '@/components/base';
+import { RecentSales } from '@/components/home/recent-sales';
+import { TodayTiles } from '@/components/home/today-tiles';
+import { useBranch } from '@/contexts/branch';
+import { useMayOpen } from '@/contexts/may-open';
+import { useLiveQuery } from '@/hooks/use-live-query';
+import { useNav } from '@/hooks/use-nav';
+import { homeFigures } from '@/services/business/home';
+import { formatWeekday } from '@/utils/format';
+import { homeWords } from '@/utils/wording/home';
+import { menuWords, shellWords } from '@/utils/wording/shell';
+
+const shortcuts = [
+  { screen: 'Products', icon: 'cube' },
+  { screen: 'Contacts', icon: 'people' },
+  { screen: 'Reports', icon: 'bar-chart' },
+] as const;
+
+export function HomeScreen() {
+  const nav = useNav();
+  const mayOpen = useMayOpen();
+  const { scope } = useBranch();
+  const figures = useLiveQuery(['home', scope], ['documents', 'lowStock', 'debts', 'contacts'], (shop) =>
+    homeFigures(shop, scope),
+  );
+  const week = figures.data?.week.map(({ day, salesTotal }) => ({
+    label: formatWeekday(day),
+    value: salesTotal,
+  }));
+  return (
+    <Page title={shellWords.tabs.Home} branch="view" width="wide">
+      <Loaded query={figures}>{(today) => <TodayTiles figures={today} />}</Loaded>
+      <Grid>
+        {mayOpen('Sell') && (
+          <Button icon="add-circle" label={homeWords.newSale} onPress={() => nav.openTab('Sell')} />
+        )}
+        {shortcuts
+          .filter(({ screen }) => mayOpen(screen))
+          .map(({ screen, icon }) => (
+            <Button
+              key={screen}
+              variant="secondary"
+              icon={icon}
+              label={menuWords[screen].title}
+              onPress={() => nav.navigate(screen)}
+            />
+          ))}
+      </Grid>
+      <Columns>
+        <Card title={homeWords.week}>
+          <LineGraph label={homeWords.week} points={week ?? []} />
+        </Card>
+        {mayOpen('Sales') && <RecentSales scope={scope} />}
+      </Columns>
+    </Page>
+  );
+}

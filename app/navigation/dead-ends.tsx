@@ -1,0 +1,73 @@
+import { Component, type ReactNode } from 'react';
+import { Card, EmptyState, Page, type IconName } from '@/components/base';
+import { useMayOpen } from '@/contexts/may-open';
+import { useNav, type ScreenName, type TabName } from '@/hooks/use-nav';
+import { messageOf } from '@/utils/errors';
+import { common } from '@/utils/wording/common';
+import { shellWords } from '@/utils/wording/shell';
+
+interface DeadEndProps {
+  heading: string;
+  icon: IconName;
+  title: string;
+  message: string;
+  onRetry?: () => void;
+}
+
+function DeadEnd({ heading, onRetry, ...state }: DeadEndProps) {
+  const nav = useNav();
+  const home = { label: shellWords.goHome, onPress: () => nav.openTab('Home') };
+  return (
+    <Page title={heading}>
+      <Card flush>
+        <EmptyState
+          {...state}
+          tone="grey"
+          action={onRetry ? { label: common.tryAgain, onPress: onRetry } : home}
+        />
+      </Card>
+    </Page>
+  );
+}
+
+export const NotFoundScreen = () => (
+  <DeadEnd
+    heading={shellWords.notFound}
+    icon="compass-outline"
+    title={shellWords.notFoundTitle}
+    message={shellWords.notFoundHelp}
+  />
+);
+
+class CrashBoundary extends Component<{ children: ReactNode }, { error?: unknown }> {
+  override state: { error?: unknown } = {};
+
+  static getDerivedStateFromError = (error: unknown) => ({ error });
+
+  override render() {
+    if (this.state.error === undefined) return this.props.children;
+    return (
+      <DeadEnd
+        heading={shellWords.crashed}
+        icon="alert-circle-outline"
+        title={shellWords.crashedHelp}
+        message={messageOf(this.state.error)}
+        onRetry={() => this.setState({ error: undefined })}
+      />
+    );
+  }
+}
+
+/** Stands around every screen: it keeps out those who may not open it, and contains a crash. */
+export function ScreenGate({ name, children }: { name: ScreenName | TabName; children: ReactNode }) {
+  const mayOpen = useMayOpen();
+  if (mayOpen(name)) return <CrashBoundary>{children}</CrashBoundary>;
+  return (
+    <DeadEnd
+      heading={shellWords.notAllowed}
+      icon="lock-closed-outline"
+      title={shellWords.notAllowedTitle}
+      message={shellWords.notAllowedHelp}
+    />
+  );
+}

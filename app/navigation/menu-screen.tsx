@@ -1,0 +1,32 @@
+import { useRoute } from '@react-navigation/native';
+import { Badge, Grid, MenuRow, Page } from '@/components/base';
+import { useMayOpen } from '@/contexts/may-open';
+import { useNav, type TabName } from '@/hooks/use-nav';
+import { menuWords, shellWords } from '@/utils/wording/shell';
+import { menus } from './menus';
+import { useMenuBadges } from './use-menu-badges';
+
+/** The Records and More tabs. */
+export function MenuScreen() {
+  const tab = useRoute().name as TabName;
+  const nav = useNav();
+  const mayOpen = useMayOpen();
+  const badges = useMenuBadges();
+  return (
+    <Page title={shellWords.tabs[tab]} branch="view" width="wide">
+      <Grid phone={1} wide={2}>
+        {menus[tab]
+          ?.filter(({ screen }) => mayOpen(screen))
+          .map(({ screen, ...look }) => (
+            <MenuRow
+              key={screen}
+              {...look}
+              {...menuWords[screen]}
+              badge={badges[screen] && <Badge {...badges[screen]} />}
+              onPress={() => nav.navigate(screen)}
+            />
+          ))}
+      </Grid>
+    </Page>
+  );
+}

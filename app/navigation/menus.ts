@@ -1,0 +1,34 @@
+import type { IconName } from '@/components/base';
+import type { TabName } from '@/hooks/use-nav';
+import type { Tone } from '@/theme';
+import type { menuWords } from '@/utils/wording/shell';
+
+export interface MenuEntry {
+  screen: keyof typeof menuWords;
+  icon: IconName;
+  tone: Tone;
+}
+
+export const tabs: { name: TabName; icon: IconName }[] = [
+  { name: 'Home', icon: 'home' },
+  { name: 'Records', icon: 'list' },
+  { name: 'Sell', icon: 'add-circle' },
+  { name: 'More', icon: 'menu' },
+];
+
+export const menus: Partial<Record<TabName, MenuEntry[]>> = {
+  Records: [
+    { screen: 'Sales', icon: 'receipt', tone: 'blue' },
+    { screen: 'Products', icon: 'cube', tone: 'violet' },
+    { screen: 'Contacts', icon: 'people', tone: 'green' },
+    { screen: 'Purchases', icon: 'bag-add', tone: 'orange' },
+    { screen: 'Expenses', icon: 'trending-down', tone: 'red' },
+    { screen: 'Money', icon: 'wallet', tone: 'blue' },
+  ],
+  More: [
+    { screen: 'Reports', icon: 'bar-chart', tone: 'blue' },
+    { screen: 'Staff', icon: 'id-card', tone: 'violet' },
+    { screen: 'Settings', icon: 'settings', tone: 'grey' },
+    { screen: 'NeedsAttention', icon: 'alert-circle', tone: 'orange' },
+  ],
+};

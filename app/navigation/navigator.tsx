@@ -1,0 +1,115 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import {
+  CommonActions,
+  DefaultTheme,
+  getFocusedRouteNameFromRoute,
+  NavigationContainer,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useCallback, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { enableScreens } from 'react-native-screens';
+import { HomeScreen } from '@/app/home/home-screen';
+import { MayOpenContext } from '@/contexts/may-open';
+import { useSession } from '@/contexts/session';
+import type { ScreenName, ScreenParams, TabName, TabParams } from '@/hooks/use-nav';
+import { useScreenWidth } from '@/hooks/use-screen-width';
+import { colors } from '@/theme';
+import { routes } from './all-routes';
+import { NotFoundScreen, ScreenGate } from './dead-ends';
+import { linking, sellRoute, stackRoutes } from './linking';
+import { MenuScreen } from './menu-screen';
+import { Rail } from './rail';
+import { TabBar } from './tab-bar';
+
+// On the web this hides the tabs that are not on show, which the keyboard would otherwise reach.
+enableScreens();
+
+const Stack = createNativeStackNavigator<ScreenParams>();
+const Tabs = createBottomTabNavigator<TabParams>();
+const theme = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: colors.ground } };
+
+function TabScreens() {
+  const phone = useScreenWidth() === 'phone';
+  return (
+    <Tabs.Navigator
+      detachInactiveScreens
+      screenOptions={{ headerShown: false }}
+      screenLayout={({ route, children }) => <ScreenGate name={route.name}>{children}</ScreenGate>}
+      tabBar={({ state, navigation }) =>
+        phone && (
+          <TabBar current={state.routes[state.index]?.name} onOpen={(tab) => navigation.navigate(tab)} />
+        )
+      }
+    >
+      <Tabs.Screen name="Home" component={HomeScreen} />
+      <Tabs.Screen name="Records" component={MenuScreen} />
+      <Tabs.Screen name="Sell" component={sellRoute?.component ?? NotFoundScreen} />
+      <Tabs.Screen name="More" component={MenuScreen} />
+    </Tabs.Navigator>
+  );
+}
+
+/** `atHome` ignores the URL, which after a sign-in is still that of whoever came before. */
+export function Navigator({ atHome }: { atHome: boolean }) {
+  const { access, settings } = useSession();
+  const width = useScreenWidth();
+  const container = useNavigationContainerRef<ScreenParams>();
+  const [place, setPlace] = useState<{ tab?: string; screen?: string }>({});
+  const mayOpen = useCallback(
+    (name: ScreenName | TabName) => routes.find((route) => route.name === name)?.allowed(access) ?? true,
+    [access],
+  );
+
+  function notePlace() {
+    const [tabs, first] = container.getRootState()?.routes ?? [];
+    const tab = (tabs && getFocusedRouteNameFromRoute(tabs)) ?? 'Home';
+    setPlace({ tab, screen: first && tab !== 'Sell' ? first.name : tab });
+  }
+
+  // One action replaces the stack, so that a form with unsaved input can still refuse it.
+  function open(tab: TabName, screen?: ScreenName) {
+    const state = container.getRootState();
+    const tabs = state?.routes[0];
+    if (!state || !tabs) return;
+    const stack = [{ ...tabs, params: { screen: tab } }, ...(screen ? [{ name: screen }] : [])];
+    container.dispatch(CommonActions.reset({ ...state, index: stack.length - 1, routes: stack }));
+  }
+
+  return (
+    <MayOpenContext value={mayOpen}>
+      <View style={styles.beside}>
+        {width === 'desktop' && <Rail current={place.screen} onOpen={open} />}
+        {width === 'tablet' && <TabBar upright current={place.tab} onOpen={open} />}
+        <View style={styles.fill}>
+          <NavigationContainer
+            ref={container}
+            theme={theme}
+            linking={linking}
+            initialState={atHome ? { routes: [{ name: 'Tabs' }] } : undefined}
+            documentTitle={{ formatter: () => settings.name }}
+            onReady={notePlace}
+            onStateChange={notePlace}
+          >
+            <Stack.Navigator
+              screenOptions={{ headerShown: false }}
+              screenLayout={({ route, children }) => <ScreenGate name={route.name}>{children}</ScreenGate>}
+            >
+              <Stack.Screen name="Tabs" component={TabScreens} />
+              {stackRoutes.map(({ name, component }) => (
+                <Stack.Screen key={name} name={name as ScreenName} component={component} />
+              ))}
+              <Stack.Screen name="NotFound" component={NotFoundScreen} />
+            </Stack.Navigator>
+          </NavigationContainer>
+        </View>
+      </View>
+    </MayOpenContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  beside: { flex: 1, flexDirection: 'row' },
+  fill: { flex: 1, minWidth: 0 },
+});

@@ -1,0 +1,27 @@
+import { useBranch } from '@/contexts/branch';
+import { useStandingQuery } from '@/hooks/use-live-query';
+import { useSyncStatus } from '@/hooks/use-sync-status';
+import { lowStockCounts } from '@/services/business/home';
+import type { Tone } from '@/theme';
+import { homeWords } from '@/utils/wording/home';
+import type { MenuEntry } from './menus';
+
+export interface MenuBadge {
+  label: string;
+  tone: Tone;
+  solid?: boolean;
+}
+
+export function useMenuBadges(): Partial<Record<MenuEntry['screen'], MenuBadge>> {
+  const { scope } = useBranch();
+  const { attention } = useSyncStatus();
+  const { data } = useStandingQuery(['low-stock-counts', scope], ['lowStock'], (shop) =>
+    lowStockCounts(shop, scope),
+  );
+  return {
+    Products: data?.low
+      ? { label: homeWords.low(data.low), tone: 'orange', solid: data.unseen > 0 }
+      : undefined,
+    NeedsAttention: attention > 0 ? { label: String(attention), tone: 'red', solid: true } : undefined,
+  };
+}

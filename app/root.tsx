@@ -1,0 +1,29 @@
+import { useState } from 'react';
+import { OverlayHost } from '@/components/base/overlay-host';
+import { ShopContext } from '@/contexts/shop';
+import { WorkplaceProviders } from '@/contexts/workplace';
+import { useObserved } from '@/hooks/use-observed';
+import type { Shop } from '@/services/business/shop';
+import { EntryFlow } from './entry/entry-flow';
+import { Navigator } from './navigation/navigator';
+
+/** The whole app, on a device that is open. */
+export function Root({ shop }: { shop: Shop }) {
+  const state = useObserved(shop.session.state);
+  const workplace = useObserved(shop.replica.workplace);
+  const [sawSignIn, setSawSignIn] = useState(false);
+  if (!state.signedIn && !sawSignIn) setSawSignIn(true);
+  return (
+    <ShopContext value={shop}>
+      {state.signedIn && workplace ? (
+        <WorkplaceProviders workplace={workplace}>
+          <Navigator atHome={sawSignIn} />
+        </WorkplaceProviders>
+      ) : (
+        <EntryFlow reason={state.signedIn ? undefined : state.reason} />
+      )}
+      {/* A question must not outlive the member who was asked it. */}
+      <OverlayHost key={String(state.signedIn)} />
+    </ShopContext>
+  );
+}

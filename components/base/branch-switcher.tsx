@@ -1,0 +1,40 @@
+import { StyleSheet } from 'react-native';
+import { useBranch, type BranchMode } from '@/contexts/branch';
+import { choose } from '@/contexts/overlays';
+import { useScreenWidth } from '@/hooks/use-screen-width';
+import { radius, sizes, space, tones } from '@/theme';
+import { shellWords } from '@/utils/wording/shell';
+import { Icon } from './icon';
+import { Text } from './text';
+import { Touchable } from './touchable';
+
+export function BranchSwitcher({ mode }: { mode: BranchMode }) {
+  const { scope, label, options, select } = useBranch(mode);
+  const phone = useScreenWidth() === 'phone';
+  async function open() {
+    const id = await choose({ title: shellWords.branch, options, selected: scope });
+    if (id) select(id);
+  }
+  return (
+    <Touchable aria-label={`${shellWords.branch}: ${label}`} onPress={open} style={styles.pill}>
+      {!phone && <Icon name="storefront-outline" size={16} color={tones.blue.ink} />}
+      <Text variant="label" tone="blue" numberOfLines={1}>
+        {label}
+      </Text>
+      <Icon name="chevron-down" size={14} color={tones.blue.ink} />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  pill: {
+    minHeight: sizes.target,
+    maxWidth: '42%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
+    paddingHorizontal: 10,
+    borderRadius: radius.card,
+    backgroundColor: tones.blue.tint,
+  },
+});

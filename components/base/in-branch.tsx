@@ -1,0 +1,30 @@
+import type { ReactNode } from 'react';
+import { useBranch } from '@/contexts/branch';
+import type { Branch } from '@/domain/protocol';
+import { shellWords } from '@/utils/wording/shell';
+import { Card } from './card';
+import { Divided } from './layout';
+import { Page } from './page';
+import { ListRow } from './rows';
+import { EmptyState } from './states';
+
+/** Wraps a screen that works in one real branch. While "All branches" is chosen, it asks which. */
+export function InBranch({ title, children }: { title: string; children: (branch: Branch) => ReactNode }) {
+  const { branch, open, select } = useBranch('one');
+  if (branch) return children(branch);
+  return (
+    <Page title={title} width="narrow">
+      {open.length === 0 ? (
+        <EmptyState icon="storefront-outline" title={shellWords.noBranch} message={shellWords.noBranchHelp} />
+      ) : (
+        <Card flush title={shellWords.whichBranch}>
+          <Divided>
+            {open.map(({ id, name }) => (
+              <ListRow key={id} icon="storefront-outline" title={name} onPress={() => select(id)} />
+            ))}
+          </Divided>
+        </Card>
+      )}
+    </Page>
+  );
+}

@@ -1,0 +1,82 @@
+import { useRoute } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
+import { toast } from '@/contexts/overlays';
+import { useShop } from '@/contexts/shop';
+import { useAction } from '@/hooks/use-action';
+import { useNav } from '@/hooks/use-nav';
+import { useSyncStatus } from '@/hooks/use-sync-status';
+import { restartIntoUpdate } from '@/services/device/app-copy';
+import { syncWords } from '@/utils/wording/shell';
+import { Notice, type NoticeProps } from './notice';
+
+/** Online, a record is sent in a moment. A banner for that moment would make the page jump after every sale. */
+const SLOW_SEND_MS = 4000;
+
+function useLasting(condition: boolean): boolean {
+  const [lasted, setLasted] = useState(false);
+  useEffect(() => {
+    if (!condition) return;
+    const timer = setTimeout(() => setLasted(true), SLOW_SEND_MS);
+    return () => {
+      clearTimeout(timer);
+      setLasted(false);
+    };
+  }, [condition]);
+  return lasted;
+}
+
+export function SyncBanner() {
+  const { online, failing, updateNeeded, download, waiting, attention } = useSyncStatus();
+  const { session, replica } = useShop();
+  const nav = useNav();
+  const route = useRoute();
+  const slow = useLasting(waiting > 0);
+  const retry = useAction(async () => {
+    if (!(await session.sync.syncNow()))
+      toast(session.sync.state.get().failing ?? syncWords.offline, 'warning');
+  });
+  const update = useAction(async () => {
+    if (!(await restartIntoUpdate())) toast(syncWords.updateByHand, 'warning');
+  });
+
+  function connection(): NoticeProps | undefined {
+    const tryNow = { label: syncWords.retry, onPress: retry.run };
+    if (!online) {
+      const message = waiting > 0 ? syncWords.offlineWaiting(waiting) : syncWords.offline;
+      const incomplete = replica.state.downloading ? ` ${syncWords.downloadPaused}` : '';
+      return {
+        kind: 'warning',
+        icon: 'cloud-offline',
+        message: message + incomplete,
+        action: failing ? tryNow : undefined,
+      };
+    }
+    if (failing) return { kind: 'failed', message: syncWords.failing(waiting), action: tryNow };
+    if (updateNeeded) {
+      return {
+        kind: 'warning',
+        message: syncWords.updateNeeded,
+        action: { label: syncWords.update, onPress: update.run },
+      };
+    }
+    if (download) {
+      const percent = Math.floor((100 * download.through) / Math.max(download.head, 1));
+      return { icon: 'cloud-download', message: syncWords.downloading(percent) };
+    }
+    return slow && waiting > 0 ? { icon: 'cloud-upload', message: syncWords.waiting(waiting) } : undefined;
+  }
+
+  const notice = connection();
+  return (
+    <>
+      {notice && <Notice {...notice} testID="sync-banner" />}
+      {attention > 0 && route.name !== 'NeedsAttention' && (
+        <Notice
+          kind="failed"
+          message={syncWords.attention(attention)}
+          action={{ label: syncWords.review, onPress: () => nav.navigate('NeedsAttention') }}
+        />
+      )}
+    </>
+  );
+}

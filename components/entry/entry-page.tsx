@@ -1,0 +1,64 @@
+import type { ReactNode } from 'react';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Card, Heading, Icon, Row, Stack, Text } from '@/components/base';
+import { useScreenWidth } from '@/hooks/use-screen-width';
+import { colors, radius, space, tones } from '@/theme';
+import { common } from '@/utils/wording/common';
+import { entryWords } from '@/utils/wording/entry';
+
+interface EntryPageProps {
+  title: string;
+  message?: string;
+  /** Quiet links under the card. */
+  links?: ReactNode;
+  children?: ReactNode;
+}
+
+/** The shell of the screens that come before a business is open. */
+export function EntryPage({ title, message, links, children }: EntryPageProps) {
+  const insets = useSafeAreaInsets();
+  const phone = useScreenWidth() === 'phone';
+  return (
+    <KeyboardAvoidingView behavior="padding" style={styles.ground}>
+      <ScrollView
+        role="main"
+        keyboardShouldPersistTaps="handled"
+        style={{ marginTop: insets.top, marginBottom: insets.bottom }}
+        contentContainerStyle={styles.stage}
+      >
+        <Stack gap="xl" style={styles.column}>
+          <Row gap="md" style={styles.brand}>
+            <View style={styles.mark}>
+              <Icon name="storefront" size={26} color={colors.onFill} />
+            </View>
+            <Stack grow gap="xs">
+              <Text variant="figure">{common.appName}</Text>
+              <Text variant="detail">{entryWords.tagline}</Text>
+            </Stack>
+          </Row>
+          <Card style={[styles.card, { padding: phone ? space.xl : space.xxxl }]}>
+            <Stack gap="xs">
+              <Heading level={1} variant="title">
+                {title}
+              </Heading>
+              {message ? <Text tone="grey">{message}</Text> : null}
+            </Stack>
+            {children}
+          </Card>
+          {links && <View style={styles.links}>{links}</View>}
+        </Stack>
+      </ScrollView>
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  ground: { flex: 1, backgroundColor: colors.ground },
+  stage: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: space.md, paddingVertical: space.xxl },
+  column: { width: '100%', maxWidth: 440, alignSelf: 'center' },
+  brand: { paddingHorizontal: space.xs },
+  mark: { padding: 13, borderRadius: radius.large, backgroundColor: tones.blue.ink },
+  card: { gap: space.lg, borderRadius: radius.sheet },
+  links: { marginTop: -space.sm },
+});

@@ -1,0 +1,83 @@
+import { useEffect, useMemo, useState, type ReactNode } from 'react';
+import { inBranch } from '@/domain/access';
+import type { Branch } from '@/domain/protocol';
+import { ALL_BRANCHES } from '@/services/business/shop';
+import { keyValueStore } from '@/services/device/key-value';
+import { shellWords } from '@/utils/wording/shell';
+import { choose } from './overlays';
+import { requiredContext } from './required-context';
+import { useSession } from './session';
+
+/** `one`: records are made here. `view`: the owner may see all branches. `report`: anyone may see all of theirs. */
+export type BranchMode = 'one' | 'view' | 'report';
+
+interface Choice {
+  /** The branch that was last chosen by name. */
+  id?: string;
+  all?: boolean;
+}
+
+const [ChoiceContext, useChoice] = requiredContext<{ choice: Choice; select: (id: string) => void }>(
+  'Branch',
+);
+
+export function BranchProvider({ children }: { children: ReactNode }) {
+  const { business, me } = useSession();
+  const key = `branch:${business.id}:${me.uid}`;
+  const [choice, setChoice] = useState<Choice>();
+  useEffect(() => {
+    keyValueStore
+      .get(key)
+      .then((saved) => setChoice(JSON.parse(saved ?? '{}')))
+      .catch(() => setChoice({}));
+  }, [key]);
+  const value = useMemo(
+    () =>
+      choice && {
+        choice,
+        select(id: string) {
+          const next = id === ALL_BRANCHES ? { ...choice, all: true } : { id };
+          setChoice(next);
+          // Failing to remember the choice must not undo it.
+          keyValueStore.set(key, JSON.stringify(next)).catch(() => {});
+        },
+      },
+    [choice, key],
+  );
+  return value && <ChoiceContext value={value}>{children}</ChoiceContext>;
+}
+
+/** The header's branch choice, as a screen of this mode sees it. */
+export function useBranch(mode: BranchMode = 'view') {
+  const { access, branches } = useSession();
+  const { choice, select } = useChoice();
+  return useMemo(() => {
+    const mine = branches.filter(({ id }) => inBranch(access, id));
+    const open = mine.filter(({ archived }) => !archived);
+    const seesAll = mine.length > 1 && (access.owner || mode === 'report');
+    const all = seesAll && choice.all === true;
+    const named = open.find(({ id }) => id === choice.id) ?? open[0];
+    const branch: Branch | undefined = all && !(mode === 'one' && open.length === 1) ? undefined : named;
+    const options = open.map(({ id, name }) => ({ value: id, label: name }));
+    return {
+      /** Undefined while "All branches" is chosen. */
+      branch,
+      /** What to give a query: the branch's id, or `ALL_BRANCHES`. */
+      scope: branch?.id ?? ALL_BRANCHES,
+      /** The member's branches that are not archived. */
+      open,
+      label: branch?.name ?? (mode === 'one' ? shellWords.chooseBranch : shellWords.allBranches),
+      options:
+        seesAll && mode !== 'one'
+          ? [...options, { value: ALL_BRANCHES, label: shellWords.allBranches }]
+          : options,
+      select,
+    };
+  }, [access, branches, choice, mode, select]);
+}
+
+/** For an action that needs one real branch: gives the chosen one, or asks. Undefined if the question is closed. */
+export function useAskBranch(): () => Promise<string | undefined> {
+  const { branch, options } = useBranch('one');
+  return async () => branch?.id ?? choose({ title: shellWords.whichBranch, options });
+}

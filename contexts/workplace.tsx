@@ -1,0 +1,71 @@
+import { QueryClientProvider } from '@tanstack/react-query';
+import { useEffect, useMemo, useState, type ReactNode } from 'react';
+import { can } from '@/domain/access';
+import { dayOf } from '@/domain/calendar';
+import { createQueryClient, queryRefresher } from '@/hooks/query-refresh';
+import type { Workplace } from '@/services/sync/replica';
+import { formatterFor } from '@/utils/format';
+import { shellWords } from '@/utils/wording/shell';
+import { BranchProvider } from './branch';
+import { FormatContext } from './format';
+import { SessionContext, type Session } from './session';
+import { useShop } from './shop';
+
+const DAY_CHECK_MS = 15_000;
+
+function sessionOf({ profile, settings }: Workplace): Session {
+  const names = new Map(profile.people.map(({ uid, displayName }) => [uid, displayName]));
+  return {
+    ...profile,
+    settings,
+    can: (...anyOf) => can(profile.access, ...anyOf),
+    branchName: (id) => profile.branches.find((branch) => branch.id === id)?.name ?? id,
+    personName: (uid) => names.get(uid) ?? shellWords.unknownPerson,
+  };
+}
+
+/** Follows the business's calendar, since a till stays open past midnight. */
+function useToday(timeZone: string) {
+  const { clock } = useShop();
+  const [at, setAt] = useState(() => clock.now());
+  useEffect(() => {
+    const timer = setInterval(() => setAt(clock.now()), DAY_CHECK_MS);
+    return () => clearInterval(timer);
+  }, [clock]);
+  return dayOf(at, timeZone);
+}
+
+/** Everything that the screens of a signed-in member read. */
+export function WorkplaceProviders({ workplace, children }: { workplace: Workplace; children: ReactNode }) {
+  const { db, clock } = useShop();
+  const { currency } = workplace.profile.business;
+  const { timeZone } = workplace.settings;
+  const today = useToday(timeZone);
+  const session = useMemo(() => sessionOf(workplace), [workplace]);
+  const format = useMemo(
+    () => formatterFor(currency, timeZone, today, () => clock.now()),
+    [currency, timeZone, today, clock],
+  );
+
+  const [client] = useState(createQueryClient);
+  useEffect(() => {
+    const refresher = queryRefresher(client);
+    const unsubscribe = db.changes.subscribe(refresher.announce);
+    return () => {
+      unsubscribe();
+      refresher.stop();
+    };
+  }, [client, db]);
+  // Any query may depend on the day, the time zone or the member's branches.
+  useEffect(() => void client.invalidateQueries(), [client, workplace, today]);
+
+  return (
+    <SessionContext value={session}>
+      <FormatContext value={format}>
+        <QueryClientProvider client={client}>
+          <BranchProvider>{children}</BranchProvider>
+        </QueryClientProvider>
+      </FormatContext>
+    </SessionContext>
+  );
+}

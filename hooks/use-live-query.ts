@@ -1,0 +1,92 @@
+import { useIsFocused } from '@react-navigation/native';
+import { keepPreviousData, useInfiniteQuery, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useShop } from '@/contexts/shop';
+import type { Shop } from '@/services/business/shop';
+import type { Topic } from '@/services/database/database';
+import type { Live, LivePages } from './live-result';
+
+/** A name of the query's own, then every value that `read` uses. */
+type Key = readonly [name: string, ...parameters: unknown[]];
+
+interface LiveOptions {
+  /** False holds the query back. */
+  enabled?: boolean;
+}
+
+function live<T>(
+  result: Pick<UseQueryResult<T>, 'data' | 'error' | 'isPending' | 'isPlaceholderData'> & {
+    refetch(): unknown;
+  },
+): Live<T> {
+  const { data, error, isPending, isPlaceholderData, refetch } = result;
+  return { data, error, loading: isPending, outdated: isPlaceholderData, retry: () => void refetch() };
+}
+
+/** A live query for the app's frame, which is outside any screen and always on show. */
+export function useStandingQuery<T>(
+  key: Key,
+  topics: readonly Topic[],
+  read: (shop: Shop) => Promise<T>,
+  { enabled = true }: LiveOptions = {},
+): Live<T> {
+  const shop = useShop();
+  return live(
+    useQuery({
+      queryKey: key,
+      // The library takes undefined for "no answer yet", so the answer travels in a box.
+      queryFn: async () => ({ answer: await read(shop) }),
+      select: ({ answer }) => answer,
+      meta: { topics },
+      placeholderData: keepPreviousData,
+      enabled,
+    }),
+  );
+}
+
+/** Reads now, and again whenever one of the topics changes. A screen out of view catches up when it returns. */
+export function useLiveQuery<T>(
+  key: Key,
+  topics: readonly Topic[],
+  read: (shop: Shop) => Promise<T>,
+  { enabled = true }: LiveOptions = {},
+): Live<T> {
+  return useStandingQuery(key, topics, read, { enabled: useIsFocused() && enabled });
+}
+
+export interface PageRequest<Row> {
+  limit: number;
+  offset: number;
+  /** The last row so far. A list that grows for years continues from it, since an offset gets slower. */
+  after?: Row;
+}
+
+const PAGE_SIZE = 50;
+
+/** The same for a list that loads a page at a time. A short page is the last. */
+export function useLivePages<Row>(
+  key: Key,
+  topics: readonly Topic[],
+  read: (shop: Shop, page: PageRequest<Row>) => Promise<Row[]>,
+  { enabled = true }: LiveOptions = {},
+): LivePages<Row> {
+  const shop = useShop();
+  const result = useInfiniteQuery({
+    queryKey: [...key, 'pages'],
+    queryFn: ({ pageParam }) => read(shop, pageParam as PageRequest<Row>),
+    initialPageParam: { limit: PAGE_SIZE, offset: 0 } as PageRequest<Row>,
+    getNextPageParam: (page, pages) =>
+      page.length < PAGE_SIZE
+        ? undefined
+        : { limit: PAGE_SIZE, offset: pages.length * PAGE_SIZE, after: page.at(-1) },
+    select: ({ pages }) => pages.flat(),
+    meta: { topics },
+    placeholderData: keepPreviousData,
+    enabled: useIsFocused() && enabled,
+  });
+  return {
+    ...live<Row[]>(result),
+    hasMore: result.hasNextPage,
+    // Never in place of a refresh that is under way: the earlier pages would stay out of date.
+    loadMore: () => void (result.hasNextPage && result.fetchNextPage({ cancelRefetch: false })),
+  };
+}

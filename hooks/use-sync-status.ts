@@ -1,0 +1,13 @@
+import { useSession } from '@/contexts/session';
+import { useShop } from '@/contexts/shop';
+import { queueCounts } from '@/services/business/attention';
+import { useStandingQuery } from './use-live-query';
+import { useObserved } from './use-observed';
+
+/** The connection, the queue, and how many records wait for a person. */
+export function useSyncStatus() {
+  const state = useObserved(useShop().session.sync.state);
+  const { held } = useSession();
+  const { data } = useStandingQuery(['queue-counts'], ['queue'], queueCounts);
+  return { ...state, waiting: data?.pending ?? 0, attention: (data?.failed ?? 0) + held };
+}

@@ -1,0 +1,4 @@
+import { registerRootComponent } from 'expo';
+import { StartUp } from '@/app/start-up';
+
+registerRootComponent(StartUp);

@@ -1,0 +1,55 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { Root } from '@/app/root';
+import { serverAddress } from '@/services/device/server-address';
+import { FakeServer } from './fake-server';
+import { HeadlessDevice } from './headless-device';
+
+const phone = {
+  frame: { x: 0, y: 0, width: 360, height: 740 },
+  insets: { top: 24, left: 0, right: 0, bottom: 16 },
+};
+
+const opened = [];
+afterEach(async () => {
+  await Promise.all(opened.splice(0).map((device) => device.close()));
+  await AsyncStorage.clear();
+});
+
+/**
+ * Renders the real app on a headless device that talks to a fake server. It is signed in with `role`, unless
+ * that is null. `seed(shop)` runs before the first render.
+ */
+export async function renderApp({
+  role = 'Owner',
+  server = new FakeServer(),
+  seed = async (_shop) => {},
+} = {}) {
+  await serverAddress.change('shop.example.com');
+  const device = await HeadlessDevice.open({ server: server.transport });
+  opened.push(device);
+  if (role) {
+    server.employAs(role);
+    await device.signIn('owner@example.com');
+  }
+  await seed(device.shop);
+  render(
+    <SafeAreaProvider initialMetrics={phone}>
+      <Root shop={device.shop} />
+    </SafeAreaProvider>,
+  );
+  await screen.findByRole('heading', { name: role ? 'Home' : 'Sign in' });
+  return { device, server, shop: device.shop, sync: () => act(() => device.sync()) };
+}
+
+/** Presses a control once it is there. A string must be its whole name. */
+export async function press(name, role = 'button') {
+  const control = await screen.findByRole(role, { name });
+  await act(async () => fireEvent.press(control));
+}
+
+export async function fill(label, text) {
+  const field = await screen.findByLabelText(label);
+  await act(async () => fireEvent.changeText(field, text));
+}

@@ -1,0 +1,53 @@
+import { counted } from './common';
+
+export const shellWords = {
+  mainMenu: 'Main menu',
+  tabs: { Home: 'Home', Records: 'Records', Sell: 'Sell', More: 'More' },
+  branch: 'Branch',
+  allBranches: 'All branches',
+  chooseBranch: 'Choose branch',
+  whichBranch: 'Which branch is this for?',
+  noBranch: 'You have no open branch',
+  noBranchHelp: 'Ask the owner to add you to one.',
+  unknownPerson: 'A colleague',
+  notAllowed: 'Not allowed',
+  notAllowedTitle: 'Your role does not include this',
+  notAllowedHelp: 'Ask the owner if you need it.',
+  notFound: 'Not found',
+  notFoundTitle: 'There is no page at this address',
+  notFoundHelp: 'Check the link, or start from Home.',
+  goHome: 'Go to Home',
+  crashed: 'Something went wrong',
+  crashedHelp: 'Everything that was saved is safe.',
+};
+
+export const menuWords = {
+  Sales: { title: 'Sales', detail: 'Receipts, voids and returns' },
+  Products: { title: 'Products', detail: 'Prices and stock on hand' },
+  Contacts: { title: 'Contacts', detail: 'Customers, suppliers and debts' },
+  Purchases: { title: 'Purchases', detail: 'Stock bought from suppliers' },
+  Expenses: { title: 'Expenses', detail: 'Rent, wages and other costs' },
+  Money: { title: 'Money', detail: 'Cash, mobile money, card, bank' },
+  Reports: { title: 'Reports', detail: 'Sales, profit, stock, cash flow' },
+  Staff: { title: 'Staff', detail: 'Invites, roles and activity' },
+  Settings: { title: 'Settings', detail: 'Business, alerts and sign-out' },
+  NeedsAttention: { title: 'Needs attention', detail: 'Refused or held records' },
+};
+
+export const syncWords = {
+  offline: 'Offline. You can keep working.',
+  offlineWaiting: (count: number) => `Offline. ${counted(count, 'record')} waiting to sync.`,
+  waiting: (count: number) => `${counted(count, 'record')} waiting to sync`,
+  failing: (count: number) =>
+    count > 0
+      ? `Sending is failing. ${counted(count, 'record')} waiting, safe on this device.`
+      : 'Syncing is failing. Figures may be out of date.',
+  downloading: (percent: number) => `Downloading your records: ${percent}%. Figures are not complete yet.`,
+  downloadPaused: 'The download has not finished, so figures are not complete.',
+  updateNeeded: 'Update the app to see the newest records.',
+  update: 'Update',
+  updateByHand: 'Install the newest version of the app. In a browser, close its other tabs and reload.',
+  attention: (count: number) => `${counted(count, 'record needs', 'records need')} attention`,
+  review: 'Review',
+  retry: 'Retry',
+};
