@@ -1,0 +1,77 @@
+import { z } from 'zod';
+import { parseFields } from '@/domain/fields';
+import { NAME_REQUIRED, newPassword, type RequestOf, type SessionReply } from '@/domain/protocol';
+import { invitesFor, membershipsOf } from '../business/memberships';
+import type { Context } from '../context';
+import { reject } from '../failure';
+import type { Db, Tables } from '../storage/tables';
+import type { Caller } from './caller';
+import { limitGuesses } from './guesses';
+import { digest, hashPassword, isPassword, randomId } from './secrets';
+
+type User = Tables['users'];
+
+const firstPassword = z.object({ password: newPassword });
+
+export const findUser = (db: Db, email: string): Promise<User | undefined> =>
+  db.selectFrom('users').selectAll().where('email', '=', email).executeTakeFirst();
+
+export const userOf = (db: Db, { userId }: Caller): Promise<User> =>
+  db.selectFrom('users').selectAll().where('id', '=', userId).executeTakeFirstOrThrow();
+
+/** Gives nothing if the same address was registered a moment earlier. */
+async function register(context: Context, request: RequestOf<'session'>): Promise<User | undefined> {
+  const { email, displayName = reject(NAME_REQUIRED, 'displayName') } = request;
+  const { password } = parseFields(firstPassword, request);
+  const passwordHash = await hashPassword(password, context.passwordCost);
+  return context.db
+    .insertInto('users')
+    .values({ id: randomId(12), email, display_name: displayName, password_hash: passwordHash })
+    .onConflict((conflict) => conflict.column('email').doNothing())
+    .returningAll()
+    .executeTakeFirst();
+}
+
+async function authenticate(context: Context, request: RequestOf<'session'>, address: string): Promise<User> {
+  const { email, password } = request;
+  const user = await findUser(context.db, email);
+  if (!user) return (await register(context, request)) ?? authenticate(context, request, address);
+  return limitGuesses(context, { secret: 'password', email, address }, async () =>
+    (await isPassword(password, user.password_hash)) ? user : reject('wrong_password', 'password'),
+  );
+}
+
+export async function signIn(
+  context: Context,
+  request: RequestOf<'session'>,
+  address: string,
+): Promise<SessionReply> {
+  const user = await authenticate(context, request, address);
+  const token = randomId(32);
+  await context.db.transaction().execute(async (db) => {
+    // Locks the user, so that a password changed during the check cannot leave this token alive.
+    const unchanged = await db
+      .updateTable('users')
+      .set({ password_hash: user.password_hash })
+      .where('id', '=', user.id)
+      .where('password_hash', '=', user.password_hash)
+      .returning('id')
+      .executeTakeFirst();
+    if (!unchanged) reject('wrong_password', 'password');
+    await db
+      .insertInto('tokens')
+      .values({ hash: digest(token), user_id: user.id, revoked: 0, handed_in_bytes: 0 })
+      .execute();
+  });
+  return {
+    token,
+    user: { email: user.email, displayName: user.display_name },
+    memberships: await membershipsOf(context.db, user.id),
+    invites: await invitesFor(context.db, user.email, context.now()),
+  };
+}
+
+export async function signOut({ db, announce }: Context, { tokenHash, userId }: Caller): Promise<void> {
+  await db.updateTable('tokens').set({ revoked: 1 }).where('hash', '=', tokenHash).execute();
+  announce({ userId });
+}

@@ -1,0 +1,17 @@
+import type { Instant } from '@/domain/calendar';
+import type { PasswordCost } from './accounts/secrets';
+import type { RateLimits } from './limits';
+import type { Db } from './storage/tables';
+
+/** What connected devices should hear of: a business to pull from, or a user whose tokens have changed. */
+export type Notice = { businessId: string } | { userId: string };
+
+/** What every request is served with. */
+export interface Context {
+  db: Db;
+  now(): Instant;
+  /** Call it only after the commit. */
+  announce(notice: Notice): void;
+  rateLimits: RateLimits;
+  passwordCost?: PasswordCost;
+}

@@ -1,0 +1,19 @@
+import type { FastifyRequest } from 'fastify';
+import { identify, type Caller } from '../accounts/caller';
+import { digest } from '../accounts/secrets';
+import type { Context } from '../context';
+import { reject } from '../failure';
+
+const callers = new WeakMap<FastifyRequest, Caller>();
+
+/** A route's `onRequest` hook. It runs before the body is read, so a stranger's is never parsed. */
+export const admitting =
+  ({ db }: Context, check: (caller: Caller) => unknown) =>
+  async (request: FastifyRequest): Promise<void> => {
+    const token = /^Bearer (\S+)$/i.exec(request.headers.authorization ?? '')?.[1] ?? reject('unauthorized');
+    const caller = await identify(db, digest(token));
+    check(caller);
+    callers.set(request, caller);
+  };
+
+export const callerOf = (request: FastifyRequest): Caller => callers.get(request) ?? reject('unauthorized');

@@ -1,0 +1,32 @@
+const MEGABYTE = 1024 * 1024;
+
+/** How fast one may knock. Tests and benchmarks change these; docs/server.md lists them. */
+export const RATE_LIMITS = {
+  /** Every sale makes every till of the shop pull, and a whole shop shares one address. */
+  requestsPerMinute: 12_000,
+  /** For the requests that hash a password or create a business. */
+  signInsPerMinute: 120,
+  /** Wrong passwords or codes for one account within GUESS_WINDOW, from one address and from all. */
+  guessesPerAddress: 20,
+  guessesPerAccount: 200,
+};
+
+export type RateLimits = typeof RATE_LIMITS;
+
+export const GUESS_WINDOW = 15 * 60_000;
+export const CODE_LIFETIME = 7 * 24 * 3_600_000;
+
+export const SIZE_LIMITS = {
+  bodyBytes: 64 * 1024,
+  /** The largest operation that the schemas allow takes half a megabyte. */
+  batchBytes: 8 * MEGABYTE,
+  pageBytes: 4 * MEGABYTE,
+  nesting: 16,
+  heldPage: 1000,
+  /** What one revoked token may hand in. An item counts as at least `smallestHeldBytes`. */
+  revokedHandInBytes: 32 * MEGABYTE,
+  smallestHeldBytes: 1024,
+  branches: 1000,
+  roles: 200,
+  members: 5000,
+} as const;

@@ -1,0 +1,118 @@
+import { hash } from 'node:crypto';
+import type { Access } from '@/domain/access';
+import type { Instant } from '@/domain/calendar';
+import { settingsFrom } from '@/domain/edits';
+import { Admission, needsOf, type Submission } from '@/domain/operations/admission';
+import type { Subject } from '@/domain/operations/facts';
+import { familyOf } from '@/domain/operations/registry';
+import { SETTINGS_FAMILY, startingSettings } from '@/domain/operations/settings';
+import { refuse } from '@/domain/refusal';
+import { listBranches } from '../business/branches';
+import type { BusinessWrite } from '../business/writing';
+import { inChunks } from '../storage/chunks';
+import { flag, type Tables } from '../storage/tables';
+import { findEntries, readFamilies, type LogEntry } from './reading';
+
+/** Of what was sent rather than what is stored, since admission may lower a time and add figures. */
+export const fingerprintOf = ({ path, input }: Submission): string =>
+  hash('sha256', path + JSON.stringify(input), 'base64url').slice(0, 22);
+
+async function readSubjects({ db, businessId }: BusinessWrite, ids: string[]): Promise<Map<string, Subject>> {
+  const rows = await inChunks(ids, (chunk) =>
+    db
+      .selectFrom('subjects')
+      .selectAll()
+      .where('business_id', '=', businessId)
+      .where('id', 'in', chunk)
+      .execute(),
+  );
+  return new Map(rows.map((row) => [row.id, { kind: row.kind, kindAt: row.kind_at, used: row.used === 1 }]));
+}
+
+/** Adds a batch to a business's log: `prepare` reads what the rules need, `add` judges in memory, `save` writes. */
+export class Appender {
+  private readonly rows: Tables['operations'][] = [];
+
+  private constructor(
+    private readonly write: BusinessWrite,
+    private readonly admission: Admission,
+    private readonly applied: Map<string, LogEntry>,
+  ) {}
+
+  static async prepare(write: BusinessWrite, submissions: readonly Submission[]): Promise<Appender> {
+    const needs = needsOf(submissions);
+    const applied = await findEntries(write, [...submissions.map(({ id }) => id), ...needs.records]);
+    const familyIds = needs.records
+      .filter((id) => applied.has(id))
+      .map((id) => applied.get(id)?.family ?? id);
+    const admission = new Admission({
+      currency: write.seat.business.currency,
+      branchIds: (await listBranches(write)).map(({ id }) => id),
+      subjects: await readSubjects(write, needs.subjects),
+      records: await readFamilies(write, [...new Set(familyIds)]),
+    });
+    return new Appender(write, admission, applied);
+  }
+
+  /** Gives the submission's position in the log, whether it is new or was applied before. Throws a Refusal. */
+  add(submission: Submission, author: { uid: string; access: Access }, now: Instant): number {
+    const { id } = submission;
+    const fingerprint = fingerprintOf(submission);
+    const earlier = this.applied.get(id);
+    if (earlier) return earlier.fingerprint === fingerprint ? earlier.seq : refuse('id_reused');
+
+    const seq = this.write.seat.head + this.rows.length + 1;
+    const operation = this.admission.admit(submission, author, seq, now);
+    const family = familyOf(operation);
+    const row = {
+      business_id: this.write.businessId,
+      seq,
+      id,
+      family: family === id ? null : family,
+      fingerprint,
+      body: JSON.stringify(operation),
+    };
+    this.rows.push(row);
+    this.applied.set(id, row);
+    return seq;
+  }
+
+  async save(): Promise<void> {
+    const { db, businessId, seat } = this.write;
+    if (this.rows.length === 0) return;
+    await db.insertInto('operations').values(this.rows).execute();
+    await this.saveSubjects();
+    const name = this.rows.some((row) => row.family === SETTINGS_FAMILY)
+      ? settingsFrom(startingSettings(seat.business), await readFamilies(this.write, [SETTINGS_FAMILY])).name
+      : undefined;
+    await db
+      .updateTable('businesses')
+      .set({ head: seat.head + this.rows.length, name })
+      .where('id', '=', businessId)
+      .execute();
+  }
+
+  private async saveSubjects(): Promise<void> {
+    const { db, businessId } = this.write;
+    const rows = [...this.admission.changedSubjects].map(([id, { kind, kindAt, used }]) => ({
+      business_id: businessId,
+      id,
+      kind,
+      kind_at: kindAt,
+      used: flag(used),
+    }));
+    await inChunks(rows, (chunk) =>
+      db
+        .insertInto('subjects')
+        .values(chunk)
+        .onConflict((conflict) =>
+          conflict.columns(['business_id', 'id']).doUpdateSet(({ ref }) => ({
+            kind: ref('excluded.kind'),
+            kind_at: ref('excluded.kind_at'),
+            used: ref('excluded.used'),
+          })),
+        )
+        .execute(),
+    );
+  }
+}

@@ -1,0 +1,48 @@
+import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
+import { requests } from '@/domain/protocol';
+import { signedIn } from '../accounts/caller';
+import { changePassword, resetPassword } from '../accounts/passwords';
+import { signIn, signOut } from '../accounts/sessions';
+import { chooseBusiness, createBusiness } from '../business/businesses';
+import { acceptInvite } from '../business/invites';
+import type { Context } from '../context';
+import { reject } from '../failure';
+import { admitting, callerOf } from '../http/authentication';
+import { bodyOf } from '../http/input';
+
+/** What a person does before they are inside a business. */
+export function accountRoutes(app: FastifyInstance, context: Context): void {
+  const countSignIn = app.createRateLimit({ max: context.rateLimits.signInsPerMinute, timeWindow: 60_000 });
+  async function throttle(request: FastifyRequest, reply: FastifyReply) {
+    const count = await countSignIn(request);
+    if (count.isAllowed || !count.isExceeded) return;
+    reply.header('retry-after', count.ttlInSeconds);
+    reject('too_many_requests');
+  }
+  const user = admitting(context, signedIn);
+
+  app.post('/auth/session', { onRequest: [throttle] }, (request) =>
+    signIn(context, bodyOf(request, requests.session), request.ip),
+  );
+  app.delete('/auth/session', { onRequest: [user] }, async (request) => {
+    await signOut(context, callerOf(request));
+    return {};
+  });
+  app.post('/auth/password', { onRequest: [throttle, user] }, async (request) => {
+    await changePassword(context, callerOf(request), bodyOf(request, requests.changePassword), request.ip);
+    return {};
+  });
+  app.post('/auth/reset', { onRequest: [throttle] }, async (request) => {
+    await resetPassword(context, bodyOf(request, requests.resetPassword), request.ip);
+    return {};
+  });
+  app.post('/auth/business', { onRequest: [user] }, (request) =>
+    chooseBusiness(context, callerOf(request), bodyOf(request, requests.chooseBusiness)),
+  );
+  app.post('/businesses', { onRequest: [throttle, user] }, (request) =>
+    createBusiness(context, callerOf(request), bodyOf(request, requests.createBusiness)),
+  );
+  app.post('/invites/accept', { onRequest: [user] }, (request) =>
+    acceptInvite(context, callerOf(request), bodyOf(request, requests.acceptInvite), request.ip),
+  );
+}

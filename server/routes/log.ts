@@ -1,0 +1,82 @@
+import type { FastifyInstance, FastifyRequest } from 'fastify';
+import { z } from 'zod';
+import { parseFields } from '@/domain/fields';
+import { LIMITS } from '@/domain/limits';
+import { requests, syncItem, type SyncReply, type SyncResult } from '@/domain/protocol';
+import { activeSeat, anySeat } from '../accounts/caller';
+import { writeBusiness } from '../business/writing';
+import type { Context } from '../context';
+import { failureOf, refusalRejection, reject } from '../failure';
+import { admitting, callerOf } from '../http/authentication';
+import { bodyOf, idOf } from '../http/input';
+import { SIZE_LIMITS } from '../limits';
+import { changesSince } from '../log/changes';
+import { handIn } from '../log/hand-in';
+import { push } from '../log/push';
+import { acceptHeld, discardHeld, listHeld } from '../log/review';
+import { writing } from './writing';
+
+const DEFAULT_PAGE = 2000;
+
+const syncItems = z.array(syncItem);
+const changesQuery = z.object({
+  since: z.string().optional(),
+  limit: z.coerce
+    .number()
+    .int()
+    .min(1)
+    .default(DEFAULT_PAGE)
+    .transform((limit) => Math.min(limit, LIMITS.pageOperations)),
+});
+
+/** Counted before the items are looked at. A device answers 413 by halving its batch. */
+function requireBatchSize(items: unknown): void {
+  if (Array.isArray(items) && items.length > LIMITS.batchItems) reject('too_large');
+}
+
+export function logRoutes(app: FastifyInstance, context: Context): void {
+  const member = admitting(context, activeSeat);
+  const bodyLimit = SIZE_LIMITS.batchBytes;
+
+  async function sync(request: FastifyRequest): Promise<SyncReply | SyncResult | undefined> {
+    const { body } = request;
+    requireBatchSize(body);
+    const items = Array.isArray(body) ? parseFields(syncItems, body) : [parseFields(syncItem, body)];
+    const results = await writeBusiness(context, callerOf(request), (write) => push(write, items));
+    if (Array.isArray(body)) return { results, serverTime: context.now() };
+    // Thrown only now, after the commit, so that a held item stays held.
+    const [result] = results;
+    if (!result || result.status === 'accepted') return result;
+    throw refusalRejection({ id: result.id, ...failureOf(result) });
+  }
+
+  app.post('/sync', { onRequest: [member], bodyLimit }, sync);
+  app.post('/sync/hand-in', {
+    bodyLimit,
+    ...writing(
+      context,
+      async (write, request) => {
+        requireBatchSize((request.body as { items?: unknown } | null)?.items);
+        return { held: await handIn(write, bodyOf(request, requests.handIn)) };
+      },
+      anySeat,
+    ),
+  });
+  app.get('/changes', { onRequest: [member] }, async (request, reply) => {
+    const query = parseFields(changesQuery, request.query);
+    const page = await changesSince(context, activeSeat(callerOf(request)), query);
+    return reply.type('application/json; charset=utf-8').send(page);
+  });
+
+  app.get('/held', { onRequest: [member] }, async (request) => ({
+    items: await listHeld(context.db, activeSeat(callerOf(request))),
+  }));
+  app.post(
+    '/held/:id/accept',
+    writing(context, (write, request) => acceptHeld(write, idOf(request))),
+  );
+  app.post(
+    '/held/:id/discard',
+    writing(context, (write, request) => discardHeld(write, idOf(request))),
+  );
+}
