@@ -1,5 +1,6 @@
 import type { ProductKind } from '../operations/facts';
 import { searchKey } from '../search';
+import { isOwnExport } from './export';
 import { IMPORT_FIELDS, meaningsOf, TRAIT_HEADINGS, type ImportField } from './headings';
 import type { DecimalMark } from './numbers';
 import { cellAt, valueAt, type Sheet } from './sheet';
@@ -39,7 +40,7 @@ function suits(sheet: Sheet, field: ImportField, column: number, nameColumn: num
 
 /** A program that cannot leave a cost empty writes 0. Where some costs are empty, a 0 was meant. */
 export function zeroMeansUnknown(sheet: Sheet, costColumn: number | undefined): boolean {
-  return sheet.rows.every((row) => valueAt(row, costColumn) !== '');
+  return !isOwnExport(sheet.headings) && sheet.rows.every((row) => valueAt(row, costColumn) !== '');
 }
 
 export function proposeMapping(sheet: Sheet): Mapping {
