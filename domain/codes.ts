@@ -11,3 +11,11 @@ export const receiptNumber = (branchId: string, deviceCode: number, counter: num
   `${branchId}-${deviceCode}-${String(counter).padStart(6, '0')}`;
 
 export const RECEIPT_NUMBER = /^[A-Z]{1,3}-\d{1,9}-\d{6,12}$/;
+
+/** How the receipt numbers meant by `125`, `3-125` or `a 3 000125` end: `-000125`, `-3-000125`, `-A-3-000125`. */
+export function receiptEnding(typed: string): string | undefined {
+  const parts = typed.toUpperCase().match(/[A-Z]+|\d+/g) ?? [];
+  const counter = parts.pop();
+  if (!counter || !/^\d+$/.test(counter)) return undefined;
+  return ['', ...parts, counter.replace(/^0+/, '').padStart(6, '0')].join('-');
+}

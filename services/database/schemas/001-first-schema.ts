@@ -89,6 +89,8 @@ CREATE TABLE documents (
   label TEXT,
   PRIMARY KEY (path, at, seq)
 ) WITHOUT ROWID;
+-- People look for a receipt by its last digits.
+CREATE INDEX sales_by_counter ON documents (substr(label, -6)) WHERE path = 'sale';
 
 CREATE TABLE payment_references (
   reference_key TEXT NOT NULL,

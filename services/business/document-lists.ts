@@ -1,0 +1,69 @@
+import type { DayRange } from '@/domain/calendar';
+import { receiptEnding } from '@/domain/codes';
+import type { MoneyEffect } from '@/domain/effects';
+import type { RecordPath } from '@/domain/operations/record-kinds';
+import { familyOf, type Operation } from '@/domain/operations/registry';
+import { postFamily } from '@/domain/posting';
+import { referenceKey } from '@/domain/search';
+import type { Sql } from '../database/database';
+import {
+  documentsPage,
+  salesMatching,
+  type DocumentRow,
+  type ListPosition,
+} from '../database/repositories/document-lists';
+import { recordsWithFamilies } from '../database/repositories/operations';
+import { currencyOf, spanOfDays, type Shop } from './shop';
+
+export interface ListedDocument extends DocumentRow {
+  operation: Operation;
+  /** Its payments, as corrected. */
+  money: MoneyEffect[];
+}
+
+/** Days that are left out are open-ended. */
+export interface DocumentFilter extends Partial<DayRange> {
+  paths: readonly RecordPath[];
+  branchIds: readonly string[];
+  /** The uid of whoever made them. */
+  by?: string;
+}
+
+export const DOCUMENTS_PER_PAGE = 50;
+
+async function withPayments(shop: Shop, sql: Sql, rows: DocumentRow[]): Promise<ListedDocument[]> {
+  const operations = await recordsWithFamilies(
+    sql,
+    rows.map(({ id }) => id),
+  );
+  const families = new Map<string, Operation[]>();
+  for (const member of operations) {
+    families.set(familyOf(member), [...(families.get(familyOf(member)) ?? []), member]);
+  }
+  const postings = [...families.values()].flatMap((family) => postFamily(family, currencyOf(shop)));
+  const byId = new Map(postings.map((posting) => [posting.operation.id, posting]));
+  return rows.flatMap((row) => {
+    const posting = byId.get(row.id);
+    return posting ? [{ ...row, operation: posting.operation, money: posting.effects.money ?? [] }] : [];
+  });
+}
+
+/** A page of records, newest first, voided and cancelled ones included. `after` is the last row of the page before. */
+export function listDocuments(
+  shop: Shop,
+  filter: DocumentFilter,
+  { after, limit = DOCUMENTS_PER_PAGE }: { after?: ListPosition; limit?: number } = {},
+): Promise<ListedDocument[]> {
+  const query = { ...filter, span: spanOfDays(shop, filter), after, limit };
+  return shop.db.read(async (sql) => withPayments(shop, sql, await documentsPage(sql, query)));
+}
+
+/** Finds a receipt number or a payment reference, on any day and in any of the member's branches. */
+export function findSales(shop: Shop, typed: string): Promise<ListedDocument[]> {
+  const query = {
+    receiptEnding: receiptEnding(typed),
+    reference: referenceKey(typed),
+    limit: DOCUMENTS_PER_PAGE,
+  };
+  return shop.db.read(async (sql) => withPayments(shop, sql, await salesMatching(sql, query)));
+}

@@ -1,0 +1,37 @@
+import type { ContactType } from '@/domain/operations/facts';
+import type { Path } from '@/domain/operations/registry';
+import type { RecordStatus } from '@/domain/posting';
+
+export const kindWords: Record<Path, string> = {
+  sale: 'Sale',
+  void: 'Void',
+  return: 'Return',
+  purchase: 'Purchase',
+  purchase_return: 'Purchase return',
+  payment: 'Payment',
+  refund: 'Refund',
+  write_off: 'Write-off',
+  expense: 'Expense',
+  move: 'Money move',
+  cash_up: 'Cash-up',
+  adjustment: 'Stock adjustment',
+  count: 'Stock count',
+  transfer: 'Stock transfer',
+  product: 'Product',
+  contact: 'Contact',
+  settings: 'Settings change',
+  correction: 'Payment correction',
+  cancel: 'Cancellation',
+};
+
+/** A record that simply stands has no word. */
+export const statusWords: Record<RecordStatus, string | undefined> = {
+  standing: undefined,
+  returned: 'Has returns',
+  voided: 'Voided',
+  cancelled: 'Cancelled',
+};
+
+export const contactTypeWords: Record<ContactType, string> = { customer: 'Customer', supplier: 'Supplier' };
+
+export const adjustmentReasonWords = { damage: 'Damage', count: 'Count', other: 'Other' };
