@@ -6,7 +6,14 @@ import {
 } from '@react-navigation/native';
 import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
 
-export type TabParams = { Home: undefined; Records: undefined; Sell: undefined; More: undefined };
+/** `scan` is a code to add to the cart, and `again` a cancelled sale to enter again. */
+export type SellParams = { scan?: string; again?: string };
+export type TabParams = {
+  Home: undefined;
+  Records: undefined;
+  Sell: SellParams | undefined;
+  More: undefined;
+};
 export type TabName = keyof TabParams;
 
 declare global {
@@ -30,6 +37,7 @@ export function useNav() {
   return {
     ...navigation,
     openTab: (screen: TabName) => navigation.popTo('Tabs', { screen }),
+    openTill: (params: SellParams) => navigation.popTo('Tabs', { screen: 'Sell', params }),
     back: () => (navigation.canGoBack() ? navigation.goBack() : navigation.popTo('Tabs')),
   };
 }
