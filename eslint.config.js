@@ -90,7 +90,11 @@ module.exports = defineConfig([
   },
   {
     files: ['tests/**'],
-    // Jest's mock factories must use require(), and Playwright names a fixture's callback `use`.
-    rules: { '@typescript-eslint/no-require-imports': 'off', 'react-hooks/rules-of-hooks': 'off' },
+    // Jest's mock factories must use require(), and a Playwright fixture is written `({}, use) => …`.
+    rules: {
+      '@typescript-eslint/no-require-imports': 'off',
+      'react-hooks/rules-of-hooks': 'off',
+      'no-empty-pattern': 'off',
+    },
   },
 ]);

@@ -12,7 +12,7 @@ export async function freePort() {
 }
 
 /** Starts a program, and waits until `isUp` says that it serves. */
-export async function startProcess(command: string[], options: { env?; cwd? }, isUp: () => Promise<unknown>) {
+export async function startProcess(command: string[], options: { env? }, isUp: () => Promise<unknown>) {
   const child = spawn(command[0], command.slice(1), { ...options, stdio: ['ignore', 'pipe', 'pipe'] });
   let output = '';
   let ended = false;
@@ -29,7 +29,7 @@ export async function startProcess(command: string[], options: { env?; cwd? }, i
     }
     await sleep(50);
   }
-  return { stop, output: () => output };
+  return { stop };
 }
 
 /** The built server as a process of its own on loopback, never on the developer's own database. */
@@ -37,15 +37,13 @@ export async function startBuiltServer({
   dataDir,
   command = [process.execPath, require.resolve('../../dist/server/cli.js')],
   port = 0,
-  env = {},
-  cwd = undefined,
 }) {
   port ||= await freePort();
   const url = `http://127.0.0.1:${port}`;
-  const settings = { DATABASE_URL: undefined, HOST: '127.0.0.1', PORT: `${port}`, DATA_DIR: dataDir, ...env };
+  const settings = { DATABASE_URL: undefined, HOST: '127.0.0.1', PORT: `${port}`, DATA_DIR: dataDir };
   const running = await startProcess(
     command,
-    { cwd, env: { ...process.env, ...settings } },
+    { env: { ...process.env, ...settings } },
     async () => (await fetch(`${url}/health`)).ok,
   );
   return { url, port, ...running };
