@@ -4,6 +4,7 @@ import type { Money } from '@/domain/money';
 import type { Path } from '@/domain/operations/registry';
 import type { Sql } from '../database';
 import { LIST } from './bulk';
+import { COUNTS } from './documents';
 
 export function balancesByMethod(
   sql: Sql,
@@ -51,4 +52,18 @@ export function moneyMovedBySpan(
       JSON.stringify(METHODS),
     ],
   );
+}
+
+/** What customers paid towards their debts during a span. */
+export async function collectedFromCustomers(
+  sql: Sql,
+  branchIds: readonly string[],
+  span: TimeSpan,
+): Promise<Money> {
+  const row = await sql.first<{ total: Money | null }>(
+    `SELECT SUM(total) AS total FROM documents
+     WHERE path = 'payment' AND at >= ? AND at < ? AND label = 'customer' AND branch_id IN ${LIST} AND ${COUNTS}`,
+    [span.start, span.end, JSON.stringify(branchIds)],
+  );
+  return row?.total ?? 0;
 }

@@ -1,8 +1,10 @@
-import type { TimeSpan } from '@/domain/calendar';
+import type { Instant, TimeSpan } from '@/domain/calendar';
+import type { Money } from '@/domain/money';
 import type { RecordPath } from '@/domain/operations/record-kinds';
 import type { Operation } from '@/domain/operations/registry';
 import type { Sql } from '../database';
 import { LIST } from './bulk';
+import { COUNTS } from './documents';
 import { toOperation, type OperationRow } from './operations';
 
 /** The cash-ups or stock counts that stand in a span, oldest first. */
@@ -19,4 +21,85 @@ export async function standingOperations(
     [path, span.start, span.end, JSON.stringify(branchIds)],
   );
   return rows.map(toOperation);
+}
+
+export interface ListPage {
+  limit: number;
+  /** The last record so far. */
+  after?: { at: Instant; seq: number };
+}
+
+export interface ListFilter {
+  branchIds: readonly string[];
+  span: TimeSpan;
+  /** An expense's category. */
+  label?: string;
+}
+
+/** The ids of a page of expenses, moves or cash-ups, newest first. A move is listed at both of its ends. */
+export async function recordIds(
+  sql: Sql,
+  path: RecordPath,
+  { branchIds, span, label }: ListFilter,
+  { limit, after = { at: span.end, seq: 0 } }: ListPage,
+): Promise<string[]> {
+  const branches = JSON.stringify(branchIds);
+  const rows = await sql.all<{ id: string }>(
+    `SELECT id FROM documents CROSS JOIN operations ON operations.seq = documents.seq
+     WHERE documents.path = ? AND documents.at >= ? AND (documents.at, documents.seq) < (?, ?)
+       AND (branch_id IN ${LIST} OR payload ->> 'toBranchId' IN ${LIST}) AND label IS COALESCE(?, label)
+     ORDER BY documents.at DESC, documents.seq DESC LIMIT ?`,
+    [path, span.start, after.at, after.seq, branches, branches, label ?? null, limit],
+  );
+  return rows.map((row) => row.id);
+}
+
+export interface CategoryTotal {
+  category: string;
+  count: number;
+  total: Money;
+}
+
+/** Largest first. Cancelled expenses are left out. */
+export function expensesByCategory(
+  sql: Sql,
+  branchIds: readonly string[],
+  span: TimeSpan,
+): Promise<CategoryTotal[]> {
+  return sql.all<CategoryTotal>(
+    `SELECT label AS category, COUNT(*) AS count, SUM(total) AS total FROM documents
+     WHERE path = 'expense' AND at >= ? AND at < ? AND branch_id IN ${LIST} AND ${COUNTS}
+     GROUP BY label ORDER BY SUM(total) DESC, label`,
+    [span.start, span.end, JSON.stringify(branchIds)],
+  );
+}
+
+const RECENT_EXPENSES = 1000;
+
+/** The categories of recent expenses, the most used first. */
+export async function recentCategories(sql: Sql): Promise<string[]> {
+  const rows = await sql.all<{ label: string }>(
+    `SELECT label FROM (SELECT label, at FROM documents WHERE path = 'expense' AND ${COUNTS} ORDER BY at DESC LIMIT ?)
+     GROUP BY label ORDER BY COUNT(*) DESC, MAX(at) DESC`,
+    [RECENT_EXPENSES],
+  );
+  return rows.map((row) => row.label);
+}
+
+/** Whether a move or a cash-up has said what these branches hold, beside what they took in trade. */
+export async function hasOpened(sql: Sql, branchIds: readonly string[]): Promise<boolean> {
+  const found = await sql.first(
+    `SELECT 1 FROM documents WHERE path IN ('move', 'cash_up') AND branch_id IN ${LIST} AND ${COUNTS} LIMIT 1`,
+    [JSON.stringify(branchIds)],
+  );
+  return found !== undefined;
+}
+
+export async function firstEntryTime(sql: Sql, branchId: string): Promise<Instant | null> {
+  const row = await sql.first<{ at: Instant | null }>(
+    `SELECT MIN((SELECT MIN(at) FROM money_entries WHERE branch_id = account.branch_id AND method = account.method)) AS at
+     FROM money_balances AS account WHERE branch_id = ?`,
+    [branchId],
+  );
+  return row?.at ?? null;
 }

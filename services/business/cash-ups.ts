@@ -1,0 +1,74 @@
+import { ALL_TIME, type Instant } from '@/domain/calendar';
+import type { Place } from '@/domain/ledger';
+import { perMethod, METHODS, type Method } from '@/domain/methods';
+import type { Money } from '@/domain/money';
+import type { Sql } from '../database/database';
+import { cashUpBefore, cashUpEntries, type CashUpEntry } from '../database/repositories/cash-ups';
+import { balancesAt, entryGroups, stretchOf } from '../database/repositories/method-ledger';
+import type { ListPage } from '../database/repositories/money-records';
+import { breakdownOf, type Breakdown } from './method-ledger';
+import { readListed, type Listed } from './money-records';
+import type { BranchScope, Shop } from './shop';
+
+const ALL_ENTRIES = stretchOf(ALL_TIME);
+
+/** Where a cash-up made now would stand, or one made for an earlier time. */
+const placeOfNew = (when: Instant | null): Place =>
+  when === null ? ALL_ENTRIES.before : { at: when, seq: Number.MAX_SAFE_INTEGER, n: 0 };
+
+export function expectedAt(
+  shop: Shop,
+  branchId: string,
+  when: Instant | null,
+): Promise<Record<Method, Money>> {
+  return shop.db.read(async (sql) => {
+    const expected = perMethod((): Money => 0);
+    for (const method of METHODS) {
+      [expected[method] = 0] = await balancesAt(sql, { branchIds: [branchId], method }, [placeOfNew(when)]);
+    }
+    return expected;
+  });
+}
+
+/** What made up an expected figure: the previous count, and all that happened since. */
+export interface Expectation {
+  previous: CashUpEntry | null;
+  since: Breakdown;
+}
+
+async function expectationAt(sql: Sql, branchId: string, method: Method, place: Place): Promise<Expectation> {
+  const previous = (await cashUpBefore(sql, branchId, method, place)) ?? null;
+  const stretch = { after: previous ?? ALL_ENTRIES.after, before: place };
+  return { previous, since: breakdownOf(await entryGroups(sql, { branchIds: [branchId], method }, stretch)) };
+}
+
+export const explainExpected = (
+  shop: Shop,
+  { branchId, method, when }: { branchId: string; method: Method; when: Instant | null },
+): Promise<Expectation> => shop.db.read((sql) => expectationAt(sql, branchId, method, placeOfNew(when)));
+
+export interface CashUpFinding extends CashUpEntry, Expectation {
+  expected: Money;
+}
+
+/** How a cash-up compares with the records as they stand now. Empty if it is cancelled, or without `view_reports`. */
+export function cashUpFindings(shop: Shop, cashUp: { at: Instant; seq: number }): Promise<CashUpFinding[]> {
+  return shop.db.read(async (sql) => {
+    const findings: CashUpFinding[] = [];
+    for (const entry of await cashUpEntries(sql, [cashUp])) {
+      const expectation = await expectationAt(sql, entry.branchId, entry.method, entry);
+      findings.push({ ...entry, ...expectation, expected: entry.counted - entry.change });
+    }
+    return findings;
+  });
+}
+
+export type ListedCashUp = Listed<'cash_up'> & { entries: CashUpEntry[] };
+
+export function listCashUps(shop: Shop, scope: BranchScope, page: ListPage): Promise<ListedCashUp[]> {
+  return shop.db.read(async (sql) => {
+    const cashUps = await readListed(shop, sql, 'cash_up', { scope }, page);
+    const entries = await cashUpEntries(sql, cashUps);
+    return cashUps.map((cashUp) => ({ ...cashUp, entries: entries.filter(({ seq }) => seq === cashUp.seq) }));
+  });
+}

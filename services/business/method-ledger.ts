@@ -1,0 +1,109 @@
+import type { DayRange } from '@/domain/calendar';
+import type { Place } from '@/domain/ledger';
+import type { Method } from '@/domain/methods';
+import { sum, type Money } from '@/domain/money';
+import { flowOf, subtotalsBy, type Flow, type InAndOut, type Subtotal } from '@/domain/money-flow';
+import type { Path } from '@/domain/operations/registry';
+import { attempt } from '@/domain/refusal';
+import { referenceKey } from '@/domain/search';
+import { parseAmount } from '@/domain/typed-numbers';
+import {
+  balancesAt,
+  entriesIn,
+  entryGroups,
+  stretchOf,
+  type DescribedEntry,
+  type EntryFilter,
+  type EntryGroup,
+} from '../database/repositories/method-ledger';
+import { branchesIn, currencyOf, spanOfDays, type BranchScope, type Shop } from './shop';
+
+export interface LedgerQuery extends DayRange, Omit<EntryFilter, 'search'> {
+  scope: BranchScope;
+  method: Method;
+  /** As typed: a reference, a receipt number or an amount, with or without its sign. */
+  search?: string;
+}
+
+function readQuery(shop: Shop, query: LedgerQuery) {
+  const { method, member, provider, search: typed = '' } = query;
+  const key = referenceKey(typed);
+  const amount = attempt(() => parseAmount(typed.replace(/^\s*[+−-]/, ''), currencyOf(shop)));
+  const search = key === '' ? undefined : { key, amount: amount.ok ? amount.value : undefined };
+  return {
+    account: { branchIds: branchesIn(shop, query.scope), method },
+    stretch: stretchOf(spanOfDays(shop, query)),
+    filter: { member, provider, search },
+  };
+}
+
+export interface LedgerLine extends DescribedEntry {
+  /** The method's whole balance after this entry, whatever the filter leaves out. */
+  balance: Money;
+}
+
+/** Newest first, continuing from the last line of the page before. */
+export function ledgerLines(
+  shop: Shop,
+  query: LedgerQuery,
+  { limit, after }: { limit: number; after?: Place },
+): Promise<LedgerLine[]> {
+  const { account, stretch, filter } = readQuery(shop, query);
+  return shop.db.read(async (sql) => {
+    const entries = await entriesIn(
+      sql,
+      account,
+      { ...stretch, before: after ?? stretch.before },
+      filter,
+      limit,
+    );
+    const balances = await balancesAt(sql, account, entries);
+    return entries.map((entry, index) => ({ ...entry, balance: balances[index] ?? 0 }));
+  });
+}
+
+/** Some entries, added up in each of the ways that a difference is looked for. */
+export interface Breakdown extends InAndOut {
+  entries: number;
+  bySource: Subtotal<Path>[];
+  byMember: Subtotal<string>[];
+  byProvider: Subtotal<string | null>[];
+}
+
+export function breakdownOf(groups: readonly EntryGroup[]): Breakdown {
+  const moving = groups.filter((group) => group.in + group.out > 0);
+  return {
+    in: sum(groups, (group) => group.in),
+    out: sum(groups, (group) => group.out),
+    entries: sum(groups, (group) => group.entries),
+    bySource: subtotalsBy(moving, (group) => group.source),
+    byMember: subtotalsBy(moving, (group) => group.member),
+    byProvider: subtotalsBy(moving, (group) => group.provider),
+  };
+}
+
+export interface LedgerSummary {
+  opening: Money;
+  flow: Flow;
+  closing: Money;
+  /** Every entry of the days. */
+  all: Breakdown;
+  /** Those that the filter lets through, if there is a filter. */
+  filtered?: Breakdown;
+}
+
+export function ledgerSummary(shop: Shop, query: LedgerQuery): Promise<LedgerSummary> {
+  const { account, stretch, filter } = readQuery(shop, query);
+  const isFiltered = Object.values(filter).some((part) => part !== undefined);
+  return shop.db.read(async (sql) => {
+    const [closing = 0, opening = 0] = await balancesAt(sql, account, [stretch.before, stretch.after]);
+    const groups = await entryGroups(sql, account, stretch);
+    return {
+      opening,
+      flow: flowOf(groups),
+      closing,
+      all: breakdownOf(groups),
+      filtered: isFiltered ? breakdownOf(await entryGroups(sql, account, stretch, filter)) : undefined,
+    };
+  });
+}
