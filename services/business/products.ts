@@ -1,6 +1,6 @@
 import type { Instant } from '@/domain/calendar';
 import { changedFields, type Product } from '@/domain/edits';
-import type { Money } from '@/domain/money';
+import type { Money, Quantity } from '@/domain/money';
 import { refuse, Refusal } from '@/domain/refusal';
 import { searchTerms } from '@/domain/search';
 import {
@@ -16,12 +16,14 @@ export interface ProductChanges extends Partial<Omit<Product, 'id' | 'createdAt'
   cost?: Money | null;
   /** An earlier time from which the buying price applies. */
   costFrom?: Instant;
+  /** What is on the shelf of a new product. It is saved as a count. */
+  stock?: { branchId: string; qty: Quantity };
 }
 
 /** Adds a product, or edits the one with this id. Only what differs is recorded. Gives the product's id. */
 export function saveProduct(shop: Shop, id: string | undefined, changes: ProductChanges): Promise<string> {
   return shop.db.transaction(async (tx) => {
-    const { cost, costFrom, ...fields } = changes;
+    const { cost, costFrom, stock, ...fields } = changes;
     const [before] = id === undefined ? [] : await productsById(tx, [id], []);
     if (id !== undefined && !before) refuse('unknown_record');
 
@@ -36,6 +38,7 @@ export function saveProduct(shop: Shop, id: string | undefined, changes: Product
     const holder =
       claimedCode && (await productsByCode(tx, claimedCode, [])).find((other) => other.id !== productId);
     if (holder) throw new Refusal('duplicate_code', `${holder.name} already has this code.`, 'set.code');
+    if (stock) await recordIn(shop, tx, 'count', { branchId: stock.branchId, lines: [{ productId, qty: stock.qty }] });
     return productId;
   });
 }

@@ -34,6 +34,11 @@ export async function deleteDraft(tx: Transaction, kind: string, id: string): Pr
   await tx.run('DELETE FROM drafts WHERE kind = ? AND id = ?', [kind, id]);
 }
 
+export async function deleteDrafts(tx: Transaction, kind: string, branchId: string): Promise<void> {
+  tx.announce('drafts');
+  await tx.run('DELETE FROM drafts WHERE kind = ? AND branch_id = ?', [kind, branchId]);
+}
+
 export async function clearDrafts(tx: Transaction): Promise<void> {
   tx.announce('drafts');
   await tx.run('DELETE FROM drafts');

@@ -61,3 +61,8 @@ export async function countLowStock(
   );
   return row ?? { low: 0, unseen: 0 };
 }
+
+export async function markAlertsSeen(tx: Transaction, branchIds: readonly string[]): Promise<void> {
+  tx.announce('lowStock');
+  await tx.run(`UPDATE low_stock SET unseen = 0 WHERE unseen AND branch_id IN ${LIST}`, [JSON.stringify(branchIds)]);
+}

@@ -6,7 +6,7 @@ import { ADD_TO_TOTALS, countedLedgerSql, type AccountChange, type CountedLedger
 
 // A period is 2^30 ms, about twelve days. It is part of the stored format.
 const PERIOD_BITS = 30;
-const periodOf = (at: Instant): number => Math.floor(at / 2 ** PERIOD_BITS);
+export const periodOf = (at: Instant): number => Math.floor(at / 2 ** PERIOD_BITS);
 
 /** The stock entries of a span of time, for all products. Bind `stockSpan(span)` to it. */
 export const IN_STOCK_SPAN = 'period BETWEEN ? AND ? AND stock_entries.at >= ? AND stock_entries.at < ?';

@@ -1,0 +1,33 @@
+import { FormDialog } from '@/components/form';
+import { useShop } from '@/contexts/shop';
+import { useAction } from '@/hooks/use-action';
+import { proposedFrom, useProductForm } from '@/hooks/use-product-form';
+import { getProduct } from '@/services/business/products';
+import type { StockedProduct } from '@/services/database/repositories/products';
+import { productWords } from '@/utils/wording/products';
+import { NameFields, PriceFields, StockFields } from './product-fields';
+
+interface NewProductDialogProps {
+  /** What was looked for and not found. */
+  searched: string;
+  branchId: string;
+  onAdded: (product: StockedProduct) => void;
+  onClose: () => void;
+}
+
+/** Adds a product without leaving the form that needs it. */
+export function NewProductDialog({ searched, branchId, onAdded, onClose }: NewProductDialogProps) {
+  const shop = useShop();
+  const handOver = useAction(async (id: string) => {
+    const product = await getProduct(shop, id, branchId);
+    if (product) onAdded(product);
+  });
+  const form = useProductForm({ proposed: proposedFrom(searched), onSaved: handOver.run });
+  return (
+    <FormDialog form={form} title={productWords.create} onClose={onClose}>
+      <NameFields isNew form={form} />
+      <PriceFields form={form} />
+      <StockFields form={form} />
+    </FormDialog>
+  );
+}

@@ -1,0 +1,103 @@
+import { useWatch } from 'react-hook-form';
+import { Notice, optionsOf, Stack } from '@/components/base';
+import { AmountField, ChoiceField, QuantityField, TextField } from '@/components/form';
+import { useFormat } from '@/contexts/format';
+import { useSession } from '@/contexts/session';
+import * as fields from '@/domain/fields';
+import { LIMITS } from '@/domain/limits';
+import type { Money } from '@/domain/money';
+import type { ProductValues } from '@/hooks/use-product-form';
+import type { RecordForm } from '@/hooks/use-record-form';
+import { useWedgeScans } from '@/hooks/use-scans';
+import { useTypedValues } from '@/hooks/use-typed-values';
+import { productFormWords as words } from '@/utils/wording/products';
+import { useScanner } from './scanner';
+
+interface FieldsProps {
+  form: RecordForm<ProductValues>;
+}
+
+const codeSchema = fields.text(LIMITS.code);
+const unitSchema = fields.text(LIMITS.unit);
+
+export function NameFields({ form, isNew, kindFixed }: FieldsProps & { isNew: boolean; kindFixed?: boolean }) {
+  const kind = useWatch({ control: form.control, name: 'kind' });
+  const takeCode = (code: string) => form.setValue('code', code, { shouldDirty: true, shouldValidate: true });
+  const scanner = useScanner(takeCode);
+  useWedgeScans(takeCode);
+  return (
+    <>
+      <TextField form={form} name="name" label={words.name} schema={fields.name} autoFocus={isNew} />
+      <ChoiceField
+        segmented
+        form={form}
+        name="kind"
+        label={words.kind}
+        options={optionsOf(words.kinds)}
+        disabled={kindFixed}
+        hint={kindFixed ? words.kindFixed : kind === 'service' ? words.serviceHint : undefined}
+      />
+      <Stack gap="sm">
+        <TextField
+          optional
+          form={form}
+          name="code"
+          label={words.code}
+          schema={codeSchema}
+          autoCapitalize="none"
+          autoCorrect={false}
+          trailing={scanner.button}
+          // A scanner ends its code with Enter, which must not save a half-filled form.
+          onSubmitEditing={() => form.setFocus('price')}
+        />
+        {scanner.picture}
+      </Stack>
+    </>
+  );
+}
+
+export function CostWarning({ cost, price }: { cost: Money | undefined; price: Money | undefined }) {
+  const format = useFormat();
+  if (cost === undefined || price === undefined || cost <= price) return null;
+  return <Notice kind="warning" message={words.costAbovePrice(format.amount(price))} />;
+}
+
+export function PriceFields({ form }: FieldsProps) {
+  const { can } = useSession();
+  const { amountSoFar } = useTypedValues();
+  const [price, cost] = useWatch({ control: form.control, name: ['price', 'cost'] });
+  return (
+    <>
+      <AmountField form={form} name="price" label={words.price} />
+      {can('view_cost') && (
+        <AmountField optional form={form} name="cost" label={words.cost} hint={cost ? undefined : words.costHint} />
+      )}
+      <CostWarning cost={amountSoFar(cost)} price={amountSoFar(price)} />
+    </>
+  );
+}
+
+/** With `stockAt`, a branch's name, it also asks what is on the shelf there. */
+export function StockFields({ form, stockAt }: FieldsProps & { stockAt?: string }) {
+  const [kind, unit] = useWatch({ control: form.control, name: ['kind', 'unit'] });
+  const quantity = { form, unit, optional: true, allowZero: true };
+  return (
+    <>
+      <TextField
+        optional
+        form={form}
+        name="unit"
+        label={words.unit}
+        schema={unitSchema}
+        placeholder={words.unitExamples}
+        autoCapitalize="none"
+      />
+      {kind === 'goods' && (
+        <>
+          <QuantityField {...quantity} name="reorderLevel" label={words.reorderLevel} hint={words.reorderHint} />
+          {stockAt !== undefined && <QuantityField {...quantity} name="stock" label={words.stock(stockAt)} />}
+        </>
+      )}
+    </>
+  );
+}

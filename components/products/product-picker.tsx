@@ -1,0 +1,52 @@
+import { useState } from 'react';
+import { Button, Dialog, PagedList } from '@/components/base';
+import { useSession } from '@/contexts/session';
+import { useProductSearch } from '@/hooks/use-product-search';
+import { useScreenWidth } from '@/hooks/use-screen-width';
+import type { StockedProduct } from '@/services/database/repositories/products';
+import { productWords } from '@/utils/wording/products';
+import { NewProductDialog } from './new-product-dialog';
+import { NoProducts, ProductRow } from './product-row';
+import { ProductSearchBox } from './product-search-box';
+
+interface ProductPickerProps {
+  /** The branch whose stock is shown. */
+  branchId: string;
+  goodsOnly?: boolean;
+  /** Lets a member who may add products do so on the spot. */
+  offersNew?: boolean;
+  onPick: (product: StockedProduct) => void;
+  onClose: () => void;
+}
+
+/** A dialog that finds one product. It is open for as long as it is rendered. */
+export function ProductPicker({ branchId, goodsOnly, offersNew, onPick, onClose }: ProductPickerProps) {
+  const { can } = useSession();
+  const desktop = useScreenWidth() === 'desktop';
+  const [adding, setAdding] = useState(false);
+  const search = useProductSearch({ scope: branchId, filter: goodsOnly ? 'goods' : 'all', onFound: onPick });
+  return (
+    <Dialog
+      title={productWords.choose}
+      onClose={onClose}
+      scroll={false}
+      footer={
+        offersNew &&
+        can('manage_products') && (
+          <Button variant="secondary" icon="add" label={productWords.create} onPress={() => setAdding(true)} />
+        )
+      }
+    >
+      <ProductSearchBox search={search} autoFocus={desktop} deaf={adding} />
+      <PagedList
+        query={search.results}
+        keyOf={({ id }) => id}
+        renderRow={(product) => <ProductRow plain product={product} onPress={() => onPick(product)} />}
+        empty={<NoProducts text={search.text} />}
+      />
+      {adding && (
+        <NewProductDialog searched={search.text} branchId={branchId} onAdded={onPick} onClose={() => setAdding(false)} />
+      )}
+    </Dialog>
+  );
+}

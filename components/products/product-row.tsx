@@ -1,0 +1,41 @@
+import { Badge, EmptyState, ListRow } from '@/components/base';
+import { useFormat } from '@/contexts/format';
+import type { StockedProduct } from '@/services/database/repositories/products';
+import { productWords } from '@/utils/wording/products';
+
+interface ProductRowProps {
+  product: StockedProduct;
+  onPress: () => void;
+  /** Leaves out the icon, where width is short. */
+  plain?: boolean;
+}
+
+export function ProductRow({ product, onPress, plain }: ProductRowProps) {
+  const format = useFormat();
+  const { name, code, unit, kind, price, qty, low, reorderLevel } = product;
+  const isService = kind === 'service';
+  const facts = [
+    isService ? productWords.service : productWords.inStock(format.quantity(qty, unit ?? '')),
+    low && reorderLevel !== null ? productWords.reorderAt(format.quantity(reorderLevel)) : code,
+  ];
+  return (
+    <ListRow
+      icon={plain ? undefined : isService ? 'construct-outline' : 'cube-outline'}
+      tone={low ? 'orange' : isService ? 'blue' : 'violet'}
+      title={name}
+      detail={facts.filter(Boolean).join(' · ')}
+      value={format.amount(price)}
+      badge={low && <Badge label={productWords.low} tone="orange" />}
+      onPress={onPress}
+    />
+  );
+}
+
+/** What stands in place of the rows when a search finds nothing. */
+export function NoProducts({ text }: { text: string }) {
+  return text.trim() === '' ? (
+    <EmptyState icon="cube-outline" title={productWords.noGoods} message={productWords.noGoodsHelp} />
+  ) : (
+    <EmptyState icon="search" tone="grey" title={productWords.noMatch} message={productWords.noMatchHelp} />
+  );
+}
