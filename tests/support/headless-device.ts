@@ -2,7 +2,7 @@ import { inviteMember, listStaff, saveRole } from '@/services/business/administr
 import { openApp } from '@/services/business/open-app';
 import type { Shop } from '@/services/business/shop';
 import { acceptInvite, createBusiness, enterBusiness, signIn } from '@/services/business/sign-in';
-import type { Transport } from '@/services/ports';
+import type { Ports, Transport } from '@/services/ports';
 import { httpTransport } from '@/services/sync/http-transport';
 import { nodeDriver } from './node-driver';
 
@@ -24,6 +24,8 @@ export interface DeviceOptions {
   file?: string;
   now?: () => number;
   random?: () => number;
+  /** Stand-ins for the database and the key-value store, asked for at each start. */
+  storage?: () => Pick<Ports, 'driver' | 'store'>;
 }
 
 /** The app without its screens: the same services, SQL and sync code. It syncs only when told to. */
@@ -53,7 +55,8 @@ export class HeadlessDevice {
       this.losesNextReply = false;
       throw new Error('reply lost');
     };
-    this.shop = await openApp({ driver: nodeDriver(file), store: this.store, transport, now, random });
+    const storage = this.options.storage?.() ?? { driver: nodeDriver(file), store: this.store };
+    this.shop = await openApp({ ...storage, transport, now, random });
     this.shop.replica.alerts.subscribe((alerts) => this.alerts.push(...alerts));
   }
 

@@ -1,0 +1,80 @@
+import { OWNER_ACCESS } from '@/domain/access';
+import { Refusal } from '@/domain/refusal';
+import { queueCounts, refusedItems } from '@/services/business/attention';
+import { actions } from './actions';
+import { checks } from './checks';
+import { mismatches, toInstant } from './figures';
+import { only, pick } from './strictness';
+import { World } from './world';
+
+const EVERY_STEP = ['on', 'branch', 'at', 'expect'];
+const EVERY_ACTION = [...EVERY_STEP, 'do', 'as', 'when', 'refused', 'direct'];
+
+async function check(context, step) {
+  const { fields, run } = pick(checks, step.check, 'check');
+  only(step, [...EVERY_STEP, 'check', ...fields], step.check);
+  if (Object.keys(step.expect ?? {}).length === 0) throw new Error('a check must expect something');
+  return mismatches(step.expect, await run(context, step));
+}
+
+async function act(context, step) {
+  const { world, app, shop, scope } = context;
+  const { fields, run } = pick(actions, step.do, 'step');
+  only(step, [...EVERY_ACTION, ...fields], step.do);
+  const when = toInstant(step.when);
+  const placed = { branchId: scope, ...(when !== undefined && { when }) };
+  const unchecked = { ...shop, author: () => ({ ...shop.author(), access: OWNER_ACCESS }) };
+  const queuedBefore = await queueCounts(shop);
+
+  let made;
+  try {
+    made = await run({ ...context, placed, shop: step.direct ? unchecked : shop }, step);
+  } catch (error) {
+    if (!(error instanceof Refusal)) throw error;
+    return mismatches(
+      { refused: step.refused ?? null, queue: queuedBefore },
+      { refused: error.code, queue: await queueCounts(shop) },
+    );
+  }
+  if (step.as !== undefined) world.ids.record[step.as] = made.id;
+  const found = mismatches(step.expect ?? {}, made?.got ?? {});
+  if (!step.direct) return [...found, ...mismatches({ refused: step.refused ?? null }, { refused: null })];
+  if (!app.online) return found;
+
+  await world.sync();
+  const refusal = (await refusedItems(shop))[queuedBefore.failed];
+  const refused = step.refused === undefined ? refusal !== undefined : refusal?.code;
+  return [...found, ...mismatches({ serverRefused: step.refused ?? true }, { serverRefused: refused })];
+}
+
+async function playStep(world, step) {
+  const at = toInstant(step.at) ?? world.time + 1000;
+  if (at < world.time) throw new Error('the clock only goes forward');
+  world.time = at;
+  const { app, branch } = world.device(step.on);
+  const context = { world, app, shop: app.shop, scope: world.scopeOf(step.branch ?? branch) };
+  const found = await ('check' in step ? check(context, step) : act(context, step));
+  await world.sync();
+  return found;
+}
+
+/** Plays a story against a real server, and gives a line for each thing that does not hold. */
+export async function playScenario(scenario, { databaseUrl = undefined } = {}) {
+  const world = new World();
+  const problems = [];
+  let place = 'set-up';
+  try {
+    only(scenario, ['title', 'business', 'members', 'devices', 'steps'], 'scenario');
+    if (!(scenario.steps?.length > 0)) throw new Error('a scenario needs steps');
+    await world.open(scenario, databaseUrl);
+    for (const [index, step] of scenario.steps.entries()) {
+      place = `step ${index + 1} (${step.do ?? step.check})`;
+      problems.push(...(await playStep(world, step)).map((problem) => `${place}: ${problem}`));
+    }
+  } catch (error) {
+    problems.push(`${place}: ${error.message}`);
+  } finally {
+    await world.close();
+  }
+  return problems;
+}

@@ -1,0 +1,116 @@
+import { randomUUID } from 'node:crypto';
+import { mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { startServer, THROWAWAY } from '@/server/server';
+import { addBranch } from '@/services/business/administration';
+import { queueCounts } from '@/services/business/attention';
+import { ALL_BRANCHES } from '@/services/business/shop';
+import { UnreachableError } from '@/services/sync/server-calls';
+import { HeadlessDevice } from '../support/headless-device';
+import { only, pick } from './strictness';
+
+const START = Date.parse('2027-01-04T08:00:00+03:00');
+const SEND_TRIES = 3;
+
+/** A real server, its devices, one clock, and the ids behind the names that a story uses. */
+export class World {
+  time = START;
+  readonly devices = Object.create(null);
+  readonly ids = {
+    branch: Object.create(null),
+    member: Object.create(null),
+    product: Object.create(null),
+    contact: Object.create(null),
+    record: Object.create(null),
+  };
+  private readonly folder = mkdtempSync(join(tmpdir(), 'scenario-'));
+  private server;
+
+  async open({ business = {}, members = {}, devices = { office: { member: 'owner' } } }, databaseUrl) {
+    const { branches = ['Main'], ...details } = only(
+      business,
+      ['currency', 'timeZone', 'branches'],
+      'business',
+    );
+    const now = () => this.time;
+    this.server = await startServer({
+      ...THROWAWAY,
+      dataDir: join(this.folder, 'server'),
+      databaseUrl,
+      port: 0,
+      now,
+    });
+    for (const [index, [name, device]] of Object.entries(devices).entries()) {
+      const { member, branch = branches[0] } = only(device, ['member', 'branch'], 'device');
+      const file = join(this.folder, `device-${index}.sqlite`);
+      this.devices[name] = {
+        member,
+        branch,
+        app: await HeadlessDevice.open({ server: this.server.url, file, now }),
+      };
+    }
+
+    // Stories may share one PostgreSQL database, so their people need addresses of their own.
+    const story = randomUUID();
+    const emailOf = (member) => `${Object.keys(members).indexOf(member) + 1}.${story}@example.com`;
+
+    // The owner founds the business on the first device, whoever it is for, so that it gets device code 1.
+    const first = Object.values(this.devices)[0];
+    await first.app.found({ email: emailOf('owner'), branchName: branches[0], ...details });
+    this.ids.branch[branches[0]] = first.app.shop.replica.profile.branches[0].id;
+    for (const name of branches.slice(1)) this.ids.branch[name] = (await addBranch(first.app.shop, name)).id;
+
+    const codes = new Map();
+    for (const [name, member] of Object.entries(members)) {
+      const {
+        role,
+        permissions,
+        branches: own = branches,
+      } = only(member, ['role', 'permissions', 'branches'], 'member');
+      const branchIds = own.map((branch) => this.idOf('branch', branch));
+      const { uid, code } = await first.app.invite(emailOf(name), { role, permissions, branchIds });
+      this.ids.member[name] = uid;
+      codes.set(name, code);
+    }
+
+    for (const { member, app } of Object.values(this.devices)) {
+      if (member !== 'owner') this.idOf('member', member);
+      if (app === first.app && member === 'owner') continue;
+      await app.signIn(emailOf(member), { code: codes.get(member), displayName: member });
+      codes.delete(member);
+    }
+    await this.sync();
+  }
+
+  idOf(kind, name) {
+    return name === undefined ? undefined : pick(this.ids[kind], name, kind);
+  }
+
+  scopeOf(name) {
+    return name === 'all' ? ALL_BRANCHES : this.idOf('branch', name);
+  }
+
+  device(name = Object.keys(this.devices)[0]) {
+    return pick(this.devices, name, 'device');
+  }
+
+  /** The online devices send until their queues are empty, in the order listed, and then all of them pull. */
+  async sync() {
+    const online = Object.values(this.devices).flatMap(({ app }) => (app.online ? [app] : []));
+    for (const { shop } of online) {
+      for (let tries = 0; tries < SEND_TRIES && (await queueCounts(shop)).pending > 0; tries++) {
+        await shop.session.send().catch((error) => {
+          if (!(error instanceof UnreachableError)) throw error;
+        });
+      }
+    }
+    for (const app of online) if (!(await app.sync())) throw new Error('an online device could not sync');
+  }
+
+  async close() {
+    for (const { app } of Object.values(this.devices)) await app.close();
+    await this.server?.close();
+    rmSync(this.folder, { recursive: true, force: true });
+  }
+}

@@ -1,0 +1,238 @@
+import { dismissRefused, queueCounts, refusedItems, retryRefused } from '@/services/business/attention';
+import { openApp } from '@/services/business/open-app';
+import { createBusiness, signIn } from '@/services/business/sign-in';
+import { retryDelay } from '@/services/sync/sync-loop';
+import { addSoap, sellSoap, unitsInStock } from '../support/everyday';
+import { FakeServer } from '../support/fake-server';
+import { HeadlessDevice, memoryStore } from '../support/headless-device';
+import { nodeDriver } from '../support/node-driver';
+
+const HOUR = 3_600_000;
+const NOON = Date.parse('2027-01-04T12:00:00Z');
+
+async function openTill({ deviceNow = () => NOON } = {}) {
+  const server = new FakeServer(() => NOON);
+  const device = await (await HeadlessDevice.open({ server: server.transport, now: deviceNow })).found();
+  const soap = await addSoap(device.shop);
+  await device.sync();
+  server.received.length = 0;
+  return { server, device, shop: device.shop, soap };
+}
+
+const fromElsewhere = (server, path, payload) =>
+  server.log.push({
+    seq: server.log.length + 1,
+    id: `other-${server.log.length}`,
+    path,
+    by: 'other',
+    payload,
+  });
+
+const adjustment = (productId, qty) => ({
+  v: 1,
+  at: NOON,
+  branchId: 'A',
+  reason: 'other',
+  lines: [{ productId, qty }],
+});
+
+describe('sending', () => {
+  test('items wait while offline, then go in the order made', async () => {
+    const { server, device, shop, soap } = await openTill();
+    server.offline = true;
+    const sales = [await sellSoap(shop, soap), await sellSoap(shop, soap), await sellSoap(shop, soap)];
+    expect(await device.sync()).toBe(false);
+    expect(shop.session.sync.state.get().online).toBe(false);
+    expect(await queueCounts(shop)).toEqual({ pending: 3, failed: 0 });
+
+    server.offline = false;
+    expect(await device.sync()).toBe(true);
+    expect(server.received.map(({ id }) => id)).toEqual(sales.map(({ id }) => id));
+    expect(await queueCounts(shop)).toEqual({ pending: 0, failed: 0 });
+    expect(await unitsInStock(shop, soap)).toBe(-3);
+  });
+
+  test.each([
+    ['a server error', { status: 500, body: { code: 'internal', message: 'Broken.' } }],
+    ['a rate limit', { status: 429, body: { code: 'too_many_requests', message: 'Slow down.' } }],
+    ['a refusal that names no item', { status: 400, body: { code: 'invalid_input', message: 'No.' } }],
+    ["a hotspot's page", { status: 200, body: undefined }],
+    ["a proxy's 401", { status: 401, body: undefined }],
+    [
+      'results for other items',
+      { status: 200, body: { results: [{ id: 'x', status: 'accepted', seq: 1 }], serverTime: NOON } },
+    ],
+  ])('%s leaves the item pending, and is reported after several tries', async (_, reply) => {
+    const { server, device, shop, soap } = await openTill();
+    await sellSoap(shop, soap);
+    server.intercept = ({ path }) => (path === '/sync' ? reply : undefined);
+    await device.sync();
+    expect(shop.session.sync.state.get().failing).toBeNull();
+    for (let tries = 0; tries < 3; tries++) await device.sync();
+
+    expect(await queueCounts(shop)).toEqual({ pending: 1, failed: 0 });
+    expect(shop.session.state.get().signedIn).toBe(true);
+    expect(shop.session.sync.state.get().failing).toEqual(expect.any(String));
+  });
+
+  test('a batch that is too large is halved until it fits', async () => {
+    const { server, device, shop, soap } = await openTill();
+    for (let sale = 0; sale < 9; sale++) await sellSoap(shop, soap);
+    server.intercept = ({ path, body }) =>
+      path === '/sync' && body.length > 2 ? { status: 413 } : undefined;
+    expect(await device.sync()).toBe(true);
+    expect(server.received).toHaveLength(9);
+  });
+
+  test('a refused item leaves the figures and does not hold up the next; a retry brings it back', async () => {
+    const { server, device, shop, soap } = await openTill();
+    const refused = await sellSoap(shop, soap, { units: 5 });
+    await sellSoap(shop, soap);
+    server.refuse = ({ id }) => (id === refused.id ? 'forbidden' : undefined);
+    await device.sync();
+    expect(await unitsInStock(shop, soap)).toBe(-1);
+    expect(await refusedItems(shop)).toMatchObject([{ code: 'forbidden', operation: { id: refused.id } }]);
+
+    server.refuse = () => undefined;
+    await retryRefused(shop, [refused.id]);
+    await device.sync();
+    expect(await unitsInStock(shop, soap)).toBe(-6);
+    expect(await queueCounts(shop)).toEqual({ pending: 0, failed: 0 });
+  });
+
+  test('a dismissed item is gone', async () => {
+    const { server, device, shop, soap } = await openTill();
+    const { id } = await sellSoap(shop, soap);
+    server.refuse = () => 'forbidden';
+    await device.sync();
+    await dismissRefused(shop, [id]);
+    expect(await queueCounts(shop)).toEqual({ pending: 0, failed: 0 });
+    expect(await unitsInStock(shop, soap)).toBe(0);
+  });
+
+  test('an item refused for a missing record is tried again once a pull brings something', async () => {
+    const { server, device, shop, soap } = await openTill();
+    await sellSoap(shop, soap);
+    server.refuse = () => 'unknown_record';
+    await device.sync();
+    await device.sync();
+    expect(server.received).toHaveLength(1);
+
+    server.refuse = () => undefined;
+    fromElsewhere(server, 'adjustment', adjustment(soap, 10_000));
+    await device.sync();
+    expect(await unitsInStock(shop, soap)).toBe(9);
+  });
+
+  test('a sale is saved while a slow server is still being waited for', async () => {
+    const { server, device, shop, soap } = await openTill();
+    server.delayMs = 50;
+    const finished = [];
+    await Promise.all([
+      device.sync().then(() => finished.push('sync')),
+      sellSoap(shop, soap).then(() => finished.push('sale')),
+    ]);
+    expect(finished).toEqual(['sale', 'sync']);
+  });
+});
+
+describe('pulling', () => {
+  test('a download that is cut off resumes where it stopped, and fires no alert', async () => {
+    const { server, soap } = await openTill();
+    fromElsewhere(server, 'product', { v: 1, at: NOON, productId: soap, set: { reorderLevel: 5000_000 } });
+    for (let count = 0; count < 1200; count++) fromElsewhere(server, 'adjustment', adjustment(soap, 1000));
+    const second = await HeadlessDevice.open({ server: server.transport });
+    server.intercept = ({ path }) => (path.includes('since') ? { status: 502 } : undefined);
+    await second.signIn('owner@example.com');
+    expect(second.shop.session.sync.state.get().download).toEqual({ through: 500, head: 1202 });
+
+    server.intercept = () => undefined;
+    server.requests.length = 0;
+    await second.sync();
+    expect(server.requests[0].path).toContain('since=500');
+    expect(await unitsInStock(second.shop, soap)).toBe(1200);
+    expect(second.shop.session.sync.state.get().download).toBeNull();
+    expect(second.alerts).toEqual([]);
+  });
+
+  test.each([
+    ['a newer version', 'adjustment', { v: 2 }],
+    ['an unknown kind', 'layaway', { v: 1 }],
+  ])('pulling stops at an operation of %s, and never skips it', async (_, path, payload) => {
+    const { server, device, shop, soap } = await openTill();
+    fromElsewhere(server, 'adjustment', adjustment(soap, 1000));
+    fromElsewhere(server, path, payload);
+    fromElsewhere(server, 'adjustment', adjustment(soap, 50_000));
+    await device.sync();
+    await device.sync();
+    expect(await unitsInStock(shop, soap)).toBe(1);
+    expect(shop.session.sync.state.get().updateNeeded).toBe(true);
+  });
+});
+
+describe('the time of a record', () => {
+  test("is corrected by the server's clock", async () => {
+    const { shop, soap } = await openTill({ deviceNow: () => NOON - 9000 * HOUR });
+    expect((await sellSoap(shop, soap)).payload.at - NOON).toBeLessThan(10);
+    expect((await sellSoap(shop, soap)).payload.at).toBeGreaterThan(NOON);
+  });
+
+  test('never goes back offline, and contact with the server undoes a leap forward', async () => {
+    let deviceTime = NOON;
+    const { device, shop, soap } = await openTill({ deviceNow: () => deviceTime });
+    deviceTime += 9000 * HOUR;
+    const leapt = (await sellSoap(shop, soap)).payload.at;
+    deviceTime = 0;
+    expect((await sellSoap(shop, soap)).payload.at).toBe(leapt + 1);
+    await device.sync();
+    expect((await sellSoap(shop, soap)).payload.at).toBe(NOON + 1);
+  });
+});
+
+describe('in the background', () => {
+  afterEach(() => jest.useRealTimers());
+
+  test('a device sends by itself, backs off while that fails, answers a nudge, and polls', async () => {
+    jest.useFakeTimers();
+    const server = new FakeServer();
+    let nudge;
+    const never = () => () => undefined;
+    const signals = {
+      onNetwork: never,
+      onForeground: never,
+      onNudge: (_, listener) => ((nudge = listener), never()),
+    };
+    const ports = { driver: nodeDriver(), store: memoryStore(), now: Date.now, random: Math.random, signals };
+    const shop = await openApp({ ...ports, transport: server.transport });
+    await createBusiness(shop, await signIn(shop, {}), { name: 'Duka', currency: 'TZS', timeZone: 'UTC' });
+    const soap = await addSoap(shop);
+    await jest.advanceTimersByTimeAsync(200);
+    expect(server.log).toHaveLength(1);
+
+    fromElsewhere(server, 'adjustment', adjustment(soap, 1000));
+    nudge();
+    await jest.advanceTimersByTimeAsync(200);
+    expect(await unitsInStock(shop, soap)).toBe(1);
+    fromElsewhere(server, 'adjustment', adjustment(soap, 1000));
+    await jest.advanceTimersByTimeAsync(30_000);
+    expect(await unitsInStock(shop, soap)).toBe(2);
+
+    let tries = 0;
+    server.intercept = ({ path }) => (path === '/sync' ? (tries++, { status: 503 }) : undefined);
+    await sellSoap(shop, soap);
+    await jest.advanceTimersByTimeAsync(10 * 60_000);
+    expect(tries).toBeGreaterThan(10);
+    expect(tries).toBeLessThan(30);
+    server.intercept = () => undefined;
+    await jest.advanceTimersByTimeAsync(60_000);
+    expect(await queueCounts(shop)).toEqual({ pending: 0, failed: 0 });
+    await shop.close();
+  });
+
+  test('the delay doubles up to a minute, less up to half for jitter', () => {
+    expect([1, 2, 3, 7, 5000].map((failures) => retryDelay(failures, 1))).toEqual([
+      1000, 2000, 4000, 60_000, 60_000,
+    ]);
+    expect(retryDelay(3, 0)).toBe(2000);
+  });
+});
