@@ -4,3 +4,5 @@ export { FormDialog, FormPage, SaveBar } from './form-frames';
 export { MethodChips, methodLooks, methodOptions } from './methods';
 export { AmountField, PasswordField, QuantityField, TextField } from './text-fields';
 export { WhenField } from './when-field';
+export { LateWhenField } from './late-when-field';
+export { PaymentRouteFields, ProviderChips, ReferenceWarning } from './payment-route';
