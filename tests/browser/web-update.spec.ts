@@ -20,9 +20,8 @@ async function releaseNewVersion(page: Page) {
   writeFileSync(`${web}/sw.js`, worker.replace(/(url:"index.html",revision:")/, '$1new'));
   for (const packed of ['br', 'gz']) rmSync(`${web}/sw.js.${packed}`);
 
-  // The app looks for one when it starts, and every hour.
-  await page.reload();
-  await expectSignedIn(page);
+  // What the app does every hour.
+  await page.evaluate(async () => void (await (await navigator.serviceWorker.ready).update()));
   await expect
     .poll(() => page.evaluate(async () => Boolean((await navigator.serviceWorker.ready).waiting)))
     .toBe(true);

@@ -4,27 +4,27 @@ import { PASSWORD } from '../support/headless-device';
 import { startNginx } from './nginx';
 
 const test = shopTest.extend({
-  proxy: async ({ server }, use) => {
-    const proxy = await startNginx(test.info().outputPath('nginx'), server.url);
-    await use(proxy);
-    await proxy.stop();
+  nginx: async ({ server }, use) => {
+    const nginx = await startNginx(test.info().outputPath('nginx'), server.url);
+    await use(nginx);
+    await nginx.stop();
   },
 });
 
-test('plain HTTP is sent on to HTTPS', async ({ proxy }) => {
-  const reply = await fetch(`http://127.0.0.1:${proxy.plainPort}/records`, { redirect: 'manual' });
+test('plain HTTP is sent on to HTTPS', async ({ nginx }) => {
+  const reply = await fetch(`http://127.0.0.1:${nginx.plainPort}/records`, { redirect: 'manual' });
   expect([reply.status, reply.headers.get('location')]).toEqual([301, 'https://127.0.0.1/records']);
 });
 
 test('a browser signs in, is nudged about a sale, and then starts offline', async ({
-  proxy,
+  nginx,
   office,
   page,
 }) => {
   const frames = [];
   page.on('websocket', (socket) => socket.on('framereceived', ({ payload }) => frames.push(payload)));
   const soap = await office.addProduct({ name: 'Soap', price: 2000 });
-  await page.goto(proxy.url);
+  await page.goto(nginx.url);
   await signIn(page, OWNER_EMAIL);
   // Socket.IO's "connected".
   await expect.poll(() => frames).toContainEqual(expect.stringMatching(/^40/));
@@ -38,16 +38,16 @@ test('a browser signs in, is nudged about a sale, and then starts offline', asyn
   await expectSignedIn(page);
 });
 
-test('a batch of almost 8 MB reaches the server', async ({ proxy }) => {
-  const reply = await proxy.call({ method: 'POST', path: '/sync', body: ['x'.repeat(8_000_000)] });
+test('a batch of almost 8 MB reaches the server', async ({ nginx }) => {
+  const reply = await nginx.call({ method: 'POST', path: '/sync', body: ['x'.repeat(8_000_000)] });
   // The server's own answer to a caller without a token, not the proxy's "too large".
   expect(reply).toMatchObject({ status: 401, body: { code: expect.any(String) } });
 });
 
-test('wrong passwords lock out the address that they came from, and no other', async ({ proxy, office }) => {
+test('wrong passwords lock out the address that they came from, and no other', async ({ nginx, office }) => {
   const signInFrom = async (from, password, headers = {}) =>
     (
-      await proxy.call({
+      await nginx.call({
         method: 'POST',
         path: '/auth/session',
         body: { email: OWNER_EMAIL, password },
