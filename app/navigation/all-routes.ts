@@ -1,6 +1,7 @@
 import { attentionRoutes } from '@/app/attention/routes';
 import { contactsRoutes } from '@/app/contacts/routes';
 import { moneyRoutes } from '@/app/money/routes';
+import { productImportRoutes } from '@/app/product-import/routes';
 import { productsRoutes } from '@/app/products/routes';
 import { purchasesRoutes } from '@/app/purchases/routes';
 import { recordsRoutes } from '@/app/records/routes';
@@ -15,6 +16,7 @@ export const routes: Route[] = [
   ...attentionRoutes,
   ...contactsRoutes,
   ...moneyRoutes,
+  ...productImportRoutes,
   ...productsRoutes,
   ...purchasesRoutes,
   ...recordsRoutes,

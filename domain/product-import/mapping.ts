@@ -39,7 +39,7 @@ function suits(sheet: Sheet, field: ImportField, column: number, nameColumn: num
 }
 
 /** A program that cannot leave a cost empty writes 0. Where some costs are empty, a 0 was meant. */
-export function zeroMeansUnknown(sheet: Sheet, costColumn: number | undefined): boolean {
+function zeroMeansUnknown(sheet: Sheet, costColumn: number | undefined): boolean {
   return !isOwnExport(sheet.headings) && sheet.rows.every((row) => valueAt(row, costColumn) !== '');
 }
 
@@ -63,4 +63,21 @@ export function proposeMapping(sheet: Sheet): Mapping {
     if (best) columns[field] = best.column;
   }
   return { columns, zeroCostIsUnknown: zeroMeansUnknown(sheet, columns.cost) };
+}
+
+/** Gives a field another column, or none. A column feeds one field only. */
+export function withColumn(
+  sheet: Sheet,
+  mapping: Mapping,
+  field: ImportField,
+  column: number | undefined,
+): Mapping {
+  const others = Object.entries(mapping.columns).filter(
+    ([other, taken]) => other !== field && taken !== column,
+  );
+  return {
+    ...mapping,
+    columns: { ...Object.fromEntries(others), ...(column !== undefined && { [field]: column }) },
+    zeroCostIsUnknown: field === 'cost' ? zeroMeansUnknown(sheet, column) : mapping.zeroCostIsUnknown,
+  };
 }

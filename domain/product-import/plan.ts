@@ -147,3 +147,6 @@ export function planImport(file: ReadRows, known: readonly KnownProduct[]): Impo
   for (const list of [plan.rows, plan.problems, plan.notes]) list.sort((a, b) => a.row - b.row);
   return plan;
 }
+
+export const changingRows = ({ rows }: ImportPlan): PlannedRow[] =>
+  rows.filter(({ outcome }) => outcome !== 'unchanged');

@@ -3,7 +3,7 @@ import { exportRows } from '@/domain/product-import/export';
 import type { ImportField } from '@/domain/product-import/headings';
 import type { Mapping } from '@/domain/product-import/mapping';
 import type { KnownProduct } from '@/domain/product-import/matching';
-import { planImport, type ImportPlan, type PlannedRow } from '@/domain/product-import/plan';
+import { changingRows, planImport, type ImportPlan, type PlannedRow } from '@/domain/product-import/plan';
 import { readRows } from '@/domain/product-import/rows';
 import type { Sheet } from '@/domain/product-import/sheet';
 import { refuse } from '@/domain/refusal';
@@ -94,7 +94,7 @@ export async function runImport(
   { onProgress, signal }: { onProgress?: (progress: ImportProgress) => void; signal?: AbortSignal } = {},
 ): Promise<ImportProgress & { plan: ImportPlan }> {
   const plan = await previewImport(shop, request);
-  const changes = plan.rows.filter(({ outcome }) => outcome !== 'unchanged');
+  const changes = changingRows(plan);
   const total = changes.length;
   let saved = 0;
   while (saved < total && !signal?.aborted) {

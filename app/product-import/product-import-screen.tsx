@@ -1,0 +1,130 @@
+import { Button, Card, EmptyState, InBranch, Notice, Page, Row } from '@/components/base';
+import { ColumnChoices } from '@/components/product-import/column-choices';
+import { ExportCard } from '@/components/product-import/export-card';
+import { PlanList } from '@/components/product-import/plan-list';
+import { SavingCard } from '@/components/product-import/saving-card';
+import { changingRows } from '@/domain/product-import/plan';
+import { useNav } from '@/hooks/use-nav';
+import { useProductImport } from '@/hooks/use-product-import';
+import { common } from '@/utils/wording/common';
+import { importWords as words } from '@/utils/wording/product-import';
+
+function ImportSteps({ branchId }: { branchId: string }) {
+  const nav = useNav();
+  const { step, chooseFile, reading, editColumns, preview, save, stop } = useProductImport();
+  const otherFile = (
+    <Button variant="secondary" label={words.otherFile} busy={reading} onPress={chooseFile} />
+  );
+
+  switch (step.is) {
+    case 'start':
+      return (
+        <Page
+          title={words.startTitle}
+          branch="one"
+          width="narrow"
+          toolbar={step.error ? <Notice kind="failed" message={step.error} /> : undefined}
+          footer={
+            <Button
+              icon="document-attach-outline"
+              label={words.chooseFile}
+              busy={reading}
+              onPress={chooseFile}
+            />
+          }
+        >
+          <Card flush>
+            <EmptyState
+              icon="document-text-outline"
+              title={words.intro}
+              message={`${words.introHelp} ${words.limits}`}
+            />
+          </Card>
+          <ExportCard branchId={branchId} />
+        </Page>
+      );
+    case 'columns': {
+      const { file } = step;
+      const { name, code, sku } = file.mapping.columns;
+      return (
+        <Page
+          key={step.is}
+          title={words.title}
+          branch="one"
+          toolbar={step.error ? <Notice kind="failed" message={step.error} /> : undefined}
+          footer={
+            <Row>
+              {otherFile}
+              <Button
+                grow
+                label={words.preview}
+                disabled={(name ?? code ?? sku) === undefined}
+                busy={preview.busy}
+                onPress={() => preview.run(file, branchId)}
+              />
+            </Row>
+          }
+        >
+          <ColumnChoices file={file} onChange={(mapping) => editColumns({ ...file, mapping })} />
+        </Page>
+      );
+    }
+    case 'saving':
+      return (
+        <Page
+          title={words.title}
+          width="narrow"
+          footer={<Button variant="secondary" label={words.stop} onPress={stop} />}
+        >
+          <SavingCard saved={step.saved} total={step.total} />
+        </Page>
+      );
+    case 'preview': {
+      const changes = changingRows(step.plan).length;
+      return (
+        <Page
+          title={words.title}
+          scroll={false}
+          footer={
+            <Row>
+              <Button
+                variant="secondary"
+                label={words.backToColumns}
+                disabled={save.busy}
+                onPress={() => editColumns(step.file)}
+              />
+              <Button
+                grow
+                label={words.run(changes)}
+                disabled={changes === 0}
+                busy={save.busy}
+                onPress={() => save.run(step.file, step.branchId)}
+              />
+            </Row>
+          }
+        >
+          <PlanList plan={step.plan} file={step.file} branchId={step.branchId} />
+        </Page>
+      );
+    }
+    case 'done':
+      return (
+        <Page
+          title={words.title}
+          scroll={false}
+          footer={
+            <Row>
+              {otherFile}
+              <Button grow label={common.done} onPress={nav.back} />
+            </Row>
+          }
+        >
+          <PlanList saved plan={step.plan} file={step.file} branchId={step.branchId} />
+        </Page>
+      );
+  }
+}
+
+export const ProductImportScreen = () => (
+  <InBranch title={words.startTitle}>{(branch) => <ImportSteps branchId={branch.id} />}</InBranch>
+);

@@ -1,0 +1,120 @@
+import { useMemo } from 'react';
+import {
+  Card,
+  Columns,
+  Divided,
+  ListRow,
+  Notice,
+  optionsOf,
+  Segments,
+  Text,
+  Toggle,
+} from '@/components/base';
+import { choose } from '@/contexts/overlays';
+import { useSession } from '@/contexts/session';
+import { IMPORT_FIELDS, type ImportField } from '@/domain/product-import/headings';
+import { withColumn, type Mapping } from '@/domain/product-import/mapping';
+import { cellAt, type Sheet } from '@/domain/product-import/sheet';
+import type { ImportFile } from '@/hooks/use-product-import';
+import { mayImport } from '@/services/business/product-import';
+import { importWords as words } from '@/utils/wording/product-import';
+
+/** Few files have these, so they are offered only once there is a variant. */
+const FOR_VARIANTS: ImportField[] = ['variant2', 'variant3', 'group'];
+const SAMPLED_ROWS = 200;
+const NO_COLUMN = 'none';
+
+/** Each column's heading, and its first few values. */
+function columnOptions({ headings, rows }: Sheet) {
+  const sampled = rows.slice(0, SAMPLED_ROWS);
+  return headings.map((heading, column) => {
+    const values = [...new Set(sampled.map((row) => cellAt(row, column).slice(0, 24)))].filter(Boolean);
+    return {
+      value: String(column),
+      label: heading.slice(0, 60) || words.column(column + 1),
+      detail: values.slice(0, 3).join(' · '),
+    };
+  });
+}
+
+export function ColumnChoices({
+  file,
+  onChange,
+}: {
+  file: ImportFile;
+  onChange: (mapping: Mapping) => void;
+}) {
+  const { sheet, mapping } = file;
+  const { columns } = mapping;
+  const { access } = useSession();
+  const options = useMemo(() => columnOptions(sheet), [sheet]);
+  const offered = IMPORT_FIELDS.filter(
+    (field) =>
+      mayImport(access, field) &&
+      (!FOR_VARIANTS.includes(field) || (columns[field] ?? columns.variant) !== undefined),
+  );
+  const barred = IMPORT_FIELDS.filter((field) => !mayImport(access, field) && columns[field] !== undefined);
+
+  async function chooseColumn(field: ImportField) {
+    const picked = await choose({
+      title: words.fields[field],
+      options: [{ value: NO_COLUMN, label: words.noColumn }, ...options],
+      selected: String(columns[field] ?? NO_COLUMN),
+    });
+    if (picked)
+      onChange(withColumn(sheet, mapping, field, picked === NO_COLUMN ? undefined : Number(picked)));
+  }
+
+  return (
+    <>
+      <Card flush>
+        <ListRow
+          icon="document-text-outline"
+          title={file.name}
+          detail={words.fileSummary(sheet.rows.length, sheet.headingRow)}
+        />
+      </Card>
+      {columns.name === undefined && <Notice kind="warning" message={words.needsName} />}
+      {columns.price === undefined && <Notice kind="warning" message={words.noPrice} />}
+      {barred.map((field) => (
+        <Notice key={field} message={words.notAllowed(words.fields[field])} />
+      ))}
+      <Columns weights={[3, 2]}>
+        <Card flush title={words.columns}>
+          <Divided>
+            {offered.map((field) => {
+              const option = options[columns[field] ?? -1];
+              return (
+                <ListRow
+                  key={field}
+                  icon={option ? 'checkmark' : 'remove'}
+                  tone={option ? 'green' : 'grey'}
+                  title={words.fields[field]}
+                  detail={option ? words.fromColumn(option.label, option.detail) : words.noColumn}
+                  onPress={() => chooseColumn(field)}
+                />
+              );
+            })}
+          </Divided>
+        </Card>
+        <Card title={words.numbers}>
+          <Text variant="label">{words.decimalMark}</Text>
+          <Segments
+            label={words.decimalMark}
+            options={optionsOf(words.decimalMarks)}
+            value={mapping.decimalMark ?? 'auto'}
+            onChange={(mark) => onChange({ ...mapping, decimalMark: mark === 'auto' ? undefined : mark })}
+          />
+          {offered.includes('cost') && columns.cost !== undefined && (
+            <Toggle
+              label={words.zeroCost}
+              hint={words.zeroCostHelp}
+              value={mapping.zeroCostIsUnknown}
+              onChange={(zeroCostIsUnknown) => onChange({ ...mapping, zeroCostIsUnknown })}
+            />
+          )}
+        </Card>
+      </Columns>
+    </>
+  );
+}

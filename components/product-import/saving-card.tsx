@@ -1,0 +1,29 @@
+import { StyleSheet, View } from 'react-native';
+import { Card, Text } from '@/components/base';
+import type { ImportProgress } from '@/services/business/product-import';
+import { colors, radius, space, tones } from '@/theme';
+import { importWords as words } from '@/utils/wording/product-import';
+
+export function SavingCard({ saved, total }: ImportProgress) {
+  return (
+    <Card title={words.saving}>
+      <View
+        role="progressbar"
+        aria-label={words.saving}
+        aria-valuemin={0}
+        aria-valuemax={total}
+        aria-valuenow={saved}
+        style={styles.track}
+      >
+        <View style={[styles.bar, { width: `${(100 * saved) / total}%` }]} />
+      </View>
+      <Text variant="strong">{words.progress(saved, total)}</Text>
+      <Text tone="grey">{words.savingHelp}</Text>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  track: { borderRadius: radius.round, backgroundColor: colors.track, overflow: 'hidden' },
+  bar: { height: space.sm, backgroundColor: tones.blue.ink },
+});

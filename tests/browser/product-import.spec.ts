@@ -1,0 +1,71 @@
+import { readFileSync } from 'node:fs';
+import { searchProducts } from '@/services/business/products';
+import { expect, test } from './support';
+
+const LIST = `\ufeffOrodha ya bei
+
+Jina;Msimbo;Kwa mteja;Bei ya kununua;Idadi
+Sukari;0012;3.200,00;2.750,50;12,5
+=1+1;A7;500;;3
+;;;;
+Chumvi;A8;bure;;1
+Sabuni;0099;2.200;;50
+`;
+
+const button = (page, name) => page.getByRole('button', { name });
+const chip = (page, name) => page.getByRole('radio', { name, exact: true });
+
+async function pick(page, label, buffer) {
+  const chooser = page.waitForEvent('filechooser');
+  await button(page, label).click();
+  await (await chooser).setFiles({ name: 'list.csv', mimeType: 'text/csv', buffer });
+}
+
+test('a product list is mapped, previewed and imported, and its export changes nothing', async ({
+  office,
+  owner,
+}) => {
+  await office.addProduct({ name: 'Sabuni ya mche', code: '0099', price: 2000, stock: 7 });
+  await office.sell([[await office.addProduct({ name: 'Mkate', price: 1500 }), 1]], { cash: 1500 });
+  await expect(owner.getByText('A-1-000001')).toBeVisible();
+  await owner.goto('/import-products');
+
+  await pick(owner, 'Choose a file', Buffer.from('Name,Price\nCafé,1', 'latin1'));
+  await expect(owner.getByRole('alert')).toContainText('CSV UTF-8');
+
+  await pick(owner, 'Choose a file', Buffer.from(LIST));
+  await expect(owner.getByText('4 rows, below the headings in row 3')).toBeVisible();
+  await button(owner, /Selling price/).click();
+  await owner.getByRole('radio', { name: /Kwa mteja/ }).click();
+  await button(owner, 'Preview').click();
+
+  await expect(owner.getByText('Row 7 · Chumvi')).toBeVisible();
+  await expect(owner.getByText('Selling price: "bure" is not a number.')).toBeVisible();
+  await chip(owner, 'Updated 1').click();
+  await expect(owner.getByText('Price 2,000 → 2,200')).toBeVisible();
+  await button(owner, 'Import 3 products').click();
+  await expect(owner.getByText('2 products added and 1 updated.')).toBeVisible();
+
+  await expect
+    .poll(async () => {
+      await office.sync();
+      const products = await searchProducts(office.shop, { text: '', scope: 'A' });
+      return products.map(({ name, code, price, cost, qty }) => [name, code, price, cost, qty]);
+    })
+    .toEqual([
+      ['=1+1', 'A7', 500_00, null, 3_000],
+      ['Mkate', null, 1500_00, null, -1_000],
+      ['Sabuni', '0099', 2200_00, null, 7_000],
+      ['Sukari', '0012', 3200_00, 2750_50, 12_500],
+    ]);
+
+  await owner.reload();
+  // A phone's browser would open its share sheet, which a test cannot see.
+  await owner.evaluate(() => Object.defineProperty(navigator, 'canShare', { value: undefined }));
+  const download = owner.waitForEvent('download');
+  await button(owner, 'Export products').click();
+  await pick(owner, 'Choose a file', readFileSync(await (await download).path()));
+  await button(owner, 'Preview').click();
+  await expect(chip(owner, 'Unchanged 4')).toBeChecked();
+  await expect(button(owner, 'Nothing to import')).toBeDisabled();
+});
