@@ -60,9 +60,17 @@ export function useProductForm({ proposed, branchId, onSaved, ...options }: Prod
       const qty = isGoods ? typed.optionalQuantity(values.stock) : undefined;
       return { ...fields, stock: branchId && qty ? { branchId, qty } : undefined };
     }
-    const starts = { now: undefined, earlier: values.costAt, previous: product.costs[0]?.at, creation: product.createdAt };
+    const starts = {
+      now: undefined,
+      earlier: values.costAt,
+      previous: product.costs[0]?.at,
+      creation: product.createdAt,
+    };
     const costFrom = starts[values.costStart];
-    return { ...changedFields<typeof fields>(product, fields), ...(costFrom !== undefined && { cost: fields.cost, costFrom }) };
+    return {
+      ...changedFields<typeof fields>(product, fields),
+      ...(costFrom !== undefined && { cost: fields.cost, costFrom }),
+    };
   }
 
   const [defaults] = useState<ProductValues>(() => ({

@@ -7,7 +7,7 @@ import type { StockedProduct } from '@/services/database/repositories/products';
 import { scanWords } from '@/utils/wording/products';
 import { useAction } from './use-action';
 import { useLivePages } from './use-live-query';
-import { useProductByCode } from './use-scans';
+import { useProductByCode } from './use-product-by-code';
 
 interface ProductSearchOptions extends Omit<ProductQuery, 'text'> {
   onFound: (product: StockedProduct) => void;
@@ -16,10 +16,14 @@ interface ProductSearchOptions extends Omit<ProductQuery, 'text'> {
 /** Turns a scan into a product, or says why not. */
 export function useProductScan({ scope, filter, onFound }: ProductSearchOptions) {
   const byCode = useProductByCode(scope);
-  async function take(code: string, onUnknown: () => unknown = () => toast(scanWords.unknownCode(code), 'warning')) {
+  async function take(
+    code: string,
+    onUnknown: () => unknown = () => toast(scanWords.unknownCode(code), 'warning'),
+  ) {
     const product = await byCode(code);
     if (product === null) await onUnknown();
-    else if (product?.kind === 'service' && filter === 'goods') toast(refusalMessages.service_has_no_stock, 'warning');
+    else if (product?.kind === 'service' && filter === 'goods')
+      toast(refusalMessages.service_has_no_stock, 'warning');
     else if (product) onFound(product);
   }
   return useAction(take).run;
@@ -30,8 +34,10 @@ export function useProductSearch({ scope, filter, onFound }: ProductSearchOption
   const shop = useShop();
   const [text, setText] = useState('');
   const query = { text, filter, scope };
-  const results = useLivePages<StockedProduct>(['products', query], ['products', 'stock', 'lowStock'], (shop, page) =>
-    listProducts(shop, query, page),
+  const results = useLivePages<StockedProduct>(
+    ['products', query],
+    ['products', 'stock', 'lowStock'],
+    (shop, page) => listProducts(shop, query, page),
   );
   function found(product: StockedProduct) {
     setText('');

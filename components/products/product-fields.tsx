@@ -8,10 +8,10 @@ import { LIMITS } from '@/domain/limits';
 import type { Money } from '@/domain/money';
 import type { ProductValues } from '@/hooks/use-product-form';
 import type { RecordForm } from '@/hooks/use-record-form';
-import { useWedgeScans } from '@/hooks/use-scans';
+import { useScanner } from '@/hooks/use-keys';
 import { useTypedValues } from '@/hooks/use-typed-values';
 import { productFormWords as words } from '@/utils/wording/products';
-import { useScanner } from './scanner';
+import { useCameraScan } from './camera-scan';
 
 interface FieldsProps {
   form: RecordForm<ProductValues>;
@@ -20,11 +20,15 @@ interface FieldsProps {
 const codeSchema = fields.text(LIMITS.code);
 const unitSchema = fields.text(LIMITS.unit);
 
-export function NameFields({ form, isNew, kindFixed }: FieldsProps & { isNew: boolean; kindFixed?: boolean }) {
+export function NameFields({
+  form,
+  isNew,
+  kindFixed,
+}: FieldsProps & { isNew: boolean; kindFixed?: boolean }) {
   const kind = useWatch({ control: form.control, name: 'kind' });
   const takeCode = (code: string) => form.setValue('code', code, { shouldDirty: true, shouldValidate: true });
-  const scanner = useScanner(takeCode);
-  useWedgeScans(takeCode);
+  const camera = useCameraScan(takeCode);
+  useScanner(takeCode);
   return (
     <>
       <TextField form={form} name="name" label={words.name} schema={fields.name} autoFocus={isNew} />
@@ -46,11 +50,11 @@ export function NameFields({ form, isNew, kindFixed }: FieldsProps & { isNew: bo
           schema={codeSchema}
           autoCapitalize="none"
           autoCorrect={false}
-          trailing={scanner.button}
+          trailing={camera.button}
           // A scanner ends its code with Enter, which must not save a half-filled form.
           onSubmitEditing={() => form.setFocus('price')}
         />
-        {scanner.picture}
+        {camera.picture}
       </Stack>
     </>
   );
@@ -70,7 +74,13 @@ export function PriceFields({ form }: FieldsProps) {
     <>
       <AmountField form={form} name="price" label={words.price} />
       {can('view_cost') && (
-        <AmountField optional form={form} name="cost" label={words.cost} hint={cost ? undefined : words.costHint} />
+        <AmountField
+          optional
+          form={form}
+          name="cost"
+          label={words.cost}
+          hint={cost ? undefined : words.costHint}
+        />
       )}
       <CostWarning cost={amountSoFar(cost)} price={amountSoFar(price)} />
     </>
@@ -94,7 +104,12 @@ export function StockFields({ form, stockAt }: FieldsProps & { stockAt?: string 
       />
       {kind === 'goods' && (
         <>
-          <QuantityField {...quantity} name="reorderLevel" label={words.reorderLevel} hint={words.reorderHint} />
+          <QuantityField
+            {...quantity}
+            name="reorderLevel"
+            label={words.reorderLevel}
+            hint={words.reorderHint}
+          />
           {stockAt !== undefined && <QuantityField {...quantity} name="stock" label={words.stock(stockAt)} />}
         </>
       )}

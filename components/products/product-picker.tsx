@@ -33,7 +33,12 @@ export function ProductPicker({ branchId, goodsOnly, offersNew, onPick, onClose 
       footer={
         offersNew &&
         can('manage_products') && (
-          <Button variant="secondary" icon="add" label={productWords.create} onPress={() => setAdding(true)} />
+          <Button
+            variant="secondary"
+            icon="add"
+            label={productWords.create}
+            onPress={() => setAdding(true)}
+          />
         )
       }
     >
@@ -45,7 +50,12 @@ export function ProductPicker({ branchId, goodsOnly, offersNew, onPick, onClose 
         empty={<NoProducts text={search.text} />}
       />
       {adding && (
-        <NewProductDialog searched={search.text} branchId={branchId} onAdded={onPick} onClose={() => setAdding(false)} />
+        <NewProductDialog
+          searched={search.text}
+          branchId={branchId}
+          onAdded={onPick}
+          onClose={() => setAdding(false)}
+        />
       )}
     </Dialog>
   );

@@ -1,8 +1,8 @@
 import { SearchBox, Stack } from '@/components/base';
 import type { ProductSearch } from '@/hooks/use-product-search';
-import { useWedgeScans } from '@/hooks/use-scans';
+import { useScanner } from '@/hooks/use-keys';
 import { productWords } from '@/utils/wording/products';
-import { useScanner } from './scanner';
+import { useCameraScan } from './camera-scan';
 
 interface ProductSearchBoxProps {
   search: ProductSearch;
@@ -13,8 +13,8 @@ interface ProductSearchBoxProps {
 
 /** Finds a product by typing, by camera or by a keyboard scanner. */
 export function ProductSearchBox({ search, autoFocus, deaf }: ProductSearchBoxProps) {
-  const scanner = useScanner(search.scan);
-  useWedgeScans(search.scan, !deaf);
+  const camera = useCameraScan(search.scan);
+  useScanner(search.scan, !deaf);
   return (
     <Stack gap="sm">
       <SearchBox
@@ -24,9 +24,9 @@ export function ProductSearchBox({ search, autoFocus, deaf }: ProductSearchBoxPr
         onSubmitEditing={({ nativeEvent }) => search.submit(nativeEvent.text)}
         blurOnSubmit={false}
         autoFocus={autoFocus}
-        trailing={scanner.button}
+        trailing={camera.button}
       />
-      {scanner.picture}
+      {camera.picture}
     </Stack>
   );
 }

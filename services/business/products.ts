@@ -38,7 +38,8 @@ export function saveProduct(shop: Shop, id: string | undefined, changes: Product
     const holder =
       claimedCode && (await productsByCode(tx, claimedCode, [])).find((other) => other.id !== productId);
     if (holder) throw new Refusal('duplicate_code', `${holder.name} already has this code.`, 'set.code');
-    if (stock) await recordIn(shop, tx, 'count', { branchId: stock.branchId, lines: [{ productId, qty: stock.qty }] });
+    if (stock)
+      await recordIn(shop, tx, 'count', { branchId: stock.branchId, lines: [{ productId, qty: stock.qty }] });
     return productId;
   });
 }

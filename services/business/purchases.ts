@@ -11,15 +11,24 @@ export const listPurchases = (
   scope: BranchScope,
   { after, limit }: { after?: PurchaseRow; limit: number },
 ): Promise<PurchaseRow[]> =>
-  shop.db.read((sql) => purchasesBefore(sql, branchesIn(shop, scope), after ?? { at: ALL_TIME.end, seq: 0 }, limit));
+  shop.db.read((sql) =>
+    purchasesBefore(sql, branchesIn(shop, scope), after ?? { at: ALL_TIME.end, seq: 0 }, limit),
+  );
 
 /** What was bought in some days, less what went back, and what the whole business owes its suppliers now. */
-export function purchaseFigures(shop: Shop, scope: BranchScope, days: DayRange): Promise<{ bought: Money; owed: Money }> {
+export function purchaseFigures(
+  shop: Shop,
+  scope: BranchScope,
+  days: DayRange,
+): Promise<{ bought: Money; owed: Money }> {
   const branchIds = branchesIn(shop, scope);
   const spans = [spanOfDays(shop, days)];
   return shop.db.read(async (sql) => {
     const [purchases] = await documentTotals(sql, 'purchase', branchIds, spans);
     const [returns] = await documentTotals(sql, 'purchase_return', branchIds, spans);
-    return { bought: (purchases?.total ?? 0) - (returns?.total ?? 0), owed: await totalOwed(sql, 'supplier') };
+    return {
+      bought: (purchases?.total ?? 0) - (returns?.total ?? 0),
+      owed: await totalOwed(sql, 'supplier'),
+    };
   });
 }

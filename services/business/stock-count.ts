@@ -44,7 +44,9 @@ const keepLine = (tx: Transaction, sheet: CountSheet, line: CountedLine) =>
 async function linesOf(sql: Sql, sheet: CountSheet): Promise<Omit<SheetLine, 'expected'>[]> {
   const drafts = await draftsOf<CountedLine>(sql, draftKind(sheet), sheet.branchId);
   const ids = drafts.map(({ body }) => body.productId);
-  const products = new Map((await productsById(sql, ids, [sheet.branchId])).map((found) => [found.id, found]));
+  const products = new Map(
+    (await productsById(sql, ids, [sheet.branchId])).map((found) => [found.id, found]),
+  );
   return drafts.flatMap(({ body }) => {
     const product = products.get(body.productId);
     return product?.kind === 'goods' ? [{ ...body, product }] : [];
@@ -73,7 +75,11 @@ export const discardCountSheet = (shop: Shop, sheet: CountSheet): Promise<void> 
   shop.db.transaction((tx) => deleteDrafts(tx, draftKind(sheet), sheet.branchId));
 
 /** Fills the sheet of a cancelled count with its lines and their times, unless work on it has begun. */
-export function reopenCount(shop: Shop, { id, payload }: OperationOf<'count'>, at: Instant): Promise<CountSheet> {
+export function reopenCount(
+  shop: Shop,
+  { id, payload }: OperationOf<'count'>,
+  at: Instant,
+): Promise<CountSheet> {
   const sheet = { branchId: payload.branchId, again: { id, at } };
   return shop.db.transaction(async (tx) => {
     if ((await linesOf(tx, sheet)).length > 0) return sheet;

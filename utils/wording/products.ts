@@ -26,7 +26,10 @@ export const productWords = {
   noMatchHelp: 'Check the spelling, or try a part of the name.',
   empty: {
     all: { title: 'No products yet', message: 'Add what you sell, or import a list from a spreadsheet.' },
-    low: { title: 'Nothing is low', message: 'A product shows here when its stock is at or below its reorder level.' },
+    low: {
+      title: 'Nothing is low',
+      message: 'A product shows here when its stock is at or below its reorder level.',
+    },
     archived: { title: 'Nothing is archived', message: 'A deleted product that has a history is kept here.' },
   },
   askManager: 'Ask the owner or a manager to add them.',
@@ -52,7 +55,12 @@ export const productFormWords = {
   reorderHint: 'You are alerted when stock falls to this.',
   stock: (branch: string) => `Stock now at ${branch}`,
   costFrom: 'Buying price applies from',
-  costStarts: { now: 'Now', earlier: 'An earlier time', previous: 'The previous price', creation: 'The beginning' },
+  costStarts: {
+    now: 'Now',
+    earlier: 'An earlier time',
+    previous: 'The previous price',
+    creation: 'The beginning',
+  },
   costStartHints: {
     now: 'Earlier sales keep their profit.',
     earlier: 'Profit changes from then until the next price or purchase.',

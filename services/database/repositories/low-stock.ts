@@ -64,5 +64,7 @@ export async function countLowStock(
 
 export async function markAlertsSeen(tx: Transaction, branchIds: readonly string[]): Promise<void> {
   tx.announce('lowStock');
-  await tx.run(`UPDATE low_stock SET unseen = 0 WHERE unseen AND branch_id IN ${LIST}`, [JSON.stringify(branchIds)]);
+  await tx.run(`UPDATE low_stock SET unseen = 0 WHERE unseen AND branch_id IN ${LIST}`, [
+    JSON.stringify(branchIds),
+  ]);
 }

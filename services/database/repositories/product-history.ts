@@ -15,7 +15,9 @@ export interface BranchStock {
 
 /** The branches in which a product has ever moved. */
 export const stockByBranch = (sql: Sql, productId: string): Promise<BranchStock[]> =>
-  sql.all('SELECT branch_id AS branchId, balance AS qty, entries FROM stock_levels WHERE product_id = ?', [productId]);
+  sql.all('SELECT branch_id AS branchId, balance AS qty, entries FROM stock_levels WHERE product_id = ?', [
+    productId,
+  ]);
 
 /** The record behind an entry. */
 interface Origin<Kind> {

@@ -1,6 +1,11 @@
 import { searchKey } from '@/domain/search';
 import type { Sql } from '../database';
-import { STOCKED_PRODUCT_COLUMNS, toStockedProduct, type StockedProduct, type StockedProductRow } from './products';
+import {
+  STOCKED_PRODUCT_COLUMNS,
+  toStockedProduct,
+  type StockedProduct,
+  type StockedProductRow,
+} from './products';
 
 const HAS_HISTORY = 'EXISTS (SELECT 1 FROM stock_levels WHERE product_id = products.id AND entries > 0)';
 

@@ -7,7 +7,7 @@ import { radius } from '@/theme';
 import { scanWords } from '@/utils/wording/products';
 
 /** A `button` for the end of a text box, and the camera's `picture` to put below it. One scan closes it. */
-export function useScanner(onScan: (code: string) => void) {
+export function useCameraScan(onScan: (code: string) => void) {
   const [open, setOpen] = useState(false);
   const onShow = useIsFocused();
   return {
@@ -32,4 +32,13 @@ export function useScanner(onScan: (code: string) => void) {
   };
 }
 
-const styles = StyleSheet.create({ picture: { flexBasis: 200, flexGrow: 0, flexShrink: 0, height: 200, borderRadius: radius.card, overflow: 'hidden' } });
+const styles = StyleSheet.create({
+  picture: {
+    flexBasis: 200,
+    flexGrow: 0,
+    flexShrink: 0,
+    height: 200,
+    borderRadius: radius.card,
+    overflow: 'hidden',
+  },
+});

@@ -1,20 +1,10 @@
-import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useEffectEvent } from 'react';
 import { choose } from '@/contexts/overlays';
 import { useShop } from '@/contexts/shop';
 import { findProductsByCode } from '@/services/business/products';
 import type { BranchScope } from '@/services/business/shop';
 import type { StockedProduct } from '@/services/database/repositories/products';
 import { haptics } from '@/services/device/haptics';
-import { listenForScans } from '@/services/device/wedge-scanner';
 import { scanWords } from '@/utils/wording/products';
-
-/** Hears a scanner that acts as a keyboard, while the screen is on show and no field has the focus. */
-export function useWedgeScans(onScan: (code: string) => void, enabled = true): void {
-  const listening = useIsFocused() && enabled;
-  const heard = useEffectEvent(onScan);
-  useEffect(() => (listening ? listenForScans((code) => heard(code)) : undefined), [listening]);
-}
 
 /** Gives the product of a code, and asks which if several have it. Null: none has. Undefined: none was chosen. */
 export function useProductByCode(scope: BranchScope) {
