@@ -1,0 +1,34 @@
+import { queueCounts } from '@/services/business/attention';
+import { CART_DRAFT, makeSale } from '@/services/business/selling';
+import { draftsOf, saveDraft } from '@/services/database/repositories/drafts';
+import { addSoap, unitsInStock } from '../support/everyday';
+import { FakeServer } from '../support/fake-server';
+import { HeadlessDevice } from '../support/headless-device';
+
+test('on a full disk a sale fails whole and keeps its cart and receipt number', async () => {
+  const device = await (await HeadlessDevice.open({ server: new FakeServer().transport })).found();
+  const { shop } = device;
+  const soap = await addSoap(shop);
+  await device.sync();
+  await shop.db.transaction((tx) =>
+    saveDraft(tx, CART_DRAFT, { id: 'cart', branchId: 'A', body: {}, savedAt: 0 }),
+  );
+  const lines = Array(200).fill({ productId: soap, name: 'Soap', qty: 1000, price: 1_00 });
+  const sell = () =>
+    makeSale(shop, { branchId: 'A', lines, tenders: [{ method: 'cash', amount: 200_00 }] }, 'cart');
+  const carts = () => shop.db.read((sql) => draftsOf(sql, CART_DRAFT, 'A'));
+  // SQLite answers as it does on a full disk when it may not grow.
+  const limitPages = (pages) => shop.db.read((sql) => sql.all(`PRAGMA max_page_count = ${pages}`));
+
+  await limitPages(1);
+  await expect(sell()).rejects.toMatchObject({ code: 'SQLITE_FULL' });
+  expect(await unitsInStock(shop, soap)).toBe(0);
+  expect(await queueCounts(shop)).toEqual({ pending: 0, failed: 0 });
+  expect(await carts()).toHaveLength(1);
+
+  await limitPages(100_000);
+  const [first, second] = await Promise.all([sell(), sell()]);
+  expect([first.payload.receiptNo, second.id]).toEqual(['A-1-000001', first.id]);
+  expect(await unitsInStock(shop, soap)).toBe(-200);
+  expect(await carts()).toHaveLength(0);
+});

@@ -1,0 +1,25 @@
+import { FragileServer } from './fragile-server';
+import { SimulatedShop } from './simulated-shop';
+import { calmDown, judge } from './verdict';
+
+const STEPS = 120;
+
+/** Plays one story of faults for each seed, all on one server. */
+export async function simulate({ first = 1, seeds }) {
+  const outcome = { failures: [], applied: 0, refused: 0, held: 0 };
+  const server = await new FragileServer().start();
+  for (let seed = first; seed < first + seeds; seed++) {
+    const shop = new SimulatedShop(server, seed);
+    try {
+      await shop.open();
+      for (let step = 0; step < STEPS; step++) await shop.step();
+      await calmDown(shop);
+      for (const [fate, count] of Object.entries(await judge(shop))) outcome[fate] += count;
+    } catch (error) {
+      outcome.failures.push({ seed, error });
+    }
+    await shop.close();
+  }
+  await server.destroy();
+  return outcome;
+}
