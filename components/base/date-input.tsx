@@ -1,6 +1,5 @@
-import DateTimePicker from '@react-native-community/datetimepicker';
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { DateTime } from 'luxon';
-import { useState } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 import { space } from '@/theme';
 import { formatDay } from '@/utils/format';
@@ -13,32 +12,26 @@ import { Touchable } from './touchable';
 const PATTERNS = { date: 'yyyy-MM-dd', time: 'HH:mm' };
 
 export function DateInput({ label, mode, value, onChange, latest }: DateInputProps) {
-  const [open, setOpen] = useState(false);
   // The picker works in the phone's zone. Only the digits it shows are used, so the zone cancels out.
-  const picker = (
-    <DateTimePicker
-      mode={mode}
-      value={DateTime.fromISO(value).toJSDate()}
-      maximumDate={latest ? DateTime.fromISO(latest).endOf('day').toJSDate() : undefined}
-      accessibilityLabel={label}
-      onDismiss={() => setOpen(false)}
-      onValueChange={(_event, date) => {
-        setOpen(false);
-        onChange(DateTime.fromJSDate(date).setLocale('en-US').toFormat(PATTERNS[mode]));
-      }}
-    />
-  );
-  // On iOS the picker is a control of its own; on Android it is a dialog that opens when drawn.
-  if (Platform.OS === 'ios') return picker;
+  const picker = {
+    mode,
+    value: DateTime.fromISO(value).toJSDate(),
+    maximumDate: latest ? DateTime.fromISO(latest).endOf('day').toJSDate() : undefined,
+    onValueChange: (_event: unknown, date: Date) =>
+      onChange(DateTime.fromJSDate(date).setLocale('en-US').toFormat(PATTERNS[mode])),
+  };
+  if (Platform.OS === 'ios') return <DateTimePicker {...picker} accessibilityLabel={label} />;
   const shown = mode === 'date' ? formatDay(value) : value;
+  // Android's dialog is opened, not drawn: each redraw, such as after a sync, would undo the day just tapped.
   return (
-    <>
-      <Touchable aria-label={`${label}: ${shown}`} onPress={() => setOpen(true)} style={styles.box}>
-        <Text>{shown}</Text>
-        <Icon name={mode === 'date' ? 'calendar-outline' : 'time-outline'} />
-      </Touchable>
-      {open && picker}
-    </>
+    <Touchable
+      aria-label={`${label}: ${shown}`}
+      onPress={() => DateTimePickerAndroid.open(picker)}
+      style={styles.box}
+    >
+      <Text>{shown}</Text>
+      <Icon name={mode === 'date' ? 'calendar-outline' : 'time-outline'} />
+    </Touchable>
   );
 }
 
