@@ -1,10 +1,10 @@
 import './support/native-sqlite';
+import './support/native-views';
 import { render, screen } from '@testing-library/react-native';
 import { StartUp } from '@/app/start-up';
 import { openApp } from '@/services/business/open-app';
 import { FakeServer } from '../support/fake-server';
 import { fill, press } from '../support/render-app';
-import { native } from './support/native-modules';
 
 jest.mock(
   'react-native-safe-area-context',
@@ -17,12 +17,16 @@ jest.mock('@/services/business/open-app', () => ({
   openApp: jest.fn(jest.requireActual('@/services/business/open-app').openApp),
 }));
 
+jest.mock('expo-network', () => ({
+  getNetworkStateAsync: async () => ({ isConnected: true }),
+  addNetworkStateListener: () => ({ remove() {} }),
+}));
+
 afterEach(async () => (await openApp.mock.results[0].value).close());
 
 test("a first start on the phone's own ports: type the server's address, sign in, and reach Home", async () => {
   const server = new FakeServer().employAs('Owner');
   const origins = new Set();
-  native.ExpoNetwork.getNetworkStateAsync.mockResolvedValue({ isConnected: true });
   globalThis.fetch = async (address, { method, body }) => {
     const { origin, pathname, search } = new URL(address);
     origins.add(origin);

@@ -10,3 +10,8 @@ jest.mock('../../node_modules/expo/src/environment/ExpoGo', () => ({
 
 // Its stand-in for expo-network hides the event emitter underneath, whose subscriptions can be removed.
 delete require('expo-modules-core').NativeModulesProxy.ExpoNetwork.addListener;
+
+// react-native-screens asks whether its native view exists.
+require('react-native').UIManager.getViewManagerConfig.mockImplementation((name) =>
+  name === 'RNSScreen' ? {} : undefined,
+);
