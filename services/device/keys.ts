@@ -18,3 +18,6 @@ export interface KeyPress {
  * scanner types into the search field.
  */
 export const listenForKeys: (listener: (press: KeyPress) => boolean | void) => () => void = () => () => {};
+
+/** Whether to expect a real keyboard, so that focusing a field covers nothing and shortcuts are worth showing. */
+export const hasKeyboard = (): boolean => false;

@@ -20,3 +20,5 @@ export const listenForKeys: typeof Phone.listenForKeys = (listener) => {
   window.addEventListener('keydown', onKeyDown, true);
   return () => window.removeEventListener('keydown', onKeyDown, true);
 };
+
+export const hasKeyboard: typeof Phone.hasKeyboard = () => matchMedia('(pointer: fine)').matches;

@@ -1,0 +1,93 @@
+import { useState } from 'react';
+import type { FieldValues } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
+import { Icon, IconButton, Row, Stack, Text, Touchable } from '@/components/base';
+import { Labelled, useField, type FieldProps } from '@/components/form';
+import type { ContactType } from '@/domain/operations/facts';
+import { useContactBalance } from '@/hooks/use-contact-balance';
+import { colors, radius, sizes, space, tones } from '@/theme';
+import { formWords } from '@/utils/wording/common';
+import { contactPickerWords as words } from '@/utils/wording/contact-picker';
+import { ContactPicker, useBalanceWords } from './contact-picker';
+
+interface ContactChoiceProps {
+  type: ContactType;
+  contactId: string | undefined;
+  /** Opens a `ContactPicker`. */
+  onPress: () => void;
+  onRemove: () => void;
+}
+
+/** The chosen contact with its balance, or an invitation to choose one. */
+export function ContactChoice({ type, contactId, onPress, onRemove }: ContactChoiceProps) {
+  const contact = useContactBalance(contactId);
+  const inWords = useBalanceWords(type);
+  const balance = contact && inWords(contact.balance);
+  return (
+    <Row gap="xs" style={styles.choice}>
+      <Touchable
+        aria-label={
+          contact
+            ? words[type].change([contact.name, balance].filter(Boolean).join(', '))
+            : words[type].choose
+        }
+        onPress={onPress}
+        style={styles.target}
+      >
+        <Icon name={contact ? 'person' : 'person-add-outline'} color={tones.blue.ink} />
+        <Stack grow style={styles.words}>
+          <Text variant="label" tone={contact ? undefined : 'blue'} numberOfLines={1}>
+            {contact?.name ?? words[type].choose}
+          </Text>
+          {balance && (
+            <Text
+              variant="caption"
+              tone={contact.balance > 0 ? 'orange' : contact.balance < 0 ? 'green' : 'grey'}
+            >
+              {balance}
+            </Text>
+          )}
+        </Stack>
+      </Touchable>
+      {contactId ? (
+        <IconButton icon="close" tone="grey" label={words[type].remove} onPress={onRemove} />
+      ) : null}
+    </Row>
+  );
+}
+
+/** A form's field for a contact. Its value is the contact's id, or '' for none. */
+export function ContactField<Values extends FieldValues>(props: FieldProps<Values> & { type: ContactType }) {
+  const { type, label, hint, optional } = props;
+  const { value, onChange, error } = useField(props, (id: string) => !optional && !id && formWords.chooseOne);
+  const [picking, setPicking] = useState(false);
+  function pick(id: string) {
+    setPicking(false);
+    onChange(id);
+  }
+  return (
+    <Labelled label={label} hint={hint} optional={optional} error={error}>
+      <ContactChoice
+        type={type}
+        contactId={value || undefined}
+        onPress={() => setPicking(true)}
+        onRemove={() => onChange('')}
+      />
+      {picking && <ContactPicker type={type} onPick={pick} onClose={() => setPicking(false)} />}
+    </Labelled>
+  );
+}
+
+const styles = StyleSheet.create({
+  choice: { borderRadius: radius.card, backgroundColor: colors.well },
+  target: {
+    flex: 1,
+    minHeight: sizes.control,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingHorizontal: space.md,
+    borderRadius: radius.card,
+  },
+  words: { gap: 0 },
+});

@@ -1,0 +1,118 @@
+import { useState } from 'react';
+import { Button, Dialog, EmptyState, ListRow, PagedList, SearchBox } from '@/components/base';
+import { FormDialog, TextField } from '@/components/form';
+import { useFormat } from '@/contexts/format';
+import { useSession } from '@/contexts/session';
+import { useShop } from '@/contexts/shop';
+import { seesSupplierDebts } from '@/domain/access';
+import * as fields from '@/domain/fields';
+import type { Money } from '@/domain/money';
+import type { ContactType } from '@/domain/operations/facts';
+import { useLivePages } from '@/hooks/use-live-query';
+import { useRecordForm } from '@/hooks/use-record-form';
+import { addContact, searchContacts } from '@/services/business/contacts';
+import type { ContactWithBalance } from '@/services/database/repositories/contacts';
+import { hasKeyboard } from '@/services/device/keys';
+import { balanceInWords, contactPickerWords as words } from '@/utils/wording/contact-picker';
+
+interface ContactPickerProps {
+  type: ContactType;
+  /** The caller closes the picker. */
+  onPick: (contactId: string) => void;
+  onClose: () => void;
+}
+
+/** A contact's balance in words, for members who may see it. */
+export function useBalanceWords(type: ContactType): (balance: Money) => string | undefined {
+  const { access } = useSession();
+  const format = useFormat();
+  const seen = type === 'customer' || seesSupplierDebts(access);
+  return (balance) => (seen ? balanceInWords(type, balance, format.amount) : undefined);
+}
+
+/** A dialog that finds a customer or a supplier, or adds one on the spot. */
+export function ContactPicker({ type, onPick, onClose }: ContactPickerProps) {
+  const shop = useShop();
+  const { can } = useSession();
+  const inWords = useBalanceWords(type);
+  const [text, setText] = useState('');
+  const [adding, setAdding] = useState(false);
+  const contacts = useLivePages<ContactWithBalance>(
+    ['contact-picker', type, text],
+    ['contacts', 'debts'],
+    (shop, page) => searchContacts(shop, { type, text, ...page }),
+  );
+  const typed = text.trim();
+  const mayAdd = can('manage_contacts') || (type === 'customer' && can('sell'));
+
+  // Asks afresh, since Enter can come before the list has caught up with the typing.
+  async function pickTheOnlyMatch() {
+    const [match, other] = await searchContacts(shop, { type, text, limit: 2 });
+    if (match && !other && typed) onPick(match.id);
+    if (!match && mayAdd) setAdding(true);
+  }
+
+  return (
+    <Dialog
+      title={words[type].choose}
+      onClose={onClose}
+      scroll={false}
+      footer={
+        mayAdd && (
+          <Button
+            variant="secondary"
+            icon="person-add-outline"
+            label={typed ? words[type].addNamed(typed) : words[type].add}
+            onPress={() => setAdding(true)}
+          />
+        )
+      }
+    >
+      <SearchBox
+        label={words.search}
+        value={text}
+        onChangeText={setText}
+        onSubmitEditing={pickTheOnlyMatch}
+        blurOnSubmit={false}
+        autoFocus={hasKeyboard()}
+      />
+      <PagedList
+        query={contacts}
+        keyOf={({ id }) => id}
+        empty={<EmptyState icon="people-outline" title={typed ? words[type].noMatch : words[type].none} />}
+        renderRow={({ id, name, phone, balance }) => (
+          <ListRow
+            title={name}
+            detail={[inWords(balance), phone].filter(Boolean).join(' · ')}
+            onPress={() => onPick(id)}
+          />
+        )}
+      />
+      {adding && <NewContact type={type} typed={typed} onPick={onPick} onClose={() => setAdding(false)} />}
+    </Dialog>
+  );
+}
+
+function NewContact({ type, typed, onPick, onClose }: ContactPickerProps & { typed: string }) {
+  const shop = useShop();
+  const isPhone = /^\+?[\d -]+$/.test(typed);
+  const form = useRecordForm({
+    defaults: { name: isPhone ? '' : typed, phone: isPhone ? typed : '' },
+    save: ({ name, phone }) => addContact(shop, type, { name, phone: phone.trim() || undefined }),
+    onSaved: (id) => onPick(id),
+    fieldFor: (path) => path.replace('set.', ''),
+  });
+  return (
+    <FormDialog form={form} title={words[type].add} onClose={onClose}>
+      <TextField
+        form={form}
+        name="name"
+        label={words.name}
+        schema={fields.name}
+        autoCapitalize="words"
+        autoFocus
+      />
+      <TextField form={form} name="phone" label={words.phone} inputMode="tel" optional />
+    </FormDialog>
+  );
+}
