@@ -4,6 +4,20 @@ import { Refusal, refuse, type RefusalCode } from './refusal';
 const MAX_TYPED_LENGTH = 40;
 // Letters such as "k" or "m" are not listed: "2k" must get a message, not become 2.
 const CURRENCY_MARK = '(?:[tku]?shs?\\.?|[$€£¥₦₹฿])';
+/** The currencies that each mark can stand for. */
+const MARK_CURRENCIES: Record<string, RegExp> = {
+  sh: /TZS|KES|UGX|SOS/,
+  tsh: /TZS/,
+  ksh: /KES/,
+  ush: /UGX/,
+  $: /..D|ARS|BRL|CLP|COP|CUP|CVE|DOP|MXN|UYU|ZWG/,
+  '€': /EUR/,
+  '£': /..P/,
+  '¥': /JPY|CNY/,
+  '₦': /NGN/,
+  '₹': /INR/,
+  '฿': /THB/,
+};
 const DIGITS = /^(\d*|[1-9]\d{0,2}(?:,\d{3})+|[1-9]\d{0,2}(?: \d{3})+)(?:\.(\d*))?$/;
 
 interface Digits {
@@ -39,10 +53,19 @@ export function withoutCurrencyMarks(text: string, currency: string): string {
     .trim();
 }
 
+/** A mark of another currency around an amount, such as the `$` of `$5` in a shop that counts shillings. */
+export function foreignMark(text: string, currency: string): string | undefined {
+  const marks = text.trim().match(new RegExp(`^${CURRENCY_MARK}|${CURRENCY_MARK}$`, 'gi'));
+  return marks?.find((mark) => !MARK_CURRENCIES[mark.toLowerCase().replace(/hs?\.?$/, 'h')]?.test(currency));
+}
+
 /** Reads an amount as people type it. Throws a Refusal that names the cause. */
 export function parseAmount(text: string, currency: string): Money {
   const bare = withoutCurrencyMarks(text, currency);
   if (bare === '') throw new Refusal('invalid_amount', 'Enter an amount.');
+  const foreign = foreignMark(text, currency);
+  if (foreign)
+    throw new Refusal('invalid_amount', `"${foreign}" is not ${currency}. Enter the amount in ${currency}.`);
   if (/^[1-9]\d{0,2}\.\d{3}$/.test(bare)) {
     throw new Refusal(
       'invalid_amount',
