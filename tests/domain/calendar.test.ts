@@ -1,0 +1,64 @@
+import fc from 'fast-check';
+import { addDays, dayOf, daysBetween, instantOf, isTimeZone, spanOf, spansByDay } from '@/domain/calendar';
+import { holds } from './arbitraries';
+
+const DAR = 'Africa/Dar_es_Salaam';
+const hours = ({ start, end }) => (end - start) / 3_600_000;
+
+test("a day turns at the business's midnight", () => {
+  expect(dayOf(Date.parse('2027-01-04T20:59:59.999Z'), DAR)).toBe('2027-01-04');
+  expect(dayOf(Date.parse('2027-01-04T21:00:00Z'), DAR)).toBe('2027-01-05');
+  expect(instantOf('2027-01-05', '08:30', DAR)).toBe(Date.parse('2027-01-05T05:30:00Z'));
+});
+
+test('a range includes both of its days', () => {
+  expect(spanOf({ from: '2027-01-04', to: '2027-01-05' }, DAR)).toEqual({
+    start: Date.parse('2027-01-03T21:00:00Z'),
+    end: Date.parse('2027-01-05T21:00:00Z'),
+  });
+  expect(spansByDay({ from: '2027-01-05', to: '2027-01-04' }, DAR)).toEqual([]);
+});
+
+test('day arithmetic crosses years and leap days', () => {
+  expect([addDays('2028-02-28', 1), addDays('2027-02-28', 1), addDays('2027-01-01', -1)]).toEqual([
+    '2028-02-29',
+    '2027-03-01',
+    '2026-12-31',
+  ]);
+  expect(daysBetween('2028-01-01', '2029-01-01')).toBe(366);
+});
+
+test('days are shorter and longer when the clocks change, also at midnight', () => {
+  expect(spansByDay({ from: '2024-04-25', to: '2024-04-27' }, 'Africa/Cairo').map(hours)).toEqual([
+    24, 23, 24,
+  ]);
+  expect(spansByDay({ from: '2024-10-26', to: '2024-10-27' }, 'Europe/London').map(hours)).toEqual([24, 25]);
+});
+
+test('only real time zones are time zones', () => {
+  expect([DAR, 'Africa/Dodoma', ''].map(isTimeZone)).toEqual([true, false, false]);
+});
+
+test('every instant lies in the span of its day, which is the day that Intl gives', () => {
+  const zones = fc.constantFrom(
+    DAR,
+    'Africa/Cairo',
+    'America/Santiago',
+    'Asia/Kathmandu',
+    'Pacific/Kiritimati',
+  );
+  holds(
+    fc.property(fc.integer({ min: Date.UTC(2020, 0), max: Date.UTC(2035, 0) }), zones, (at, timeZone) => {
+      const day = dayOf(at, timeZone);
+      const { start, end } = spanOf({ from: day, to: day }, timeZone);
+      expect(day).toBe(new Date(at).toLocaleDateString('sv', { timeZone }));
+      expect([start - 1, start, end - 1, end].map((edge) => dayOf(edge, timeZone))).toEqual([
+        addDays(day, -1),
+        day,
+        day,
+        addDays(day, 1),
+      ]);
+    }),
+    200,
+  );
+});
