@@ -1,7 +1,8 @@
 import type { Product } from '../edits';
 import type { Money, Quantity } from '../money';
-import { codeKey, searchKey } from '../search';
+import { codeKey } from '../search';
 import type { ProductRow, ReadRows } from './rows';
+import { tidy } from './sheet';
 
 /** A product that the business already has. */
 export interface KnownProduct extends Omit<Product, 'createdAt'> {
@@ -11,6 +12,9 @@ export interface KnownProduct extends Omit<Product, 'createdAt'> {
   /** Whether a record names it, which fixes its kind. */
   used: boolean;
 }
+
+/** What two names must share to be the same product. Unlike in a search, accents count: they can make another word. */
+export const nameKey = (name: string): string => tidy(name).toLowerCase().replace(/[‘’]/g, "'");
 
 function indexBy(products: readonly KnownProduct[], keyOf: (product: KnownProduct) => string | null) {
   const index = new Map<string, KnownProduct[]>();
@@ -45,7 +49,7 @@ export function matchRows(
   const matches = new Map<ProductRow, KnownProduct | 'unclear'>();
   if (known.length === 0) return matches;
   const byCode = indexBy(known, ({ code }) => code && codeKey(code));
-  const byName = indexBy(known, ({ name }) => searchKey(name));
+  const byName = indexBy(known, ({ name }) => nameKey(name));
   const codesInFile = new Set(file.codes.map(codeKey));
   const taken = new Set<KnownProduct>();
 
@@ -65,16 +69,14 @@ export function matchRows(
   // A product whose code is in the file belongs to that row, even if the row has a problem.
   const withName = ({ name }: ProductRow) =>
     preferring(
-      (byName.get(searchKey(name ?? '')) ?? []).filter(
-        ({ code }) => !code || !codesInFile.has(codeKey(code)),
-      ),
+      (byName.get(nameKey(name ?? '')) ?? []).filter(({ code }) => !code || !codesInFile.has(codeKey(code))),
       ({ code }) => !code,
     );
 
   // Rows that share a barcode are told apart by name and SKU, in whatever order the file lists them.
   pass(
     ({ codes, name }) =>
-      withCode([...codes].reverse()).filter((product) => searchKey(product.name) === searchKey(name ?? '')),
+      withCode([...codes].reverse()).filter((product) => nameKey(product.name) === nameKey(name ?? '')),
     'first',
   );
   pass(({ codes }) => withCode(codes), 'first');

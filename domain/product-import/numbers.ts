@@ -92,6 +92,8 @@ function readNumber(cell: string, style: NumberStyle, currency: string) {
       `${quoted} could mean ${whole}${fraction} or ${small}. Choose the file's decimal mark, or write it without a separator.`,
     );
   }
+  if (digits === '000')
+    throw new Refusal('invalid_input', `${quoted} looks like the end of a number that a comma has split.`);
   const readable = digits.length <= MAX_LENGTH && /\d/.test(digits);
   const match = readable ? WRITTEN_WITH[style.mark].exec(digits) : null;
   if (match) {

@@ -1,9 +1,9 @@
 import { changedFields, type Product } from '../edits';
 import type { Money, Quantity } from '../money';
 import { attempt, Refusal } from '../refusal';
-import { codeKey, searchKey } from '../search';
+import { codeKey } from '../search';
 import { plainQuantity } from '../typed-numbers';
-import { isSameCode, matchRows, type KnownProduct } from './matching';
+import { isSameCode, matchRows, nameKey, type KnownProduct } from './matching';
 import type { ProductRow, ReadRows, RowMessage } from './rows';
 import { tidy } from './sheet';
 
@@ -48,11 +48,11 @@ class Holders {
 
   add(row: number, { code, name }: Details): void {
     if (code) this.codes.set(codeKey(code), `row ${row}`);
-    if (!this.names.has(searchKey(name))) this.names.set(searchKey(name), row);
+    if (!this.names.has(nameKey(name))) this.names.set(nameKey(name), row);
   }
 
   ofCode = (code: string) => this.codes.get(codeKey(code));
-  ofName = (name: string) => this.names.get(searchKey(name));
+  ofName = (name: string) => this.names.get(nameKey(name));
 }
 
 /** The first of the row's codes that is the product's own, or is free. */

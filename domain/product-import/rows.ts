@@ -6,6 +6,7 @@ import type { ProductKind } from '../operations/facts';
 import { attempt, Refusal } from '../refusal';
 import { searchKey } from '../search';
 import { withoutCodeGuard } from '../spreadsheet-text';
+import { foreignMark } from '../typed-numbers';
 import type { ImportField } from './headings';
 import { kindNamed, type Mapping } from './mapping';
 import { numberStyles, readAmount, readQuantity, type NumberStyle } from './numbers';
@@ -166,6 +167,11 @@ export function readRows(sheet: Sheet, mapping: Mapping, currency: string): Read
     ];
     if (reorderLevel !== null && reorderLevel < 0)
       throw unusable(`${LABELS.reorderLevel}: This cannot be below 0.`);
+
+    // Spreadsheets format any money with their own sign, so this is no reason to turn the row away.
+    const mark =
+      foreignMark(valueAt(row, columns.price), currency) ?? foreignMark(valueAt(row, columns.cost), currency);
+    if (mark) notes.push(`The amounts are marked "${mark}", but are read as ${currency}.`);
 
     const kindCell = valueAt(row, columns.kind);
     const kind = kindNamed(kindCell) ?? null;

@@ -123,7 +123,7 @@ export function readSheet(bytes: Uint8Array): Sheet {
 /** One line of text, with single spaces. */
 export const tidy = (text: string): string =>
   text
-    .replace(/[\s\u200b]+/g, ' ')
+    .replace(/[\s\u200b]{2,}|[^\S ]|\u200b/g, ' ')
     .trim()
     .normalize('NFC');
 

@@ -188,6 +188,12 @@ describe('numbers', () => {
     expect(prices(['2.000'], { decimalMark: '.' })).toEqual([2_00]);
   });
 
+  test("another currency's mark is noted, and a number split by a comma is not read", () => {
+    const plan = planOf('Name,Price,Cost\nSoap,$5,\nSalt,2,000');
+    expect(messages(plan.notes)).toEqual(['2: The amounts are marked "$", but are read as TZS.']);
+    expect(messages(plan.problems)).toEqual([expect.stringContaining('3: Buying price: "000" looks like')]);
+  });
+
   test('a currency without decimals takes none', () => {
     expect(prices(['10.50'], { currency: 'UGX' })).toEqual(['Selling price: UGX amounts have no decimals.']);
   });
@@ -274,6 +280,11 @@ describe('importing again', () => {
   test("a row does not take a product by name when another row has that product's code", () => {
     const plan = planOf('Name,Code,Price\nTea,2,5\nTea,1,oops', { known: [product('Tea', { code: '1' })] });
     expect(plan.rows).toMatchObject([{ outcome: 'new' }]);
+  });
+
+  test('names match in any case, but not with other accents', () => {
+    const fish = product('Cá');
+    expect(changes('Name,Price\nCà,100\nCÁ,100', fish).map(([id]) => id)).toEqual([undefined, fish.id]);
   });
 
   test('a name that fits several products is not guessed', () => {
