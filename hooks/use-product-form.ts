@@ -20,7 +20,7 @@ export interface ProductValues {
   price: string;
   cost: string;
   costStart: CostStart;
-  costAt: Instant;
+  costAt: Instant | null;
   reorderLevel: string;
   stock: string;
 }
@@ -62,7 +62,7 @@ export function useProductForm({ proposed, branchId, onSaved, ...options }: Prod
     }
     const starts = {
       now: undefined,
-      earlier: values.costAt,
+      earlier: values.costAt ?? undefined,
       previous: product.costs[0]?.at,
       creation: product.createdAt,
     };

@@ -13,6 +13,7 @@ import { enableScreens } from 'react-native-screens';
 import { HomeScreen } from '@/app/home/home-screen';
 import { MayOpenContext } from '@/contexts/may-open';
 import { useSession } from '@/contexts/session';
+import { useLowStockAlerts } from '@/hooks/use-low-stock-alerts';
 import type { ScreenName, ScreenParams, TabName, TabParams } from '@/hooks/use-nav';
 import { useScreenWidth } from '@/hooks/use-screen-width';
 import { colors } from '@/theme';
@@ -54,6 +55,7 @@ function TabScreens() {
 /** `atHome` ignores the URL, which after a sign-in is still that of whoever came before. */
 export function Navigator({ atHome }: { atHome: boolean }) {
   const { access, settings } = useSession();
+  useLowStockAlerts();
   const width = useScreenWidth();
   const container = useNavigationContainerRef<ScreenParams>();
   const [place, setPlace] = useState<{ tab?: string; screen?: string }>({});

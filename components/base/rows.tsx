@@ -36,6 +36,8 @@ export function MenuRow({ icon, tone, title, detail, badge, onPress }: MenuRowPr
 interface ListRowProps {
   title: string;
   detail?: string;
+  /** How many lines the detail may take. */
+  detailLines?: number;
   icon?: IconName;
   tone?: Tone;
   /** The figure on the right, already formatted. */
@@ -65,7 +67,7 @@ export function ListRow(props: ListRowProps) {
           {title}
         </Text>
         {detail ? (
-          <Text variant="detail" numberOfLines={2}>
+          <Text variant="detail" numberOfLines={props.detailLines ?? 2}>
             {detail}
           </Text>
         ) : null}

@@ -1,19 +1,8 @@
-import { ALL_TIME, type DayRange } from '@/domain/calendar';
+import type { DayRange } from '@/domain/calendar';
 import type { Money } from '@/domain/money';
 import { totalOwed } from '../database/repositories/contacts';
-import { purchasesBefore, type PurchaseRow } from '../database/repositories/purchases';
 import { documentTotals } from '../database/repositories/sales-figures';
 import { branchesIn, spanOfDays, type BranchScope, type Shop } from './shop';
-
-/** Purchases and purchase returns, newest first. */
-export const listPurchases = (
-  shop: Shop,
-  scope: BranchScope,
-  { after, limit }: { after?: PurchaseRow; limit: number },
-): Promise<PurchaseRow[]> =>
-  shop.db.read((sql) =>
-    purchasesBefore(sql, branchesIn(shop, scope), after ?? { at: ALL_TIME.end, seq: 0 }, limit),
-  );
 
 /** What was bought in some days, less what went back, and what the whole business owes its suppliers now. */
 export function purchaseFigures(

@@ -1,0 +1,78 @@
+import { ScrollView } from 'react-native';
+import { Button, EmptyState, Heading, Page, PagedList, Row, Stack } from '@/components/base';
+import { MovementRow } from '@/components/products/movement-row';
+import { ArchivedNotice, EditAndDelete } from '@/components/products/product-actions';
+import { ProductFacts, ProductFigures } from '@/components/products/product-summary';
+import { StockTools } from '@/components/products/stock-tools';
+import { WithProduct } from '@/components/products/with-product';
+import { useBranch } from '@/contexts/branch';
+import { useMayOpen } from '@/contexts/may-open';
+import { useLivePages } from '@/hooks/use-live-query';
+import { useNav, useParams } from '@/hooks/use-nav';
+import { useScreenWidth } from '@/hooks/use-screen-width';
+import { listMovements, type Movement, type ProductInFull } from '@/services/business/product-history';
+import { productDetailWords as words } from '@/utils/wording/products';
+
+function ProductDetail({ product }: { product: ProductInFull }) {
+  const nav = useNav();
+  const mayOpen = useMayOpen();
+  const beside = useScreenWidth() === 'desktop';
+  const { scope, branch } = useBranch('view');
+  const { id, name, kind, archived } = product;
+  const movements = useLivePages<Movement>(['movements', id, scope], ['stock', 'contacts'], (shop, page) =>
+    listMovements(shop, id, scope, page),
+  );
+  const summary = (
+    <Stack>
+      {archived && <ArchivedNotice product={product} />}
+      <ProductFigures product={product} />
+      {kind === 'goods' && !archived && (
+        <StockTools productId={id} tools={['PurchaseForm', 'StockCount', 'StockTransfer']} />
+      )}
+      <ProductFacts product={product} />
+      {mayOpen('ProductForm') && <EditAndDelete product={product} />}
+    </Stack>
+  );
+  const history = (
+    <PagedList
+      query={movements}
+      keyOf={({ recordId, n }) => `${recordId} ${n}`}
+      renderRow={(movement) => <MovementRow movement={movement} product={product} namesBranch={!branch} />}
+      header={
+        <>
+          {!beside && summary}
+          <Heading>{words.history}</Heading>
+        </>
+      }
+      empty={<EmptyState icon="time-outline" title={words.noHistory} message={words.noHistoryHelp} />}
+    />
+  );
+  return (
+    <Page
+      title={name}
+      branch="view"
+      scroll={false}
+      width={beside ? 'wide' : 'regular'}
+      footer={
+        kind === 'goods' &&
+        mayOpen('StockAdjust') && (
+          <Button label={words.adjust} onPress={() => nav.navigate('StockAdjust', { productId: id })} />
+        )
+      }
+    >
+      {beside ? (
+        <Row grow gap="xl" style={{ alignItems: 'stretch' }}>
+          <ScrollView style={{ flex: 2 }}>{summary}</ScrollView>
+          <Stack style={{ flex: 3 }}>{history}</Stack>
+        </Row>
+      ) : (
+        history
+      )}
+    </Page>
+  );
+}
+
+export function ProductDetailScreen() {
+  const { id } = useParams<'ProductDetail'>();
+  return <WithProduct id={id}>{(product) => <ProductDetail product={product} />}</WithProduct>;
+}

@@ -1,0 +1,57 @@
+import { Card } from '@/components/base';
+import { FormPage } from '@/components/form';
+import { CostStartFields } from '@/components/products/cost-start-fields';
+import { NameFields, PriceFields, StockFields } from '@/components/products/product-fields';
+import { WithProduct } from '@/components/products/with-product';
+import { useBranch } from '@/contexts/branch';
+import { toast } from '@/contexts/overlays';
+import { useSession } from '@/contexts/session';
+import { useAlertPermissionRequest } from '@/hooks/use-low-stock-alerts';
+import { useNav, useParams } from '@/hooks/use-nav';
+import { proposedFrom, useProductForm } from '@/hooks/use-product-form';
+import type { ProductInFull } from '@/services/business/product-history';
+import { productFormWords as words, productWords } from '@/utils/wording/products';
+
+function ProductForm({ product }: { product?: ProductInFull }) {
+  const nav = useNav();
+  const { can } = useSession();
+  const { code, searched } = useParams<'ProductForm'>() ?? {};
+  const { branch } = useBranch('one');
+  const stockedBranch = !product && can('adjust_stock') ? branch : undefined;
+  const askToAlert = useAlertPermissionRequest();
+  const form = useProductForm({
+    product,
+    proposed: code ? { code } : searched ? proposedFrom(searched) : undefined,
+    branchId: stockedBranch?.id,
+    onSaved(_, values) {
+      // Someone who has just set a reorder level knows what the question is for.
+      if (values.reorderLevel !== '') askToAlert?.();
+      toast(words.saved(values.name.trim()));
+      if (code) nav.openTill({ scan: values.code.trim() || undefined });
+      else nav.back();
+    },
+  });
+  return (
+    <FormPage form={form} title={product ? words.editTitle : productWords.create}>
+      <Card>
+        <NameFields form={form} isNew={!product} kindFixed={product?.hasHistory} />
+      </Card>
+      <Card>
+        <PriceFields form={form} />
+        {product && can('view_cost') && <CostStartFields form={form} previous={product.costs[0]} />}
+      </Card>
+      <Card>
+        <StockFields form={form} stockAt={stockedBranch?.name} />
+      </Card>
+    </FormPage>
+  );
+}
+
+export function ProductFormScreen() {
+  const id = useParams<'ProductForm'>()?.id;
+  return id ? (
+    <WithProduct id={id}>{(product) => <ProductForm product={product} />}</WithProduct>
+  ) : (
+    <ProductForm />
+  );
+}

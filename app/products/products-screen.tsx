@@ -1,0 +1,99 @@
+import { useState } from 'react';
+import { Button, EmptyState, Page, PagedList, Segments } from '@/components/base';
+import { NoProducts, ProductRow } from '@/components/products/product-row';
+import { ProductSearchBox } from '@/components/products/product-search-box';
+import { StockTools } from '@/components/products/stock-tools';
+import { LowStockOffer } from '@/components/stock/low-stock-offer';
+import { useBranch } from '@/contexts/branch';
+import { useFormat } from '@/contexts/format';
+import { useMayOpen } from '@/contexts/may-open';
+import { useLiveQuery } from '@/hooks/use-live-query';
+import { useAlertsSeen } from '@/hooks/use-low-stock-alerts';
+import { useNav, useParams } from '@/hooks/use-nav';
+import { useProductSearch } from '@/hooks/use-product-search';
+import { productCounts } from '@/services/business/product-list';
+import { productWords as words } from '@/utils/wording/products';
+
+type View = keyof typeof words.filters;
+
+export function ProductsScreen() {
+  const nav = useNav();
+  const format = useFormat();
+  const mayOpen = useMayOpen();
+  const { scope } = useBranch('view');
+  const low = useParams<'Products'>()?.low;
+  const [showsArchived, setShowsArchived] = useState(false);
+  const { data: counts } = useLiveQuery(['product-counts', scope], ['products', 'lowStock'], (shop) =>
+    productCounts(shop, scope),
+  );
+  const manages = mayOpen('ProductForm');
+  const views: View[] = manages && counts?.archived ? ['all', 'low', 'archived'] : ['all', 'low'];
+  const view = low ? 'low' : showsArchived && views.includes('archived') ? 'archived' : 'all';
+  const open = ({ id }: { id: string }) => nav.navigate('ProductDetail', { id });
+  const search = useProductSearch({ scope, filter: view, onFound: open });
+  useAlertsSeen(scope, view === 'low' && Boolean(counts?.unseen));
+
+  const searching = search.text.trim() !== '';
+  const labelOf = (option: View) =>
+    option === 'low' && counts?.low ? words.lowCount(format.count(counts.low)) : words.filters[option];
+  const add = () =>
+    nav.navigate(
+      'ProductForm',
+      search.results.data?.length === 0 && searching ? { searched: search.text } : undefined,
+    );
+  return (
+    <Page
+      title={words.title}
+      branch="view"
+      scroll={false}
+      toolbar={
+        <>
+          <ProductSearchBox search={search} />
+          <Segments
+            label={words.show}
+            options={views.map((value) => ({ value, label: labelOf(value) }))}
+            value={view}
+            onChange={(next) => {
+              nav.setParams({ low: next === 'low' || undefined });
+              setShowsArchived(next === 'archived');
+            }}
+          />
+        </>
+      }
+      footer={manages && <Button icon="add" label={words.add} onPress={add} />}
+    >
+      <PagedList
+        query={search.results}
+        keyOf={({ id }) => id}
+        renderRow={(product) => <ProductRow product={product} onPress={() => open(product)} />}
+        header={
+          view === 'low' ? (
+            <LowStockOffer />
+          ) : (
+            view === 'all' &&
+            !searching && (
+              <StockTools
+                tools={
+                  counts?.inUse
+                    ? ['StockCount', 'StockAdjust', 'StockTransfer', 'ProductImport']
+                    : ['ProductImport']
+                }
+              />
+            )
+          )
+        }
+        empty={
+          searching ? (
+            <NoProducts text={search.text} />
+          ) : (
+            <EmptyState
+              icon="cube-outline"
+              {...words.empty[view]}
+              {...(view === 'all' && !manages && { message: words.askManager })}
+            />
+          )
+        }
+      />
+    </Page>
+  );
+}

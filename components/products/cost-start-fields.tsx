@@ -1,0 +1,35 @@
+import { useWatch } from 'react-hook-form';
+import { optionsOf } from '@/components/base';
+import { ChoiceField, WhenField } from '@/components/form';
+import { useFormat } from '@/contexts/format';
+import type { ProductValues } from '@/hooks/use-product-form';
+import type { RecordForm } from '@/hooks/use-record-form';
+import type { CostChange } from '@/services/database/repositories/product-history';
+import { productDetailWords, productFormWords as words } from '@/utils/wording/products';
+
+/** From when an edited buying price applies. `previous` is the price that applies now. */
+export function CostStartFields({
+  form,
+  previous,
+}: {
+  form: RecordForm<ProductValues>;
+  previous?: CostChange;
+}) {
+  const format = useFormat();
+  const [cost, start] = useWatch({ control: form.control, name: ['cost', 'costStart'] });
+  if (cost === '' && !previous) return null;
+  const replaced = ({ cost, at }: CostChange) =>
+    words.replacesCost(cost === null ? productDetailWords.unknown : format.amount(cost), format.dateTime(at));
+  return (
+    <>
+      <ChoiceField
+        form={form}
+        name="costStart"
+        label={words.costFrom}
+        options={optionsOf(words.costStarts).filter(({ value }) => value !== 'previous' || previous)}
+        hint={start === 'previous' ? previous && replaced(previous) : words.costStartHints[start]}
+      />
+      {start === 'earlier' && <WhenField form={form} name="costAt" label={words.costAt} />}
+    </>
+  );
+}

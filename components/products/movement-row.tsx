@@ -1,0 +1,63 @@
+import { ListRow } from '@/components/base';
+import { recordLooks, StatusBadge } from '@/components/records/record-looks';
+import { useFormat } from '@/contexts/format';
+import { useSession } from '@/contexts/session';
+import type { Product } from '@/domain/edits';
+import { useOpenRecord } from '@/hooks/use-open-record';
+import { useScreenWidth } from '@/hooks/use-screen-width';
+import type { Movement } from '@/services/business/product-history';
+import { productDetailWords as words } from '@/utils/wording/products';
+import { adjustmentReasonWords, kindWords } from '@/utils/wording/record-kinds';
+
+interface MovementRowProps {
+  movement: Movement;
+  product: Product;
+  namesBranch: boolean;
+}
+
+export function MovementRow({ movement, product, namesBranch }: MovementRowProps) {
+  const format = useFormat();
+  const { branchName, personName } = useSession();
+  const openRecord = useOpenRecord();
+  const phone = useScreenWidth() === 'phone';
+  const { source, change, struck, counted, sold, reason, otherBranchId } = movement;
+  const cancelled = struck !== null;
+  const countedQty = source === 'count' ? (counted ?? struck) : null;
+  const why = [
+    source === 'adjustment' ? adjustmentReasonWords[reason as keyof typeof adjustmentReasonWords] : reason,
+    countedQty !== null && words.counted(format.quantity(countedQty)),
+    otherBranchId && ((struck ?? change) > 0 ? words.from : words.to)(branchName(otherBranchId)),
+    movement.receiptNo,
+    movement.contactName,
+    movement.note,
+  ];
+  const who = [
+    format.when(movement.at),
+    personName(movement.author),
+    namesBranch && branchName(movement.branchId),
+  ];
+  const line = (parts: unknown[]) => parts.filter(Boolean).join(' · ');
+  // A cancelled count made no change of its own to show.
+  const moved = cancelled && source !== 'count' ? struck : change;
+  const figures =
+    product.kind === 'service'
+      ? { value: sold === null ? undefined : words.sold(format.quantity(sold)) }
+      : {
+          value: format.signedQuantity(moved),
+          valueDetail: cancelled ? undefined : words.left(format.quantity(movement.left)),
+        };
+  return (
+    <ListRow
+      testID="movement"
+      {...(!phone && recordLooks[source])}
+      {...figures}
+      title={kindWords[source]}
+      detail={[line(why), line(who)].filter(Boolean).join('\n')}
+      detailLines={4}
+      valueTone={moved > 0 ? 'green' : moved < 0 ? 'red' : undefined}
+      struck={cancelled}
+      badge={cancelled && <StatusBadge status="cancelled" />}
+      onPress={movement.opens ? () => openRecord(movement.recordId, source) : undefined}
+    />
+  );
+}

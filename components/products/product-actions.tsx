@@ -1,0 +1,69 @@
+import { Button, Notice, Row } from '@/components/base';
+import { useFormat } from '@/contexts/format';
+import { confirm, toast } from '@/contexts/overlays';
+import { useSession } from '@/contexts/session';
+import { useShop } from '@/contexts/shop';
+import { sum } from '@/domain/money';
+import { useAction } from '@/hooks/use-action';
+import { useNav } from '@/hooks/use-nav';
+import type { ProductInFull } from '@/services/business/product-history';
+import { deleteProduct, saveProduct } from '@/services/business/products';
+import { common } from '@/utils/wording/common';
+import { productDetailWords as words } from '@/utils/wording/products';
+
+interface ActionProps {
+  product: ProductInFull;
+}
+
+export function EditAndDelete({ product }: ActionProps) {
+  const shop = useShop();
+  const nav = useNav();
+  const format = useFormat();
+  const { id, name, unit, hasHistory, archived } = product;
+  const remove = useAction(async () => {
+    const held = sum(product.branches, ({ qty }) => qty);
+    const stillHeld = held === 0 ? '' : ` ${words.stillHeld(format.quantity(held, unit ?? ''))}`;
+    const question = hasHistory
+      ? {
+          title: words.archiveTitle(name),
+          message: words.archiveHelp + stillHeld,
+          confirmLabel: words.archive,
+        }
+      : { title: words.deleteTitle(name), message: words.deleteHelp, confirmLabel: common.delete };
+    if (!(await confirm({ ...question, danger: true }))) return;
+    await deleteProduct(shop, id);
+    toast(hasHistory ? words.archivedNow(name) : words.deleted(name));
+    nav.back();
+  });
+  return (
+    <Row>
+      <Button
+        grow
+        variant="secondary"
+        icon="create-outline"
+        label={common.edit}
+        onPress={() => nav.navigate('ProductForm', { id })}
+      />
+      {!archived && (
+        <Button grow variant="quietDanger" icon="trash-outline" label={common.delete} onPress={remove.run} />
+      )}
+    </Row>
+  );
+}
+
+export function ArchivedNotice({ product: { id, name } }: ActionProps) {
+  const shop = useShop();
+  const { can } = useSession();
+  const restore = useAction(async () => {
+    await saveProduct(shop, id, { archived: false });
+    toast(words.restored(name));
+  });
+  return (
+    <Notice
+      kind="warning"
+      icon="archive-outline"
+      message={words.archived}
+      action={can('manage_products') ? { label: words.restore, onPress: restore.run } : undefined}
+    />
+  );
+}

@@ -1,0 +1,99 @@
+import { Badge, Card, Divided, FigureTile, Grid, KeyValue, ListRow, Notice } from '@/components/base';
+import { useBranch } from '@/contexts/branch';
+import { useFormat } from '@/contexts/format';
+import { useSession } from '@/contexts/session';
+import { extend, type Money } from '@/domain/money';
+import { useOpenRecord } from '@/hooks/use-open-record';
+import type { ProductInFull } from '@/services/business/product-history';
+import {
+  productDetailWords as words,
+  productFormWords as labels,
+  productWords,
+} from '@/utils/wording/products';
+import { kindWords } from '@/utils/wording/record-kinds';
+
+interface SummaryProps {
+  product: ProductInFull;
+}
+
+export function ProductFigures({ product }: SummaryProps) {
+  const format = useFormat();
+  const { branch } = useBranch('view');
+  const { kind, qty, unit, low, price, reorderLevel } = product;
+  return (
+    <>
+      <Grid wide={2} phone={kind === 'goods' ? 2 : 1}>
+        {kind === 'goods' && (
+          <FigureTile
+            testID="stock"
+            label={branch ? words.stockAt(branch.name) : words.stockEverywhere}
+            value={format.quantity(qty, unit ?? '')}
+            valueTone={qty < 0 ? 'red' : low ? 'orange' : undefined}
+            detail={[
+              low && productWords.low,
+              reorderLevel !== null && productWords.reorderAt(format.quantity(reorderLevel)),
+            ]
+              .filter(Boolean)
+              .join(' · ')}
+          />
+        )}
+        <FigureTile
+          label={labels.price}
+          value={format.amount(price)}
+          detail={unit ? words.per(format.currency, unit) : format.currency}
+        />
+      </Grid>
+      {qty < 0 && <Notice kind="warning" message={words.belowZero} />}
+    </>
+  );
+}
+
+export function ProductFacts({ product }: SummaryProps) {
+  const format = useFormat();
+  const { can, branchName, personName } = useSession();
+  const openRecord = useOpenRecord();
+  const { kind, code, cost, qty, unit, branches, costs } = product;
+  const costText = (amount: Money | null) => (amount === null ? words.unknown : format.amount(amount));
+  return (
+    <>
+      <Card>
+        <KeyValue label={labels.kind} value={labels.kinds[kind]} />
+        {code !== null && <KeyValue label={labels.code} value={code} />}
+        {can('view_cost') && <KeyValue label={labels.cost} value={costText(cost)} />}
+        {cost !== null && qty > 0 && (
+          <KeyValue label={words.stockValue} value={format.amount(extend(qty, cost, format.currency))} />
+        )}
+      </Card>
+      {kind === 'goods' && branches.length > 1 && (
+        <Card flush title={words.byBranch}>
+          <Divided>
+            {branches.map((stock) => (
+              <ListRow
+                key={stock.branchId}
+                testID="branch-stock"
+                title={branchName(stock.branchId)}
+                value={format.quantity(stock.qty, unit ?? '')}
+                badge={stock.low && <Badge label={productWords.low} tone="orange" />}
+              />
+            ))}
+          </Divided>
+        </Card>
+      )}
+      {costs.length > 1 && (
+        <Card flush title={words.costs}>
+          <Divided>
+            {costs.map(({ at, cost, source, author, opens, recordId }) => (
+              <ListRow
+                key={at}
+                title={format.when(at)}
+                detail={`${source === 'product' ? words.typedCost : kindWords[source]} · ${personName(author)}`}
+                value={costText(cost)}
+                onPress={opens && source !== 'product' ? () => openRecord(recordId, source) : undefined}
+              />
+            ))}
+          </Divided>
+        </Card>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,38 @@
+import { Chip, Row, type IconName } from '@/components/base';
+import { useMayOpen } from '@/contexts/may-open';
+import { useSession } from '@/contexts/session';
+import { useNav } from '@/hooks/use-nav';
+import { useScreenWidth } from '@/hooks/use-screen-width';
+import { productWords } from '@/utils/wording/products';
+
+export type StockTool = keyof typeof productWords.tools;
+
+const icons: Record<StockTool, IconName> = {
+  StockCount: 'clipboard-outline',
+  StockAdjust: 'construct-outline',
+  StockTransfer: 'git-compare-outline',
+  PurchaseForm: 'bag-add-outline',
+  ProductImport: 'document-text-outline',
+};
+
+/** Links to those of the screens that the member can use, for one product or for none yet. */
+export function StockTools({ tools, productId }: { tools: readonly StockTool[]; productId?: string }) {
+  const nav = useNav();
+  const mayOpen = useMayOpen();
+  const phone = useScreenWidth() === 'phone';
+  const hasOtherBranches = useSession().branches.filter(({ archived }) => !archived).length > 1;
+  const usable = tools.filter((tool) => mayOpen(tool) && (tool !== 'StockTransfer' || hasOtherBranches));
+  if (usable.length === 0) return null;
+  return (
+    <Row wrap gap={phone ? 'xs' : 'sm'}>
+      {usable.map((tool) => (
+        <Chip
+          key={tool}
+          icon={phone && usable.length > 3 ? undefined : icons[tool]}
+          label={productWords.tools[tool]}
+          onPress={() => (tool === 'ProductImport' ? nav.navigate(tool) : nav.navigate(tool, { productId }))}
+        />
+      ))}
+    </Row>
+  );
+}

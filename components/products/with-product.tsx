@@ -1,0 +1,35 @@
+import type { ReactNode } from 'react';
+import { Card, EmptyState, Loaded, Page } from '@/components/base';
+import { useBranch } from '@/contexts/branch';
+import { useLiveQuery } from '@/hooks/use-live-query';
+import { getProductInFull, type ProductInFull } from '@/services/business/product-history';
+import { productDetailWords as words } from '@/utils/wording/products';
+
+/** Draws a product's page once the product is read, and a plain page until then or if it is not there. */
+export function WithProduct({
+  id,
+  children,
+}: {
+  id: string;
+  children: (product: ProductInFull) => ReactNode;
+}) {
+  const { scope } = useBranch('view');
+  const query = useLiveQuery(['product', id, scope], ['products', 'stock', 'lowStock'], (shop) =>
+    getProductInFull(shop, id, scope),
+  );
+  if (query.data?.id === id) return children(query.data);
+  return (
+    <Page title={words.title}>
+      <Card flush>
+        <Loaded
+          query={query}
+          empty={
+            <EmptyState icon="cube-outline" tone="grey" title={words.missing} message={words.missingHelp} />
+          }
+        >
+          {() => null}
+        </Loaded>
+      </Card>
+    </Page>
+  );
+}

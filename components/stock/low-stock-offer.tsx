@@ -1,0 +1,16 @@
+import { Notice } from '@/components/base';
+import { useAlertPermissionRequest } from '@/hooks/use-low-stock-alerts';
+import { lowStockWords as words } from '@/utils/wording/products';
+
+export function LowStockOffer() {
+  const ask = useAlertPermissionRequest();
+  return (
+    ask && (
+      <Notice
+        icon="notifications-outline"
+        message={words.offer}
+        action={{ label: words.allow, onPress: ask }}
+      />
+    )
+  );
+}

@@ -1,0 +1,27 @@
+import type { Quantity } from '@/domain/money';
+import { formatQuantity } from './format';
+import { lowStockWords as words } from './wording/products';
+
+interface Crossing {
+  name: string;
+  unit: string | null;
+  qty: Quantity;
+  branchId: string;
+}
+
+const NAMES_SHOWN = 3;
+
+/** One notification for all the crossings of one sale or one sync. */
+export function lowStockMessage(crossings: readonly Crossing[], branchName: (id: string) => string) {
+  const names = [...new Set(crossings.map(({ name }) => name))];
+  const [name = ''] = names;
+  if (names.length === 1) {
+    const left = crossings.map(({ qty, unit, branchId }) =>
+      words.left(formatQuantity(qty, { unit: unit ?? '' }), branchName(branchId)),
+    );
+    return { title: words.one(name), body: left.join(', ') };
+  }
+  const shown = names.slice(0, NAMES_SHOWN).join(', ');
+  const more = names.length - NAMES_SHOWN;
+  return { title: words.many(names.length), body: more > 0 ? words.andMore(shown, more) : shown };
+}
