@@ -104,7 +104,7 @@ describe('malformed text', () => {
   );
 
   test.each([
-    ['amount', (text) => parseAmount(text, 'TZS'), 100, /^\s*(?:TSh)?|(?:\/=|TSh)?\s*$/g],
+    ['amount', (text) => parseAmount(text, 'TZS'), 100, /^\s*(?:TSh)?|(?:\/[=-]|TSh)?\s*$/g],
     ['quantity', (text) => parseQuantity(text, { allowZero: true }), 1000, /^\s*|\s*$/g],
     ['percentage', parsePercent, 100, /^\s*|%?\s*$/g],
   ])('gives a refusal, or the %s that all its characters spell', (_, parse, scale, marks) => {
