@@ -10,6 +10,7 @@ import { BranchProvider } from './branch';
 import { FormatContext } from './format';
 import { SessionContext, type Session } from './session';
 import { useShop } from './shop';
+import { tillOpener, TillsContext } from './tills';
 
 const DAY_CHECK_MS = 15_000;
 
@@ -37,7 +38,9 @@ function useToday(timeZone: string) {
 
 /** Everything that the screens of a signed-in member read. */
 export function WorkplaceProviders({ workplace, children }: { workplace: Workplace; children: ReactNode }) {
-  const { db, clock } = useShop();
+  const shop = useShop();
+  const { db, clock } = shop;
+  const [openTill] = useState(() => tillOpener(shop));
   const { currency } = workplace.profile.business;
   const { timeZone } = workplace.settings;
   const today = useToday(timeZone);
@@ -63,7 +66,9 @@ export function WorkplaceProviders({ workplace, children }: { workplace: Workpla
     <SessionContext value={session}>
       <FormatContext value={format}>
         <QueryClientProvider client={client}>
-          <BranchProvider>{children}</BranchProvider>
+          <BranchProvider>
+            <TillsContext value={openTill}>{children}</TillsContext>
+          </BranchProvider>
         </QueryClientProvider>
       </FormatContext>
     </SessionContext>

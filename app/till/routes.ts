@@ -1,4 +1,7 @@
 import type { Route } from '@/app/navigation/route';
+import { can, type Access } from '@/domain/access';
+import { PaymentScreen } from './payment-screen';
+import { SellScreen } from './sell-screen';
 
 declare global {
   namespace ReactNavigation {
@@ -8,4 +11,9 @@ declare global {
   }
 }
 
-export const tillRoutes: Route[] = [];
+const allowed = (access: Access) => can(access, 'sell');
+
+export const tillRoutes: Route[] = [
+  { name: 'Sell', component: SellScreen, path: 'sell', allowed },
+  { name: 'Payment', component: PaymentScreen, path: 'payment', allowed },
+];

@@ -1,8 +1,12 @@
+import { cartLike, type Cart } from '@/domain/cart';
 import { receiptNumber } from '@/domain/codes';
+import type { Tender } from '@/domain/methods';
+import { sum } from '@/domain/money';
 import type { OperationOf } from '@/domain/operations/registry';
 import { deleteDraft } from '../database/repositories/drafts';
 import { familyMembers } from '../database/repositories/operations';
 import { recordIn, type Entered } from './recording';
+import { getRecord } from './records';
 import type { Shop } from './shop';
 
 export const CART_DRAFT = 'cart';
@@ -30,4 +34,20 @@ export function makeSale(
     });
     return recordIn(shop, tx, 'sale', { ...entered, receiptNo }, cartId);
   });
+}
+
+/** A new cart with what a cancelled sale held. It proposes that sale's time to the owner, who may set one. */
+export async function cartToEnterAgain(
+  shop: Shop,
+  saleId: string,
+): Promise<{ cart: Cart; branchId: string } | undefined> {
+  const found = await getRecord(shop, saleId);
+  if (found?.operation.path !== 'sale') return undefined;
+  const sale = found.operation.payload;
+  const credit = sum(sale.tenders, ({ method, amount }) => (method === 'credit' ? amount : 0));
+  const { money = [] } = found.effects;
+  const tenders: Tender[] = money.map(({ change, ...route }) => ({ ...route, amount: change }));
+  if (credit > 0) tenders.push({ method: 'credit', amount: credit });
+  const when = shop.author().access.owner ? found.at : undefined;
+  return { cart: { ...cartLike(shop.newId(), sale, tenders), when }, branchId: sale.branchId };
 }

@@ -4,7 +4,7 @@ import type { Money } from '@/domain/money';
 import type { ContactType } from '@/domain/operations/facts';
 import { searchKey } from '@/domain/search';
 import type { Sql } from '../database';
-import { overwrite, tableWriter } from './bulk';
+import { LIST, overwrite, tableWriter } from './bulk';
 
 const FIELDS = ['type', 'name', 'phone', 'note', 'archived', 'created_at', 'name_key', 'search'];
 
@@ -42,6 +42,14 @@ export const toContact = (row: ContactRow): ContactWithBalance => ({ ...row, arc
 export async function contactById(sql: Sql, id: string): Promise<ContactWithBalance | undefined> {
   const row = await sql.first<ContactRow>(`${SELECT_CONTACTS} WHERE id = ?`, [id]);
   return row && toContact(row);
+}
+
+export async function contactNames(sql: Sql, ids: readonly string[]): Promise<Record<string, string>> {
+  const rows = await sql.all<Pick<Contact, 'id' | 'name'>>(
+    `SELECT id, name FROM contacts WHERE id IN ${LIST}`,
+    [JSON.stringify(ids)],
+  );
+  return Object.fromEntries(rows.map(({ id, name }) => [id, name]));
 }
 
 /** The contacts in use whose name or phone holds every term, by name. */

@@ -1,0 +1,133 @@
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { Button, Card, EmptyState, Page, Row, Text } from '@/components/base';
+import { ContactChoice } from '@/components/contacts/contact-choice';
+import { Labelled, MethodChips } from '@/components/form';
+import { AtTill } from '@/components/till/at-till';
+import { RoundingChip } from '@/components/till/cart-panel';
+import { ConfirmBar } from '@/components/till/confirm-bar';
+import { PartCard } from '@/components/till/part-card';
+import { Shortcuts } from '@/components/till/shortcuts';
+import { CustomerDialog } from '@/components/till/till-dialogs';
+import { useFormat } from '@/contexts/format';
+import { TENDER_METHODS, type TenderMethod } from '@/domain/methods';
+import { useCartEdits } from '@/hooks/use-cart-edits';
+import { useKeys, useScanner } from '@/hooks/use-keys';
+import { useNav } from '@/hooks/use-nav';
+import { useObserved } from '@/hooks/use-observed';
+import { usePayment } from '@/hooks/use-payment';
+import type { Till } from '@/services/business/till';
+import { space } from '@/theme';
+import { paymentWords as words, tillWords } from '@/utils/wording/till';
+
+// F5 and F6 are left to the browser.
+const METHOD_KEYS: Record<string, TenderMethod> = {
+  F1: 'cash',
+  F2: 'mobile',
+  F3: 'card',
+  F4: 'bank',
+  F7: 'credit',
+};
+
+export const PaymentScreen = () => <AtTill title={words.title}>{(till) => <Payment till={till} />}</AtTill>;
+
+function Payment({ till }: { till: Till }) {
+  const nav = useNav();
+  const format = useFormat();
+  const { cart } = useObserved(till.state);
+  const [cartId] = useState(cart.id);
+  const { set } = useCartEdits(till);
+  const payment = usePayment(till, (id) => nav.replace('Receipt', { id }));
+  const [pickingCustomer, setPickingCustomer] = useState(false);
+  const { parts, left, customer, onAccount, creditOffered } = payment;
+
+  function choose(method: TenderMethod) {
+    payment.choose(method);
+    if (method === 'credit' && !cart.customerId) setPickingCustomer(true);
+  }
+
+  useScanner((scan) => nav.openTill({ scan }), !pickingCustomer);
+  useKeys(({ key, modified, repeat }) => {
+    if (modified) return false;
+    if (key === 'Enter') return repeat;
+    const method = METHOD_KEYS[key];
+    if (method && !repeat) choose(method);
+    if (key === 'Escape' && !repeat) nav.openTab('Sell');
+    return method !== undefined;
+  }, !pickingCustomer);
+
+  if (cart.lines.length === 0) {
+    const back = { label: words.backToSale, onPress: () => nav.openTab('Sell') };
+    return (
+      <Page title={words.title} width="narrow">
+        {/* A cart with another id means that this one has just been sold, and its receipt is on the way. */}
+        {cart.id === cartId && <EmptyState icon="cart-outline" title={tillWords.emptyCart} action={back} />}
+      </Page>
+    );
+  }
+
+  const choiceLabel =
+    left > 0 && left < payment.total ? words.payRestWith(format.amount(left)) : words.payWith;
+  const owedAfter = (customer?.balance ?? 0) + onAccount;
+  return (
+    <Page
+      title={words.title}
+      width="narrow"
+      footer={<ConfirmBar payment={payment} onChooseCustomer={() => setPickingCustomer(true)} />}
+    >
+      <Card style={styles.card}>
+        <Labelled label={choiceLabel}>
+          <MethodChips
+            label={words.payWith}
+            methods={TENDER_METHODS}
+            value={left > 0 ? undefined : parts.at(-1)?.method}
+            onChange={choose}
+          />
+        </Labelled>
+        {creditOffered > 0 && (
+          <Button
+            compact
+            variant="secondary"
+            icon="wallet-outline"
+            label={words.useCredit(format.amount(creditOffered))}
+            onPress={payment.spendCredit}
+          />
+        )}
+      </Card>
+      {parts.map((part) => (
+        <PartCard key={`${part.key} ${part.method}`} part={part} payment={payment} />
+      ))}
+      {parts.length === 1 && left === 0 && (
+        <Text variant="detail" style={styles.help}>
+          {words.splitHelp}
+        </Text>
+      )}
+      <Card style={styles.card}>
+        <ContactChoice
+          type="customer"
+          contactId={cart.customerId}
+          onPress={() => setPickingCustomer(true)}
+          onRemove={() => set({ customerId: undefined })}
+        />
+        {customer && onAccount > 0 && (
+          <Text variant="detail">
+            {(owedAfter > 0 ? words.willOwe : words.creditLeft)(
+              customer.name,
+              format.amount(Math.abs(owedAfter)),
+            )}
+          </Text>
+        )}
+      </Card>
+      <Row>
+        <RoundingChip till={till} />
+      </Row>
+      <Shortcuts keys={words.shortcuts} />
+      {pickingCustomer && <CustomerDialog till={till} onClose={() => setPickingCustomer(false)} />}
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { padding: space.md },
+  help: { paddingHorizontal: space.xs },
+});

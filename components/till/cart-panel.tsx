@@ -1,0 +1,142 @@
+import { memo, useCallback, useEffect, useMemo, useRef } from 'react';
+import { FlatList, StyleSheet } from 'react-native';
+import { Button, Card, Chip, EmptyState, Heading, KeyValue, Row, Stack } from '@/components/base';
+import { ContactChoice } from '@/components/contacts/contact-choice';
+import { useFormat } from '@/contexts/format';
+import type { CartLine } from '@/domain/cart';
+import { useCartEdits } from '@/hooks/use-cart-edits';
+import type { CartStock } from '@/hooks/use-cart-stock';
+import { useObserved } from '@/hooks/use-observed';
+import type { Till } from '@/services/business/till';
+import { colors, sizes, space } from '@/theme';
+import { tillWords as words } from '@/utils/wording/till';
+import { CartRow } from './cart-row';
+import { clearCart, holdCart } from './held-carts';
+import type { TillDialog } from './till-dialogs';
+
+interface CartPanelProps {
+  till: Till;
+  levels: CartStock;
+  onOpen: (dialog: TillDialog) => void;
+}
+
+/** The customer, the lines with the latest on top, and the sale's discounts. */
+export const CartPanel = memo(function CartPanel({ till, levels, onOpen }: CartPanelProps) {
+  const format = useFormat();
+  const { cart, bill } = useObserved(till.state);
+  const { step, set } = useCartEdits(till);
+  const latestFirst = useMemo(() => [...cart.lines].reverse(), [cart.lines]);
+  const editLine = useCallback((line: CartLine) => onOpen({ kind: 'line', line }), [onOpen]);
+  const filled = latestFirst.length > 0;
+
+  const list = useRef<FlatList<CartLine>>(null);
+  const latestKey = latestFirst[0]?.key;
+  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [latestKey]);
+
+  return (
+    <Card flush style={styles.panel}>
+      <Stack gap="xs" style={styles.head}>
+        <Row gap="xs" style={styles.title}>
+          <Heading style={styles.fill}>{filled ? words.items(latestFirst.length) : words.cart}</Heading>
+          {filled && (
+            <>
+              <Button
+                compact
+                variant="quiet"
+                icon="pause"
+                label={words.hold}
+                spokenLabel={words.holdSpoken}
+                onPress={() => holdCart(till)}
+              />
+              <Button
+                compact
+                variant="quietDanger"
+                label={words.clear}
+                spokenLabel={words.clearSpoken}
+                onPress={() => clearCart(till, format)}
+              />
+            </>
+          )}
+        </Row>
+        <ContactChoice
+          type="customer"
+          contactId={cart.customerId}
+          onPress={() => onOpen({ kind: 'customer' })}
+          onRemove={() => set({ customerId: undefined })}
+        />
+      </Stack>
+      <FlatList
+        ref={list}
+        data={latestFirst}
+        keyExtractor={({ key }) => String(key)}
+        renderItem={({ item, index }) => {
+          const position = latestFirst.length - 1 - index;
+          return (
+            <CartRow
+              line={item}
+              price={bill.lines[position]?.price ?? item.price}
+              discount={bill.lines[position]?.discount}
+              amount={bill.amounts[position] ?? 0}
+              stock={levels.stock[item.productId]}
+              short={levels.short.has(item.productId)}
+              latest={index === 0}
+              onStep={step}
+              onEdit={editLine}
+            />
+          );
+        }}
+        ListEmptyComponent={
+          <EmptyState icon="cart-outline" title={words.emptyCart} message={words.emptyCartHelp} />
+        }
+        initialNumToRender={10}
+        windowSize={3}
+        keyboardShouldPersistTaps="handled"
+      />
+      {filled && (
+        <Stack gap="xs" style={styles.foot}>
+          {bill.total < bill.subtotal && (
+            <KeyValue label={words.subtotal} value={format.amount(bill.subtotal)} />
+          )}
+          <Row wrap>
+            <Chip
+              icon="pricetag-outline"
+              label={
+                bill.discount > 0 ? `${words.discount} ${format.amount(-bill.discount)}` : words.discount
+              }
+              onPress={() => onOpen({ kind: 'discount' })}
+            />
+            <RoundingChip till={till} />
+          </Row>
+        </Stack>
+      )}
+    </Card>
+  );
+});
+
+/** Rounds an odd total down to what coins can pay, or back up. */
+export function RoundingChip({ till }: { till: Till }) {
+  const format = useFormat();
+  const { cart, bill } = useObserved(till.state);
+  const { set } = useCartEdits(till);
+  if (bill.rounding === 0) return null;
+  return (
+    <Chip
+      label={words.roundTo(format.amount(bill.subtotal - bill.discount - bill.rounding))}
+      selected={cart.rounded === true}
+      onPress={() => set({ rounded: !cart.rounded })}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: { flex: 1 },
+  fill: { flex: 1 },
+  head: { padding: space.sm, paddingTop: space.xs, borderBottomWidth: 1, borderColor: colors.line },
+  title: { minHeight: sizes.target, paddingLeft: space.xs },
+  foot: {
+    paddingHorizontal: space.md,
+    paddingVertical: space.sm,
+    borderTopWidth: 1,
+    borderColor: colors.line,
+  },
+});

@@ -1,0 +1,81 @@
+import { useEffect, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Button, cardSurface, Notice, Row, Stack, Text } from '@/components/base';
+import { useFormat } from '@/contexts/format';
+import type { PaymentEntry } from '@/hooks/use-payment';
+import { space } from '@/theme';
+import { common } from '@/utils/wording/common';
+import { paymentWords as words } from '@/utils/wording/till';
+
+/** Confirm appears where Checkout was, so the second half of a double tap would take cash that nobody chose. */
+const DOUBLE_TAP_MS = 300;
+
+/** The total, the change or what is left, and Confirm or the reason why not. */
+export function ConfirmBar({
+  payment,
+  onChooseCustomer,
+}: {
+  payment: PaymentEntry;
+  onChooseCustomer: () => void;
+}) {
+  const format = useFormat();
+  const { total, left, change, obstacle, failure } = payment;
+  const [settledIn, setSettledIn] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setSettledIn(true), DOUBLE_TAP_MS);
+    return () => clearTimeout(timer);
+  }, []);
+  const outcome =
+    left > 0
+      ? ({ label: words.left, amount: left, tone: 'orange' } as const)
+      : ({ label: words.change, amount: change, tone: 'green' } as const);
+  return (
+    <Stack gap="sm" style={[cardSurface, styles.bar]}>
+      <Row spread style={styles.figures}>
+        <View testID="payment-total" accessible style={styles.figure}>
+          <Text variant="detail">{common.total}</Text>
+          <Text variant={outcome.amount > 0 ? 'figure' : 'display'} style={styles.level}>
+            {format.money(total)}
+          </Text>
+        </View>
+        <View testID="payment-outcome" accessible aria-live="polite" style={styles.figure}>
+          {outcome.amount > 0 && (
+            <>
+              <Text variant="label" tone={outcome.tone} align="right">
+                {outcome.label}
+              </Text>
+              <Text variant="display" tone={outcome.tone} align="right">
+                {format.amount(outcome.amount)}
+              </Text>
+            </>
+          )}
+        </View>
+      </Row>
+      {failure !== undefined && <Notice kind="failed" message={failure} />}
+      {obstacle !== undefined && (
+        <Notice
+          kind="warning"
+          testID="payment-obstacle"
+          message={obstacle}
+          action={
+            payment.needsCustomer ? { label: words.chooseCustomer, onPress: onChooseCustomer } : undefined
+          }
+        />
+      )}
+      <Button
+        icon="checkmark"
+        label={words.confirm}
+        disabled={obstacle !== undefined || !settledIn}
+        busy={payment.selling}
+        onPress={payment.confirm}
+      />
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { padding: space.sm },
+  figures: { paddingHorizontal: space.xs },
+  figure: { flexShrink: 1 },
+  level: { lineHeight: 36 },
+});

@@ -1,0 +1,103 @@
+import { Button, Card, Dialog, Divided, IconButton, ListRow } from '@/components/base';
+import { useFormat } from '@/contexts/format';
+import { confirm, toast } from '@/contexts/overlays';
+import { billOf, emptyCart, type Cart } from '@/domain/cart';
+import { useLiveQuery } from '@/hooks/use-live-query';
+import { useObserved } from '@/hooks/use-observed';
+import type { Till } from '@/services/business/till';
+import { contactNames } from '@/services/database/repositories/contacts';
+import type { Formatter } from '@/utils/format';
+import { tillWords as words } from '@/utils/wording/till';
+
+const confirmClearing = (cart: Cart, format: Formatter) =>
+  confirm({
+    title: words.clearTitle,
+    message: words.clearMessage(
+      words.items(cart.lines.length),
+      format.money(billOf(cart, format.currency).total),
+    ),
+    confirmLabel: words.clear,
+    cancelLabel: words.keep,
+    danger: true,
+  });
+
+export async function clearCart(till: Till, format: Formatter): Promise<void> {
+  if (await confirmClearing(till.state.get().cart, format)) till.edit(({ id }) => emptyCart(id));
+}
+
+export function holdCart(till: Till): void {
+  till.hold();
+  toast(words.heldDone);
+}
+
+export function HeldCartsButton({ count, onPress }: { count: number; onPress: () => void }) {
+  if (count === 0) return null;
+  return (
+    <Button
+      compact
+      variant="secondary"
+      icon="pause"
+      label={String(count)}
+      spokenLabel={words.heldCount(count)}
+      onPress={onPress}
+    />
+  );
+}
+
+const NAMES_SHOWN = 3;
+
+/** Resuming one holds the cart in hand, so nothing is lost. */
+export function HeldCarts({ till, onClose }: { till: Till; onClose: () => void }) {
+  const format = useFormat();
+  const { held } = useObserved(till.state);
+  const customerIds = held.flatMap(({ customerId }) => customerId ?? []);
+  const names = useLiveQuery(['held-cart-customers', customerIds], ['contacts'], (shop) =>
+    shop.db.read((sql) => contactNames(sql, customerIds)),
+  );
+
+  async function discard(cart: Cart) {
+    if (!(await confirmClearing(cart, format))) return;
+    till.discardHeld(cart.id);
+    if (held.length === 1) onClose();
+  }
+
+  return (
+    <Dialog title={words.held} onClose={onClose}>
+      <Card flush>
+        <Divided>
+          {held.map((cart) => {
+            const { id, lines, customerId = '', heldAt } = cart;
+            const title =
+              names.data?.[customerId] ??
+              lines
+                .slice(0, NAMES_SHOWN)
+                .map(({ name }) => name)
+                .join(', ');
+            return (
+              <ListRow
+                key={id}
+                title={title}
+                detail={[words.items(lines.length), heldAt && format.when(heldAt)]
+                  .filter(Boolean)
+                  .join(' · ')}
+                value={format.amount(billOf(cart, format.currency).total)}
+                onPress={() => {
+                  till.hold(cart);
+                  onClose();
+                }}
+                trailing={
+                  <IconButton
+                    icon="trash-outline"
+                    tone="red"
+                    label={words.discardHeld(title)}
+                    onPress={() => discard(cart)}
+                  />
+                }
+              />
+            );
+          })}
+        </Divided>
+      </Card>
+    </Dialog>
+  );
+}

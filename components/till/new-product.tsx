@@ -1,0 +1,39 @@
+import { AmountField, FormDialog, TextField } from '@/components/form';
+import { useShop } from '@/contexts/shop';
+import * as fields from '@/domain/fields';
+import { useCartEdits } from '@/hooks/use-cart-edits';
+import { useRecordForm } from '@/hooks/use-record-form';
+import { useTypedValues } from '@/hooks/use-typed-values';
+import { saveProduct } from '@/services/business/products';
+import { looksLikeCode } from '@/services/business/shelf';
+import type { Till } from '@/services/business/till';
+import { tillWords as words } from '@/utils/wording/till';
+
+/** The least that a product needs to be sold, for a code or a name that the till does not know. */
+export function NewProduct({ till, typed, onClose }: { till: Till; typed: string; onClose: () => void }) {
+  const shop = useShop();
+  const read = useTypedValues();
+  const { add } = useCartEdits(till);
+  const isCode = looksLikeCode(typed);
+  const form = useRecordForm({
+    defaults: { name: isCode ? '' : typed, price: '', code: isCode ? typed : '' },
+    async save(values) {
+      const product = { name: values.name.trim(), price: read.amount(values.price) };
+      const id = await saveProduct(shop, undefined, {
+        ...product,
+        kind: 'goods',
+        code: read.optionalText(values.code),
+      });
+      await add({ ...product, id, unit: null });
+    },
+    onSaved: onClose,
+    fieldFor: (path) => path.replace('set.', ''),
+  });
+  return (
+    <FormDialog form={form} title={words.newProduct} submitLabel={words.saveAndSell} onClose={onClose}>
+      <TextField form={form} name="name" label={words.name} schema={fields.name} autoFocus />
+      <AmountField form={form} name="price" label={words.sellingPrice} />
+      <TextField form={form} name="code" label={words.code} autoCapitalize="none" optional />
+    </FormDialog>
+  );
+}

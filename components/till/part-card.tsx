@@ -1,0 +1,113 @@
+import { StyleSheet, View } from 'react-native';
+import { Card, Chip, IconButton, IconDisc, Input, Row, Text } from '@/components/base';
+import { Labelled, methodLooks } from '@/components/form';
+import { ProviderChips, ReferenceWarning } from '@/components/form/payment-route';
+import { useFormat } from '@/contexts/format';
+import { likelyCash } from '@/domain/cash';
+import { takesReference, type PartFigures } from '@/domain/payment-parts';
+import type { PaymentEntry } from '@/hooks/use-payment';
+import { hasKeyboard } from '@/services/device/keys';
+import { space, typography } from '@/theme';
+import { common } from '@/utils/wording/common';
+import { paymentFieldWords } from '@/utils/wording/payment-fields';
+import { paymentWords as words } from '@/utils/wording/till';
+
+/** One part of the split: its amount, and the banknotes or the provider and reference that go with its method. */
+export function PartCard({ part, payment }: { part: PartFigures; payment: PaymentEntry }) {
+  const format = useFormat();
+  const { parts, editPart, confirm } = payment;
+  const { key, method, typed, amount, due, error } = part;
+  const nth = parts.filter((other) => other.method === method).indexOf(part) + 1;
+  const name = words.numbered(
+    method === 'credit' && payment.fromCredit ? words.fromCredit : common.methods[method],
+    nth,
+  );
+  const last = part === parts.at(-1);
+  // While a later part takes the rest, more cash would shrink that part instead of making change.
+  const offersNotes = method === 'cash' && due > 0 && (last || parts.at(-1)?.typed !== undefined);
+  return (
+    <Card style={styles.card}>
+      <Row>
+        <IconDisc name={methodLooks[method].icon} tone={methodLooks[method].tone} size={36} />
+        <Text variant="strong" style={styles.name}>
+          {name}
+        </Text>
+        <View style={styles.amount}>
+          <Input
+            label={words.amountOf(name)}
+            value={typed ?? format.amount(amount)}
+            invalid={error !== undefined}
+            onChangeText={(text) => editPart(key, { typed: text })}
+            onSubmitEditing={confirm}
+            blurOnSubmit={false}
+            inputMode="decimal"
+            autoComplete="off"
+            selectTextOnFocus
+            autoFocus={last && hasKeyboard()}
+            style={styles.figure}
+          />
+        </View>
+        {parts.length > 1 && (
+          <View style={styles.remove}>
+            <IconButton
+              icon="close"
+              tone="grey"
+              label={words.removePart(name)}
+              onPress={() => payment.removePart(key)}
+            />
+          </View>
+        )}
+      </Row>
+      {error !== undefined && (
+        <Text role="alert" variant="label" tone="red">
+          {error}
+        </Text>
+      )}
+      {offersNotes && (
+        <Row wrap>
+          <Chip
+            label={words.exact}
+            onPress={() => editPart(key, { typed: last ? undefined : format.amount(due) })}
+          />
+          {likelyCash(due, format.currency).map((note) => (
+            <Chip
+              key={note}
+              label={format.amount(note)}
+              onPress={() => editPart(key, { typed: format.amount(note) })}
+            />
+          ))}
+        </Row>
+      )}
+      {takesReference(method) && (
+        <>
+          <ProviderChips
+            method={method}
+            value={part.provider}
+            onChange={(provider) => editPart(key, { provider })}
+          />
+          <Labelled label={paymentFieldWords.reference} optional>
+            <Input
+              label={words.referenceOf(name)}
+              value={part.reference ?? ''}
+              onChangeText={(reference) => editPart(key, { reference })}
+              onSubmitEditing={confirm}
+              blurOnSubmit={false}
+              autoCapitalize="characters"
+              autoComplete="off"
+              autoCorrect={false}
+            />
+          </Labelled>
+          <ReferenceWarning reference={part.reference} />
+        </>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { padding: space.md },
+  name: { flex: 1 },
+  amount: { width: '46%' },
+  figure: { fontSize: typography.figure.fontSize, fontWeight: '700', textAlign: 'right' },
+  remove: { marginHorizontal: -space.sm },
+});

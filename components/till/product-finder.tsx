@@ -1,0 +1,99 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useState, type Ref } from 'react';
+import { StyleSheet, type TextInput } from 'react-native';
+import { EmptyState, IconButton, Notice, Row, SearchBox, Stack } from '@/components/base';
+import { useSession } from '@/contexts/session';
+import type { Miss, ProductEntry } from '@/hooks/use-product-entry';
+import { looksLikeCode } from '@/services/business/shelf';
+import { BarcodeCamera } from '@/services/device/barcode-camera';
+import { colors, radius } from '@/theme';
+import { tillWords as words } from '@/utils/wording/till';
+
+interface FinderProps {
+  entry: ProductEntry;
+  onAddProduct: (typed: string) => void;
+}
+
+function missWords({ text, partOfCode }: Miss) {
+  if (partOfCode) return words.partOfCode(text);
+  return looksLikeCode(text) ? words.unknownCode(text) : words.unknownName(text);
+}
+
+/** The search box, the camera, which stays open for a run of scans, and word of a scan that found nothing. */
+export function ProductFinder(
+  props: FinderProps & { box: Ref<TextInput>; onSubmit: (text: string) => void },
+) {
+  const { entry, box, onSubmit, onAddProduct } = props;
+  const { can } = useSession();
+  const [cameraOn, setCameraOn] = useState(false);
+  const onShow = useIsFocused();
+  const { miss } = entry;
+  return (
+    <Stack gap="sm">
+      <SearchBox
+        ref={box}
+        label={words.search}
+        value={entry.text}
+        onChangeText={entry.type}
+        // The event's text, since the last keys of a scanner's burst may not have been rendered yet.
+        onSubmitEditing={({ nativeEvent }) => onSubmit(nativeEvent.text)}
+        blurOnSubmit={false}
+        trailing={
+          <IconButton
+            icon={cameraOn ? 'close' : 'barcode-outline'}
+            label={cameraOn ? words.stopCamera : words.startCamera}
+            onPress={() => setCameraOn(!cameraOn)}
+          />
+        }
+      />
+      {cameraOn && onShow && (
+        <BarcodeCamera
+          style={styles.camera}
+          onScan={entry.scan}
+          unavailable={<Notice kind="warning" message={words.noCamera} />}
+        />
+      )}
+      {miss && (
+        <Row gap="xs">
+          <Stack grow>
+            <Notice
+              kind="failed"
+              message={missWords(miss)}
+              action={
+                can('manage_products')
+                  ? { label: words.addProduct, onPress: () => onAddProduct(miss.text) }
+                  : undefined
+              }
+            />
+          </Stack>
+          <IconButton icon="close" tone="grey" label={words.dismiss} onPress={entry.dismissMiss} />
+        </Row>
+      )}
+    </Stack>
+  );
+}
+
+export function EmptyShelf({ entry, onAddProduct }: FinderProps) {
+  const mayAdd = useSession().can('manage_products');
+  const typed = entry.text.trim();
+  const firstHelp = mayAdd ? words.noProductsHelp : words.noProductsAsk;
+  return (
+    <EmptyState
+      icon={typed ? 'search' : 'cube-outline'}
+      title={typed ? words.noMatch : words.noProducts}
+      message={typed ? words.noMatchHelp : firstHelp}
+      action={mayAdd ? { label: words.addProduct, onPress: () => onAddProduct(typed) } : undefined}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  camera: {
+    flex: 0,
+    flexBasis: 140,
+    height: 140,
+    borderRadius: radius.card,
+    overflow: 'hidden',
+    backgroundColor: colors.text,
+  },
+});

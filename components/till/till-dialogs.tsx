@@ -1,0 +1,143 @@
+import type { Path, PathValue } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+import { Button, KeyValue, optionsOf, Row, Segments, Stack } from '@/components/base';
+import { ContactPicker } from '@/components/contacts/contact-picker';
+import { AmountField, FormDialog, QuantityField, TextField } from '@/components/form';
+import { useFormat } from '@/contexts/format';
+import { withoutLine, type CartLine } from '@/domain/cart';
+import { useLineForm, useSaleDiscountForm, type DiscountValues } from '@/hooks/use-cart-forms';
+import type { RecordForm } from '@/hooks/use-record-form';
+import type { Till } from '@/services/business/till';
+import { common } from '@/utils/wording/common';
+import { tillWords as words } from '@/utils/wording/till';
+import { HeldCarts } from './held-carts';
+import { NewProduct } from './new-product';
+
+export type TillDialog =
+  | { kind: 'line'; line: CartLine }
+  | { kind: 'product'; typed: string }
+  | { kind: 'discount' | 'customer' | 'held' };
+
+interface DialogProps {
+  till: Till;
+  onClose: () => void;
+}
+
+export function TillDialogs({ dialog, ...props }: DialogProps & { dialog: TillDialog }) {
+  switch (dialog.kind) {
+    case 'line':
+      return <LineDialog line={dialog.line} {...props} />;
+    case 'product':
+      return <NewProduct typed={dialog.typed} {...props} />;
+    case 'discount':
+      return <SaleDiscountDialog {...props} />;
+    case 'customer':
+      return <CustomerDialog {...props} />;
+    case 'held':
+      return <HeldCarts {...props} />;
+  }
+}
+
+export function CustomerDialog({ till, onClose }: DialogProps) {
+  function pick(customerId: string) {
+    till.edit((cart) => ({ ...cart, customerId }));
+    onClose();
+  }
+  return <ContactPicker type="customer" onPick={pick} onClose={onClose} />;
+}
+
+function LineDialog({ till, line, onClose }: DialogProps & { line: CartLine }) {
+  const format = useFormat();
+  const { form, outcome } = useLineForm(till, line, onClose);
+  const by = form.watch('by');
+  function remove() {
+    till.edit((cart) => withoutLine(cart, line.key));
+    onClose();
+  }
+  return (
+    <FormDialog form={form} title={line.name} submitLabel={common.done} onClose={onClose}>
+      <Segments
+        label={words.sellBy}
+        options={optionsOf(words.sellByOptions)}
+        value={by}
+        onChange={(next) => form.setValue('by', next)}
+      />
+      <Row top gap="md">
+        <Stack grow>
+          {by === 'quantity' ? (
+            <QuantityField form={form} name="qty" label={words.quantity} unit={line.unit} autoFocus />
+          ) : (
+            <AmountField form={form} name="worth" label={words.worth} positive autoFocus />
+          )}
+        </Stack>
+        <Stack grow>
+          <AmountField
+            form={form}
+            name="price"
+            label={words.priceEach}
+            hint={words.usualPrice(format.amount(line.price))}
+          />
+        </Stack>
+      </Row>
+      <DiscountField form={form} />
+      <KeyValue
+        strong
+        testID="line-outcome"
+        label={outcome ? format.quantity(outcome.qty, line.unit) : common.total}
+        value={outcome ? format.money(outcome.amount) : '–'}
+      />
+      <Button compact variant="quietDanger" icon="trash-outline" label={words.remove} onPress={remove} />
+    </FormDialog>
+  );
+}
+
+function SaleDiscountDialog({ till, onClose }: DialogProps) {
+  const format = useFormat();
+  const { form, subtotal, total } = useSaleDiscountForm(till, onClose);
+  return (
+    <FormDialog form={form} title={words.saleDiscount} submitLabel={common.done} onClose={onClose}>
+      <KeyValue label={words.subtotal} value={format.amount(subtotal)} />
+      <DiscountField form={form} autoFocus />
+      <KeyValue strong label={common.total} value={total === undefined ? '–' : format.money(total)} />
+    </FormDialog>
+  );
+}
+
+function DiscountField<Values extends DiscountValues>({
+  form,
+  autoFocus,
+}: {
+  form: RecordForm<Values>;
+  autoFocus?: boolean;
+}) {
+  const { currency } = useFormat();
+  const unitField = 'discountAs' as Path<Values>;
+  return (
+    <Row top gap="md">
+      <Stack grow>
+        <TextField
+          form={form}
+          name={'discount' as Path<Values>}
+          label={words.discount}
+          optional
+          inputMode="decimal"
+          selectTextOnFocus
+          autoFocus={autoFocus}
+        />
+      </Stack>
+      <View style={styles.units}>
+        <Segments
+          label={words.discountAs}
+          options={optionsOf({ amount: currency, percent: '%' })}
+          value={form.watch().discountAs}
+          onChange={(unit) => form.setValue(unitField, unit as PathValue<Values, Path<Values>>)}
+        />
+      </View>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  // Level with the box under the field's label.
+  units: { width: 120, marginTop: 24 },
+});

@@ -1,0 +1,48 @@
+import { minorUnit } from './currency';
+import { MONEY_SCALE, type Money } from './money';
+
+interface Cash {
+  /** The smallest coin that a shop can count on having. */
+  coin: Money;
+  /** In whole units, from the smallest. */
+  notes: readonly number[];
+}
+
+const CASH: Record<string, Cash> = {
+  TZS: { coin: 50_00, notes: [500, 1000, 2000, 5000, 10_000] },
+  KES: { coin: 1_00, notes: [50, 100, 200, 500, 1000] },
+  UGX: { coin: 100_00, notes: [1000, 2000, 5000, 10_000, 20_000, 50_000] },
+  RWF: { coin: 10_00, notes: [500, 1000, 2000, 5000] },
+  BIF: { coin: 50_00, notes: [500, 1000, 2000, 5000, 10_000] },
+  NGN: { coin: 10_00, notes: [50, 100, 200, 500, 1000] },
+  XAF: { coin: 25_00, notes: [500, 1000, 2000, 5000, 10_000] },
+  XOF: { coin: 25_00, notes: [500, 1000, 2000, 5000, 10_000] },
+  ZAR: { coin: 10, notes: [10, 20, 50, 100, 200] },
+  GHS: { coin: 10, notes: [5, 10, 20, 50, 100, 200] },
+  INR: { coin: 1_00, notes: [10, 20, 50, 100, 200, 500] },
+};
+
+const NOTES_OFFERED = 4;
+
+/** What must come off a total for coins to pay it. Nothing where that would give the goods away. */
+export function roundingDown(total: Money, currency: string): Money {
+  const coin = CASH[currency]?.coin ?? minorUnit(currency);
+  return total < coin ? 0 : total % coin;
+}
+
+/** For a currency whose notes are not listed: 1, 5, 10 and 20 times the amount's order of magnitude. */
+function roundFigures(due: Money): number[] {
+  const order = 10 ** (String(Math.floor(due / MONEY_SCALE)).length - 1);
+  return [order, 5 * order, 10 * order, 20 * order];
+}
+
+/** What a customer is likely to hand over for an amount: the next few sums that one kind of note makes. */
+export function likelyCash(due: Money, currency: string): Money[] {
+  if (due === 0) return [];
+  const notes = (CASH[currency]?.notes ?? roundFigures(due)).map((note) => note * MONEY_SCALE);
+  const sums = new Set(notes.map((note) => Math.ceil(due / note) * note));
+  return [...sums]
+    .filter((sum) => sum > due)
+    .sort((a, b) => a - b)
+    .slice(-NOTES_OFFERED);
+}

@@ -1,0 +1,28 @@
+import { useMemo } from 'react';
+import { toast } from '@/contexts/overlays';
+import { withStep, type Cart, type Sellable } from '@/domain/cart';
+import type { Till } from '@/services/business/till';
+import { haptics } from '@/services/device/haptics';
+import { messageOf } from '@/utils/errors';
+
+async function felt(change: () => unknown) {
+  try {
+    await change();
+    haptics.tap();
+  } catch (error) {
+    haptics.warning();
+    toast(messageOf(error), 'failed');
+  }
+}
+
+/** Changes to the cart that the cashier feels, or is told why not. They never change, so rows need not redraw. */
+export function useCartEdits(till: Till) {
+  return useMemo(() => {
+    const edit = (change: (cart: Cart) => Cart) => void felt(() => till.edit(change));
+    return {
+      add: (product: Sellable) => felt(() => till.add(product)),
+      step: (key: number, step: 1 | -1) => edit((cart) => withStep(cart, key, step)),
+      set: (fields: Partial<Cart>) => edit((cart) => ({ ...cart, ...fields })),
+    };
+  }, [till]);
+}

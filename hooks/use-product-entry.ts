@@ -1,0 +1,121 @@
+import { useCallback, useDeferredValue, useRef, useState } from 'react';
+import { choose } from '@/contexts/overlays';
+import { useFormat } from '@/contexts/format';
+import { useShop } from '@/contexts/shop';
+import type { Sellable } from '@/domain/cart';
+import { browseShelf, looksLikeCode, lookUp } from '@/services/business/shelf';
+import type { Till } from '@/services/business/till';
+import type { ShelfProduct } from '@/services/database/repositories/shelf';
+import { haptics } from '@/services/device/haptics';
+import { hasKeyboard } from '@/services/device/keys';
+import { tillWords as words } from '@/utils/wording/till';
+import { useCartEdits } from './use-cart-edits';
+import { useLivePages } from './use-live-query';
+
+/** A scanner that ends a code with both CR and LF presses Enter twice. */
+const SCANNER_ECHO_MS = 250;
+
+/** Something that was scanned or entered, and is not in the cart. */
+export interface Miss {
+  text: string;
+  partOfCode: boolean;
+}
+
+/** The till's search box and shelf, and what typing, Enter and scans do with them. */
+export function useProductEntry(till: Till, onScanned: () => void) {
+  const shop = useShop();
+  const format = useFormat();
+  const { add } = useCartEdits(till);
+  const { branchId } = till;
+  const [text, setText] = useState('');
+  const [arrowedTo, setArrowedTo] = useState<number>();
+  const [miss, setMiss] = useState<Miss>();
+  const lookups = useRef(Promise.resolve());
+  const codeEnteredAt = useRef(0);
+
+  // A scanner's keys must not wait for the shelf to redraw.
+  const searched = useDeferredValue(text);
+  const shelf = useLivePages<ShelfProduct>(['shelf', branchId, searched], ['products', 'stock'], (_, page) =>
+    browseShelf(shop, { branchId, text: searched, ...page }),
+  );
+  const products = shelf.data ?? [];
+
+  function type(next: string) {
+    setText(next);
+    setArrowedTo(undefined);
+  }
+
+  // The search is cleared for the next product, which a scanner would otherwise type after it.
+  const pick = useCallback(
+    (product: Sellable) => {
+      setText('');
+      setArrowedTo(undefined);
+      void add(product);
+    },
+    [add],
+  );
+
+  async function chooseAmong(code: string, sharing: Sellable[]) {
+    if (sharing.length === 1) return sharing[0];
+    const options = sharing.map(({ id, name, price }) => ({
+      value: id,
+      label: name,
+      detail: format.amount(price),
+    }));
+    const id = await choose({ title: words.sharedCode, message: words.sharedCodeHelp(code), options });
+    return sharing.find((product) => product.id === id);
+  }
+
+  async function resolve(entered: string, typed: boolean) {
+    const found = await lookUp(shop, branchId, entered);
+    if (found.by === 'code') {
+      const product = await chooseAmong(entered, found.products);
+      if (!product) return;
+      onScanned();
+      return add(product);
+    }
+    if (found.by === 'name' && typed) {
+      // Only a keyboard's shelf marks which of several matches Enter takes.
+      return found.only || hasKeyboard() ? add(found.best) : setText((since) => since || entered);
+    }
+    haptics.warning();
+    setMiss({ text: entered, partOfCode: found.by === 'part' });
+  }
+
+  /** One after another, so that a scan waits while the cashier chooses between products with one code. */
+  function enter(entered: string, typed: boolean) {
+    lookups.current = lookups.current
+      .then(() => resolve(entered.trim(), typed))
+      .catch(() => setMiss({ text: entered, partOfCode: false }));
+  }
+
+  return {
+    text,
+    type,
+    pick,
+    shelf,
+    /** The product that Enter would take. */
+    marked: arrowedTo ?? (hasKeyboard() && searched.trim() !== '' ? 0 : undefined),
+    miss,
+    dismissMiss: () => setMiss(undefined),
+    /** Resolves once everything scanned so far is in the cart. */
+    settled: () => lookups.current,
+    scan: (code: string) => enter(code, false),
+    move(step: 1 | -1) {
+      const from = arrowedTo ?? (text.trim() === '' ? -1 : 0);
+      setArrowedTo(Math.max(0, Math.min(from + step, products.length - 1)));
+    },
+    /** Enter in the search box. False if it stands alone, and so asks for checkout. */
+    submit(entered: string): boolean {
+      const marked = arrowedTo === undefined ? undefined : products[arrowedTo];
+      type('');
+      if (marked) void add(marked);
+      else if (entered.trim() !== '') enter(entered, true);
+      else return Date.now() - codeEnteredAt.current < SCANNER_ECHO_MS;
+      codeEnteredAt.current = looksLikeCode(entered) ? Date.now() : 0;
+      return true;
+    },
+  };
+}
+
+export type ProductEntry = ReturnType<typeof useProductEntry>;

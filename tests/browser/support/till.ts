@@ -1,0 +1,109 @@
+import { expect, type Page } from '@playwright/test';
+
+const METHODS = { cash: 'Cash', mobile: 'Mobile money', card: 'Card', bank: 'Bank', credit: 'Credit' };
+
+/**
+ * New Sale and Payment as a cashier uses them, at either width:
+ * `await new TillPage(owner).sell({ Soap: 3 }, { cash: 4000, credit: 2000 }, { customer: 'Asha' })`.
+ */
+export class TillPage {
+  constructor(readonly page: Page) {}
+
+  get search() {
+    return this.page.getByRole('searchbox', { name: 'Search or scan a product' });
+  }
+
+  get total() {
+    return this.page.getByTestId('cart-total');
+  }
+
+  get lines() {
+    return this.page.getByTestId('cart-line');
+  }
+
+  get cashButton() {
+    return this.button(/^Cash \d/);
+  }
+
+  get confirmButton() {
+    return this.button('Confirm payment');
+  }
+
+  button(name: string | RegExp) {
+    return this.page.getByRole('button', { name, exact: true });
+  }
+
+  /** A product on the shelf. */
+  tile(name: string) {
+    return this.page
+      .getByTestId('shelf')
+      .getByRole('button')
+      .filter({ has: this.page.getByText(name, { exact: true }) });
+  }
+
+  method(method: string) {
+    return this.page.getByRole('radio', { name: METHODS[method], exact: true });
+  }
+
+  amount(method: string) {
+    return this.page.getByLabel(`${METHODS[method]} amount`, { exact: true });
+  }
+
+  /** Goes to New Sale from any screen, through the menu where it is on show. */
+  async open() {
+    const inMenu = this.page.getByLabel('Main menu').getByRole('button', { name: /^(Sell|New Sale)$/ });
+    if (await inMenu.isVisible()) await inMenu.click();
+    else await this.page.goto('/sell');
+    await expect(this.search).toBeVisible();
+  }
+
+  /** Taps a product on the shelf so many times. */
+  async add(name: string, times = 1) {
+    for (let tap = 0; tap < times; tap++) await this.tile(name).click();
+  }
+
+  /** On a phone the cart takes the shelf's place. */
+  async showCart() {
+    await expect(this.total).toBeVisible();
+    if (await this.button('Show the cart').isVisible()) await this.button('Show the cart').click();
+  }
+
+  async pickCustomer(name: string) {
+    await this.page
+      .getByRole('dialog', { name: 'Choose a customer' })
+      .getByText(name, { exact: true })
+      .click();
+  }
+
+  /** Checkout with these amounts, as people say them. Ends on the receipt. */
+  async pay(parts: Record<string, number>, { customer = undefined } = {}) {
+    await this.button('Checkout').click();
+    if (customer) {
+      await this.button('Choose a customer').click();
+      await this.pickCustomer(customer);
+    }
+    for (const [method, amount] of Object.entries(parts)) {
+      await this.method(method).click();
+      await this.amount(method).fill(String(amount));
+    }
+    await this.confirmButton.click();
+    await this.expectReceipt();
+  }
+
+  /** Ends on the receipt. */
+  async takeExactCash() {
+    await this.cashButton.click();
+    await this.expectReceipt();
+  }
+
+  /** A whole sale from any screen, for exact cash unless `parts` says otherwise. Ends on the receipt. */
+  async sell(quantities: Record<string, number>, parts?: Record<string, number>, options = {}) {
+    await this.open();
+    for (const [name, times] of Object.entries(quantities)) await this.add(name, times);
+    await (parts ? this.pay(parts, options) : this.takeExactCash());
+  }
+
+  expectReceipt() {
+    return expect(this.page.getByRole('heading', { level: 1, name: 'Receipt' })).toBeVisible();
+  }
+}
