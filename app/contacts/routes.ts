@@ -5,6 +5,7 @@ declare global {
     interface RootParamList {
       Contacts: { type?: 'customer' | 'supplier'; owing?: boolean } | undefined;
       ContactDetail: { id: string };
+      ContactMoney: { contactId: string; kind: 'payment' | 'refund' | 'write_off'; again?: string };
     }
   }
 }

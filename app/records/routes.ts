@@ -1,4 +1,5 @@
-import type { Route } from '@/app/navigation/route';
+import { anyMember, type Route } from '@/app/navigation/route';
+import { RecordScreen } from './record-screen';
 
 declare global {
   namespace ReactNavigation {
@@ -8,4 +9,6 @@ declare global {
   }
 }
 
-export const recordsRoutes: Route[] = [];
+export const recordsRoutes: Route[] = [
+  { name: 'Record', component: RecordScreen, path: 'record/:id', allowed: anyMember },
+];

@@ -1,17 +1,18 @@
-import { Badge, Button, Card, Divided, EmptyState, ListRow, Loaded } from '@/components/base';
-import { useFormat } from '@/contexts/format';
+import { Button, Card, Divided, EmptyState, Loaded } from '@/components/base';
+import { SaleRow } from '@/components/sales/sale-row';
 import { useLiveQuery } from '@/hooks/use-live-query';
 import { useNav } from '@/hooks/use-nav';
-import { recentSales } from '@/services/business/home';
+import { listSales } from '@/services/business/sales-list';
 import type { BranchScope } from '@/services/business/shop';
 import { common } from '@/utils/wording/common';
 import { homeWords } from '@/utils/wording/home';
 
+const ROWS = 5;
+
 export function RecentSales({ scope }: { scope: BranchScope }) {
-  const format = useFormat();
   const nav = useNav();
   const sales = useLiveQuery(['recent-sales', scope], ['documents', 'contacts'], (shop) =>
-    recentSales(shop, scope),
+    listSales(shop, { scope }, { limit: ROWS }),
   );
   const seeAll = (
     <Button
@@ -32,24 +33,9 @@ export function RecentSales({ scope }: { scope: BranchScope }) {
       >
         {(rows) => (
           <Divided>
-            {rows.map(({ id, at, receiptNo, customer, total, balance, status }) => {
-              const undone = homeWords.undone[status];
-              const badge = undone ?? (balance > 0 ? homeWords.onCredit : undefined);
-              return (
-                <ListRow
-                  key={id}
-                  icon="receipt-outline"
-                  tone={undone ? 'grey' : 'green'}
-                  title={customer ?? receiptNo}
-                  detail={format.when(at)}
-                  value={format.signedAmount(total)}
-                  valueTone="green"
-                  struck={undone !== undefined}
-                  badge={badge && <Badge label={badge} tone={undone ? 'red' : 'orange'} />}
-                  onPress={() => nav.navigate('Receipt', { id })}
-                />
-              );
-            })}
+            {rows.map((sale) => (
+              <SaleRow key={sale.id} sale={sale} />
+            ))}
           </Divided>
         )}
       </Loaded>

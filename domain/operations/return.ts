@@ -56,6 +56,10 @@ export function valueReturn(sale: Sale, lines: Input['lines'], currency: string)
   });
 }
 
+/** A return comes off the customer's debt first, and only the rest is paid back in money. */
+export const proposedPayBack = (value: Money, balance: Money): Money =>
+  Math.max(0, value - Math.max(0, balance));
+
 export const returnGoods: OperationKind<Input, WithDerived<Input, Valued>> = {
   schema,
   permits: (_, access) => can(access, 'void_sale'),

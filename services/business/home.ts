@@ -2,7 +2,6 @@ import { addDays, spansByDay, type Day } from '@/domain/calendar';
 import type { Money } from '@/domain/money';
 import { totalOwed } from '../database/repositories/contacts';
 import { countLowStock } from '../database/repositories/low-stock';
-import { latestSales, type RecentSale } from '../database/repositories/recent-sales';
 import { documentTotals } from '../database/repositories/sales-figures';
 import { branchesIn, timeZoneOf, today, type BranchScope, type Shop } from './shop';
 
@@ -40,11 +39,6 @@ export function homeFigures(shop: Shop, scope: BranchScope): Promise<HomeFigures
     };
   });
 }
-
-const RECENT_SALES = 5;
-
-export const recentSales = (shop: Shop, scope: BranchScope): Promise<RecentSale[]> =>
-  shop.db.read((sql) => latestSales(sql, branchesIn(shop, scope), RECENT_SALES));
 
 /** For the badge on the menus. */
 export const lowStockCounts = (shop: Shop, scope: BranchScope): Promise<{ low: number; unseen: number }> =>

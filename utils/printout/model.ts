@@ -16,6 +16,8 @@ export interface PrintTable {
   columns: readonly { title: string; numeric?: boolean }[];
   rows: readonly (readonly string[])[];
   totals?: readonly string[];
+  /** The same rows for narrow paper, where they read better than `tableAsLines` would put them. */
+  narrow?: readonly PrintLine[];
 }
 
 export interface PrintSection {
@@ -52,7 +54,8 @@ export const filledSections = (sections: readonly PrintSection[]): PrintSection[
   sections.filter(({ lines, table, note }) => lines?.length || table || note);
 
 /** A table as lines, for where its columns do not fit: each row's first cell, its last, and the rest below. */
-export function tableAsLines({ columns, rows, totals }: PrintTable): PrintLine[] {
+export function tableAsLines({ columns, rows, totals, narrow }: PrintTable): readonly PrintLine[] {
+  if (narrow) return narrow;
   const asLine = (cells: readonly string[]): PrintLine => ({
     label: cells[0] ?? '',
     value: cells.slice(1).at(-1),

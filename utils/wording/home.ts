@@ -12,7 +12,4 @@ export const homeWords = {
   noSalesHelp: 'Add your products, then tap New Sale.',
   low: (count: number) => `${count} low`,
   sales: (count: number) => (count === 1 ? 'sale today' : 'sales today'),
-
-  undone: { voided: 'Voided', cancelled: 'Cancelled' } as Record<string, string>,
-  onCredit: 'On credit',
 };

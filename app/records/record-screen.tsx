@@ -1,0 +1,38 @@
+import { useEffect, useEffectEvent } from 'react';
+import { Card, EmptyState, Loaded, LoadingState, Page } from '@/components/base';
+import { RecordPage } from '@/components/records/record-page';
+import { useNav, useParams } from '@/hooks/use-nav';
+import { useOpenedRecord } from '@/hooks/use-opened-record';
+import { recordWords } from '@/utils/wording/records';
+import { receiptWords } from '@/utils/wording/sales';
+
+const DETAIL_SCREENS = { product: 'ProductDetail', contact: 'ContactDetail' } as const;
+
+function ToDetailScreen({ subject, id }: { subject: keyof typeof DETAIL_SCREENS; id: string }) {
+  const nav = useNav();
+  const leave = useEffectEvent(() => nav.replace(DETAIL_SCREENS[subject], { id }));
+  useEffect(() => void leave(), []);
+  return <LoadingState />;
+}
+
+/** Serves both `Receipt` and `Record`, since a link cannot always know what the member's device holds. */
+export function RecordScreen() {
+  const { id, justSold = false } = useParams<'Receipt'>();
+  const query = useOpenedRecord(id);
+  const { data, error, outdated } = query;
+  if (data && 'record' in data && !error && !outdated) {
+    return <RecordPage key={id} details={data} justSold={justSold} />;
+  }
+  const missing = (
+    <EmptyState icon="document-outline" title={recordWords.missing} message={recordWords.missingHelp} />
+  );
+  return (
+    <Page title={justSold ? receiptWords.title : recordWords.title}>
+      <Card flush>
+        <Loaded query={{ ...query, loading: query.loading || outdated }} empty={missing}>
+          {(opened) => 'subject' in opened && <ToDetailScreen {...opened} />}
+        </Loaded>
+      </Card>
+    </Page>
+  );
+}

@@ -1,0 +1,129 @@
+import { useState } from 'react';
+import {
+  Button,
+  Card,
+  Divided,
+  EmptyState,
+  KeyValue,
+  Loaded,
+  optionsOf,
+  Page,
+  SearchBox,
+  Text,
+} from '@/components/base';
+import { AmountField, ChoiceField, FormPage, PaymentRouteFields, TextField } from '@/components/form';
+import { ReturnLine } from '@/components/sales/return-line';
+import { useFormat } from '@/contexts/format';
+import { toast } from '@/contexts/overlays';
+import { useSession } from '@/contexts/session';
+import * as fields from '@/domain/fields';
+import { amendable } from '@/domain/operations/amendable';
+import type { OperationOf } from '@/domain/operations/registry';
+import { searchKey, searchTerms } from '@/domain/search';
+import { plainQuantity } from '@/domain/typed-numbers';
+import { useNav, useParams } from '@/hooks/use-nav';
+import { useOpenedRecord } from '@/hooks/use-opened-record';
+import { useReturnForm } from '@/hooks/use-return-form';
+import type { RecordDetails } from '@/services/business/record-details';
+import { common } from '@/utils/wording/common';
+import { factWords } from '@/utils/wording/records';
+import { returnWords as words } from '@/utils/wording/sales';
+
+/** A longer sale is searched, since a field for each of a thousand lines would make typing slow. */
+const LINES_SHOWN = 20;
+
+function ReturnForm({ sale, details }: { sale: OperationOf<'sale'>; details: RecordDetails }) {
+  const nav = useNav();
+  const format = useFormat();
+  const [text, setText] = useState('');
+  const { form, lines, settle, chosen, value, paidBack } = useReturnForm(sale, details, () => {
+    nav.popTo('Receipt', { id: sale.id });
+    toast(words.done);
+  });
+  const { customerId, receiptNo } = sale.payload;
+  const { balance = 0, names } = details;
+  const terms = searchTerms(text);
+  const shown = lines
+    .filter(({ name }) => terms.every((term) => searchKey(name).includes(term)))
+    .slice(0, LINES_SHOWN);
+  const ways = optionsOf(words.ways).filter(
+    (way) => way.value !== 'proposed' || balance > 0 || settle === 'proposed',
+  );
+
+  function returnAll() {
+    const quantities = sale.payload.lines.map(() => '');
+    for (const { line, sold, returned } of lines) quantities[line] = plainQuantity(sold - returned);
+    form.setValue('quantities', quantities, { shouldDirty: true });
+  }
+
+  const outcome = (
+    <Card>
+      <KeyValue label={words.value(chosen.length)} value={format.amount(value)} />
+      {value > paidBack && <KeyValue label={factWords.toAccount} value={format.amount(value - paidBack)} />}
+      <KeyValue strong label={words.payBack} value={format.money(paidBack)} testID="pay-back" />
+    </Card>
+  );
+  return (
+    <FormPage form={form} title={words.title} submitLabel={words.save}>
+      {lines.length > LINES_SHOWN && <SearchBox label={words.search} value={text} onChangeText={setText} />}
+      <Card
+        flush
+        title={receiptNo}
+        action={<Button compact variant="quiet" label={words.everything} onPress={returnAll} />}
+      >
+        <Divided>
+          {shown.map((item) => (
+            <ReturnLine key={item.line} form={form} item={item} />
+          ))}
+        </Divided>
+      </Card>
+      {shown.length < lines.length && (
+        <Text variant="detail">{words.hidden(lines.length - shown.length)}</Text>
+      )}
+      {outcome}
+      <Card>
+        {customerId && (
+          <ChoiceField
+            form={form}
+            name="settle"
+            label={words.settle}
+            options={ways}
+            hint={balance > 0 ? words.owes(names[customerId]?.name ?? '', format.amount(balance)) : undefined}
+          />
+        )}
+        {settle === 'split' && (
+          <AmountField
+            form={form}
+            name="part"
+            label={words.part}
+            check={(amount) => amount > value && words.tooMuch(format.amount(value))}
+          />
+        )}
+        {(paidBack > 0 || settle === 'money') && (
+          <PaymentRouteFields form={form} name="route" label={words.paidBy} />
+        )}
+        <TextField optional form={form} name="note" label={common.note} schema={fields.note} />
+      </Card>
+    </FormPage>
+  );
+}
+
+export function ReturnScreen() {
+  const query = useOpenedRecord(useParams<'SaleReturn'>().id);
+  const { access } = useSession();
+  const details = query.data && 'record' in query.data ? query.data : undefined;
+  const sale = details?.record.operation;
+  // Once open, the form stays: its own save may be what leaves nothing to return.
+  const [opened, setOpened] = useState(false);
+  if (!opened && details && amendable(details.record, details.postings, access).return) setOpened(true);
+  if (opened && details && sale?.path === 'sale') return <ReturnForm sale={sale} details={details} />;
+
+  const nothing = <EmptyState icon="arrow-undo-outline" title={words.nothingLeft} />;
+  return (
+    <Page title={words.title} width="narrow">
+      <Loaded query={query} empty={nothing}>
+        {() => nothing}
+      </Loaded>
+    </Page>
+  );
+}

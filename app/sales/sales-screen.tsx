@@ -1,0 +1,99 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+import { Chip, EmptyState, Page, PagedList, RangePicker, Row, SearchBox, Text } from '@/components/base';
+import { SaleRow } from '@/components/sales/sale-row';
+import { useBranch } from '@/contexts/branch';
+import { useFormat } from '@/contexts/format';
+import { choose } from '@/contexts/overlays';
+import { useSession } from '@/contexts/session';
+import { useLivePages, useLiveQuery } from '@/hooks/use-live-query';
+import { findSales, type ListedDocument } from '@/services/business/document-lists';
+import { listSales, salesListTotals, type SalesFilter } from '@/services/business/sales-list';
+import { ALL_BRANCHES } from '@/services/business/shop';
+import { presetRange } from '@/utils/day-ranges';
+import { dotted } from '@/utils/printout/model';
+import { salesWords } from '@/utils/wording/sales';
+
+function CashierFilter({ by, onChange }: { by?: string; onChange: (uid?: string) => void }) {
+  const { people, personName } = useSession();
+  if (people.length < 2) return null;
+  async function ask() {
+    const names = people.map(({ uid, displayName }) => ({ value: uid, label: displayName }));
+    const options = [{ value: '', label: salesWords.everyCashier }, ...names];
+    const picked = await choose({ title: salesWords.whichCashier, options, selected: by ?? '' });
+    if (picked !== undefined) onChange(picked || undefined);
+  }
+  const label = by ? personName(by) : salesWords.everyCashier;
+  return <Chip role="button" icon="person-outline" label={label} selected={by !== undefined} onPress={ask} />;
+}
+
+function Totals({ filter }: { filter: SalesFilter }) {
+  const format = useFormat();
+  const { data } = useLiveQuery(['sales-totals', filter], ['documents'], (shop) =>
+    salesListTotals(shop, filter),
+  );
+  if (!data) return null;
+  return (
+    <View testID="sales-totals">
+      <Text variant="figure">{format.money(data.sold - data.returned)}</Text>
+      <Text variant="detail">
+        {dotted(
+          salesWords.count(data.count),
+          data.returned > 0 && salesWords.lessReturns(format.amount(data.returned)),
+        )}
+      </Text>
+    </View>
+  );
+}
+
+export function SalesScreen() {
+  const { today } = useFormat();
+  const { scope } = useBranch('view');
+  const [range, setRange] = useState(presetRange('today', today));
+  const [by, setBy] = useState<string>();
+  const [text, setText] = useState('');
+  const sought = text.trim();
+  const filter = { ...range, scope, by };
+  const sales = useLivePages<ListedDocument>(
+    ['sales', sought || filter],
+    ['documents', 'contacts'],
+    async (shop, page) => {
+      if (!sought) return listSales(shop, filter, page);
+      return page.after ? [] : findSales(shop, sought);
+    },
+  );
+
+  const header = sought ? (
+    <Text variant="detail">{salesWords.searchesEverything}</Text>
+  ) : (
+    <>
+      <RangePicker range={range} onChange={setRange} />
+      <Row wrap spread>
+        <Totals filter={filter} />
+        <CashierFilter by={by} onChange={setBy} />
+      </Row>
+    </>
+  );
+  return (
+    <Page
+      title={salesWords.title}
+      branch="view"
+      scroll={false}
+      toolbar={<SearchBox label={salesWords.search} value={text} onChangeText={setText} />}
+    >
+      <PagedList
+        query={sales}
+        keyOf={({ id }) => id}
+        header={header}
+        renderRow={(sale) => <SaleRow sale={sale} withBranch={scope === ALL_BRANCHES} />}
+        empty={
+          sought ? (
+            <EmptyState icon="search" title={salesWords.noMatch} message={salesWords.noMatchHelp} />
+          ) : (
+            <EmptyState icon="receipt-outline" title={salesWords.none} message={salesWords.noneHelp} />
+          )
+        }
+      />
+    </Page>
+  );
+}

@@ -1,0 +1,62 @@
+import { useState } from 'react';
+import { Button, Columns, Notice, Page } from '@/components/base';
+import { PrintActions } from '@/components/printout/print-actions';
+import { PrintoutView } from '@/components/printout/printout-view';
+import { SaleOutcome } from '@/components/sales/sale-outcome';
+import { useMayOpen } from '@/contexts/may-open';
+import { useSession } from '@/contexts/session';
+import { useEnterAgain } from '@/hooks/use-enter-again';
+import { useNextSale } from '@/hooks/use-next-sale';
+import { useRecordPrintout } from '@/hooks/use-record-printout';
+import type { RecordDetails } from '@/services/business/record-details';
+import { kindWords } from '@/utils/wording/record-kinds';
+import { recordWords } from '@/utils/wording/records';
+import { receiptWords } from '@/utils/wording/sales';
+import { RecordActions, type Amending } from './record-actions';
+import { RecordHistory } from './record-history';
+
+/** A sale's receipt, or the page of any other record. */
+export function RecordPage({ details, justSold }: { details: RecordDetails; justSold: boolean }) {
+  const { operation, source, status } = details.record;
+  const { printout, error } = useRecordPrintout(details);
+  const { access } = useSession();
+  const enterAgain = useEnterAgain();
+  const [amending, setAmending] = useState<Amending>();
+  const nextSale = useNextSale({ justSold, listening: amending === undefined });
+  const isSale = operation.path === 'sale';
+  const sells = useMayOpen()('Sell') && isSale;
+  const whole = operation.path !== 'extract';
+  const again = status === 'cancelled' && access.owner;
+
+  const footer = whole && (
+    <>
+      <PrintActions printout={() => printout} />
+      {again && (
+        <Button icon="refresh" label={recordWords.enterAgain} onPress={() => enterAgain(operation)} />
+      )}
+      {sells && !again && (
+        <Button
+          icon="add-circle"
+          label={receiptWords.newSale}
+          disabled={!nextSale.ready}
+          onPress={nextSale.start}
+        />
+      )}
+    </>
+  );
+  return (
+    <Page title={isSale ? receiptWords.title : kindWords[source]} footer={footer}>
+      {justSold && <SaleOutcome details={details} />}
+      {status === 'cancelled' && <Notice kind="warning" message={recordWords.countsNowhere} />}
+      {!whole && <Notice icon="lock-closed" message={recordWords.extract} />}
+      {error && <Notice kind="failed" message={error.message} />}
+      <Columns weights={[6, 5]}>
+        <PrintoutView printout={printout} />
+        <>
+          <RecordHistory details={details} />
+          <RecordActions details={details} amending={amending} onAmend={setAmending} />
+        </>
+      </Columns>
+    </Page>
+  );
+}

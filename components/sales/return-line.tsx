@@ -1,0 +1,84 @@
+import { StyleSheet, View } from 'react-native';
+import { IconButton, Input, Row, Stack, Text } from '@/components/base';
+import { useField } from '@/components/form';
+import { useFormat } from '@/contexts/format';
+import { QUANTITY_SCALE } from '@/domain/money';
+import { plainQuantity } from '@/domain/typed-numbers';
+import type { RecordForm } from '@/hooks/use-record-form';
+import type { ReturnableLine, ReturnValues } from '@/hooks/use-return-form';
+import { useTypedValues } from '@/hooks/use-typed-values';
+import { space } from '@/theme';
+import { dotted } from '@/utils/printout/model';
+import { returnWords } from '@/utils/wording/sales';
+
+export function ReturnLine({ form, item }: { form: RecordForm<ReturnValues>; item: ReturnableLine }) {
+  const { line, name, unit, net, sold, returned } = item;
+  const format = useFormat();
+  const typed = useTypedValues();
+  const left = sold - returned;
+  const { value, onChange, onBlur, focusTarget, error } = useField(
+    { form, name: `quantities.${line}` },
+    (text: string) =>
+      (typed.optionalQuantity(text) ?? 0) > left && returnWords.atMost(format.quantity(left, unit)),
+  );
+  const qty = typed.quantitySoFar(value) ?? 0;
+  const step = (by: number) =>
+    onChange(plainQuantity(Math.max(0, Math.min(left, qty + by * QUANTITY_SCALE))));
+  return (
+    <Stack gap="xs" style={styles.line}>
+      <Row wrap spread>
+        <View style={styles.words}>
+          <Text variant="strong">{name}</Text>
+          <Text variant="detail">
+            {dotted(
+              returnWords.sold(format.quantity(sold, unit), format.amount(net)),
+              returned > 0 && returnWords.alreadyBack(format.quantity(returned, unit)),
+            )}
+          </Text>
+        </View>
+        <Row gap="xs">
+          <IconButton
+            tinted
+            icon="remove"
+            label={returnWords.fewer(name)}
+            disabled={qty === 0}
+            onPress={() => step(-1)}
+          />
+          <View style={styles.quantity}>
+            <Input
+              ref={focusTarget}
+              label={returnWords.quantityOf(name)}
+              placeholder="0"
+              inputMode="decimal"
+              selectTextOnFocus
+              value={value}
+              invalid={error !== undefined}
+              onChangeText={onChange}
+              onBlur={onBlur}
+              style={styles.centred}
+            />
+          </View>
+          <IconButton
+            tinted
+            icon="add"
+            label={returnWords.more(name)}
+            disabled={qty >= left}
+            onPress={() => step(1)}
+          />
+        </Row>
+      </Row>
+      {error && (
+        <Text role="alert" variant="label" tone="red">
+          {error}
+        </Text>
+      )}
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: { paddingHorizontal: space.lg, paddingVertical: space.md },
+  words: { flexGrow: 1, flexShrink: 1, flexBasis: 120 },
+  quantity: { width: 72 },
+  centred: { textAlign: 'center', paddingHorizontal: space.xs },
+});

@@ -1,0 +1,9 @@
+import { useFormat } from '@/contexts/format';
+import { useSession } from '@/contexts/session';
+import type { Names, Naming } from '@/utils/describe/description';
+
+/** What `describeOperation` needs. `names` come from `readNames`. */
+export function useNaming(names: Names): Naming {
+  const { branchName, personName } = useSession();
+  return { format: useFormat(), branchName, personName, names };
+}

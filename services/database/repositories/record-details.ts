@@ -1,0 +1,42 @@
+import type { Instant } from '@/domain/calendar';
+import type { Money } from '@/domain/money';
+import type { Path } from '@/domain/operations/registry';
+import type { Sql } from '../database';
+import { LIST } from './bulk';
+
+export function subjectNames(
+  sql: Sql,
+  ids: readonly string[],
+): Promise<{ id: string; name: string; unit: string | null }[]> {
+  const list = JSON.stringify(ids);
+  return sql.all(
+    `SELECT id, name, unit FROM products WHERE id IN ${LIST}
+     UNION ALL SELECT id, name, NULL FROM contacts WHERE id IN ${LIST}`,
+    [list, list],
+  );
+}
+
+export function recordTitles(
+  sql: Sql,
+  ids: readonly string[],
+): Promise<{ id: string; path: Path; receiptNo: string | null }[]> {
+  return sql.all(
+    `SELECT id, COALESCE(payload ->> 'of', path) AS path, payload ->> 'receiptNo' AS receiptNo
+     FROM operations WHERE id IN ${LIST}`,
+    [JSON.stringify(ids)],
+  );
+}
+
+/** A contact's balance now, and just after a record. Nothing if the device has no entries of theirs. */
+export function balancesAround(
+  sql: Sql,
+  contactId: string,
+  { at, seq }: { at: Instant; seq: number },
+): Promise<{ now: Money; after: Money } | undefined> {
+  return sql.first(
+    `SELECT balance AS now, balance - (SELECT COALESCE(SUM(change), 0) FROM debt_entries
+                                       WHERE contact_id = ?1 AND (at, seq) > (?2, ?3)) AS after
+     FROM contact_balances WHERE contact_id = ?1 AND entries > 0`,
+    [contactId, at, seq],
+  );
+}

@@ -1,0 +1,82 @@
+import type { PaymentRoute, Tender } from '@/domain/methods';
+import type { Money, Quantity } from '@/domain/money';
+import type { InputOf, Path, StoredOf } from '@/domain/operations/registry';
+import type { Formatter } from '../format';
+import { dotted, type PrintLine, type PrintSection } from '../printout/model';
+import { common } from '../wording/common';
+import { factWords } from '../wording/records';
+
+/** An operation in words. */
+export interface Description {
+  /** `Sale A-3-000125`, `Expense` */
+  title: string;
+  /** Whom or what it concerns, in one line. */
+  summary: string;
+  amount?: Money;
+  /** All that was entered, but for who, when and where. */
+  sections: PrintSection[];
+}
+
+/** The products, contacts and records that operations refer to, by id. */
+export type Names = Readonly<Record<string, { name: string; unit?: string | null } | undefined>>;
+
+export interface Naming {
+  format: Formatter;
+  branchName(id: string): string;
+  personName(uid: string): string;
+  names: Names;
+  /** The record's payments as corrected, by position. */
+  routes?: readonly PaymentRoute[];
+  /** The contact's balance just after the record, where that is known. */
+  balanceAfter?: Money;
+}
+
+/** A payload from the log, or one that waits for the owner and has nothing derived yet. */
+export type PayloadOf<P extends Path> = Omit<InputOf<P>, 'derived'> & Partial<StoredOf<P>>;
+
+export type Describer<P extends Path> = (payload: PayloadOf<P>, naming: Naming) => Description;
+
+export const nameOf = ({ names }: Naming, id: string): string => names[id]?.name ?? factWords.unknownName;
+
+export const quantityOf = ({ names, format }: Naming, productId: string, qty: Quantity): string =>
+  format.quantity(qty, names[productId]?.unit ?? undefined);
+
+/** The one item's name, or how many there are. */
+export const itemsSummary = (names: readonly string[]): string =>
+  names.length === 1 ? (names[0] ?? '') : factWords.items(names.length);
+
+type Route = Omit<Tender, 'amount'>;
+
+/** `Mobile money · M-Pesa · QK71` */
+export const routeText = ({ method, provider, reference }: Route): string =>
+  dotted(common.methods[method], provider, reference);
+
+export const paymentLine = ({ format }: Naming, route: Route, amount: Money): PrintLine => ({
+  label: common.methods[route.method],
+  value: format.amount(amount),
+  detail: dotted(route.provider, route.reference),
+});
+
+export const paymentLines = (naming: Naming, payments: readonly Tender[]): PrintLine[] =>
+  payments.map((payment, index) => paymentLine(naming, naming.routes?.[index] ?? payment, payment.amount));
+
+export const totalLine = ({ format }: Naming, total: Money, label: string = common.total): PrintLine => ({
+  label,
+  value: format.money(total),
+  strong: true,
+});
+
+/** A line for an amount, unless it is 0. */
+export const amountLines = ({ format }: Naming, label: string, amount: Money | undefined): PrintLine[] =>
+  amount ? [{ label, value: format.amount(amount) }] : [];
+
+export const noteSection = (note: string | undefined, heading: string = common.note): PrintSection => ({
+  heading,
+  note,
+});
+
+export function accountSection({ format, balanceAfter }: Naming): PrintSection {
+  if (balanceAfter === undefined) return {};
+  const label = balanceAfter < 0 ? factWords.creditAfter : factWords.owedAfter;
+  return { lines: [{ label, value: format.amount(Math.abs(balanceAfter)) }] };
+}

@@ -1,0 +1,100 @@
+import type { PaymentRoute } from '@/domain/methods';
+import { sum } from '@/domain/money';
+import { dotted, lineIf, type PrintLine } from '../printout/model';
+import { common } from '../wording/common';
+import { contactTypeWords, kindWords } from '../wording/record-kinds';
+import { factWords } from '../wording/records';
+import {
+  accountSection,
+  amountLines,
+  nameOf,
+  noteSection,
+  paymentLine,
+  paymentLines,
+  routeText,
+  totalLine,
+  type Describer,
+  type Description,
+  type Naming,
+  type PayloadOf,
+} from './description';
+
+function describeOnAccount(
+  path: keyof typeof factWords.contactMoney,
+  { contactId, contactType, amount, note }: PayloadOf<'write_off'>,
+  naming: Naming,
+  how: PrintLine[] = [],
+): Description {
+  const contact = nameOf(naming, contactId);
+  return {
+    title: factWords.contactMoney[path][contactType],
+    summary: contact,
+    amount,
+    sections: [
+      { lines: lineIf(contactTypeWords[contactType], contact) },
+      { lines: [totalLine(naming, amount, common.amount), ...how] },
+      accountSection(naming),
+      noteSection(note),
+    ],
+  };
+}
+
+export const describePayment: Describer<'payment'> = (payment, naming) =>
+  describeOnAccount('payment', payment, naming, paymentLines(naming, [payment]));
+
+export const describeRefund: Describer<'refund'> = (refund, naming) =>
+  describeOnAccount(
+    'refund',
+    refund,
+    naming,
+    refund.method === 'credit'
+      ? amountLines(naming, factWords.offTheDebt, refund.amount)
+      : [...paymentLines(naming, [refund]), ...amountLines(naming, factWords.settles, refund.settles)],
+  );
+
+export const describeWriteOff: Describer<'write_off'> = (writeOff, naming) =>
+  describeOnAccount('write_off', writeOff, naming);
+
+export const describeExpense: Describer<'expense'> = (expense, naming) => ({
+  title: kindWords.expense,
+  summary: expense.category,
+  amount: expense.amount,
+  sections: [
+    { lines: lineIf(factWords.category, expense.category) },
+    { lines: [totalLine(naming, expense.amount, common.amount), ...paymentLines(naming, [expense])] },
+    noteSection(expense.note),
+  ],
+});
+
+export const describeMove: Describer<'move'> = (move, naming) => {
+  const { branchId, toBranchId = branchId, amount, note } = move;
+  const place = (end: PaymentRoute | undefined, at: string) =>
+    end ? dotted(toBranchId !== branchId && naming.branchName(at), routeText(end)) : factWords.outside;
+  const [from, to] = [place(move.from, branchId), place(move.to, toBranchId)];
+  return {
+    title: kindWords.move,
+    summary: `${from} → ${to}`,
+    amount,
+    sections: [
+      { lines: [...lineIf(common.from, from), ...lineIf(common.to, to)] },
+      { lines: [totalLine(naming, amount, common.amount)] },
+      noteSection(note),
+    ],
+  };
+};
+
+export const describeCashUp: Describer<'cash_up'> = ({ rows, note }, naming) => {
+  const total = sum(rows, (row) => row.amount);
+  const counted = rows.map(({ method, label, amount }) =>
+    paymentLine(naming, { method, provider: label }, amount),
+  );
+  return {
+    title: kindWords.cash_up,
+    summary: dotted(...new Set(counted.map(({ label }) => label))),
+    amount: total,
+    sections: [
+      { heading: factWords.counted, lines: [...counted, totalLine(naming, total)] },
+      noteSection(note),
+    ],
+  };
+};

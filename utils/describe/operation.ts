@@ -1,0 +1,80 @@
+import type { Extract, Path } from '@/domain/operations/registry';
+import { dotted } from '../printout/model';
+import { kindWords } from '../wording/record-kinds';
+import { factWords } from '../wording/records';
+import { nameOf, type Describer, type Description, type Naming } from './description';
+import {
+  describeCancel,
+  describeContact,
+  describeCorrection,
+  describeProduct,
+  describeSettings,
+} from './edits';
+import {
+  describeAdjustment,
+  describeCount,
+  describePurchase,
+  describeTransfer,
+  quantityLines,
+} from './goods';
+import {
+  describeCashUp,
+  describeExpense,
+  describeMove,
+  describePayment,
+  describeRefund,
+  describeWriteOff,
+} from './money';
+import { describeReturn, describeSale, describeVoid } from './sales';
+
+const describers: { [P in Path]: Describer<P> } = {
+  sale: describeSale,
+  void: describeVoid,
+  return: describeReturn,
+  purchase: describePurchase('purchase'),
+  purchase_return: describePurchase('purchase_return'),
+  payment: describePayment,
+  refund: describeRefund,
+  write_off: describeWriteOff,
+  expense: describeExpense,
+  move: describeMove,
+  cash_up: describeCashUp,
+  adjustment: describeAdjustment,
+  count: describeCount,
+  transfer: describeTransfer,
+  product: describeProduct,
+  contact: describeContact,
+  settings: describeSettings,
+  correction: describeCorrection,
+  cancel: describeCancel,
+};
+
+function describeExtract({ of, stock = [], debts = [] }: Extract, naming: Naming): Description {
+  const moved = stock
+    .filter(({ change }) => change !== 0)
+    .map(({ productId, change }) => ({ productId, qty: change }));
+  const accounts = debts.map(({ contactId, change }) => ({
+    label: nameOf(naming, contactId),
+    value: naming.format.signedAmount(change),
+  }));
+  return {
+    title: kindWords[of],
+    summary: dotted(...accounts.map(({ label }) => label)),
+    sections: [
+      { heading: factWords.stockChange, lines: quantityLines(naming, moved, { signed: true }) },
+      { heading: factWords.debtChange, lines: accounts },
+    ],
+  };
+}
+
+/** An operation from the log or the queue, or a held one that has passed `parseSubmission`. */
+export interface Describable {
+  path: Path | 'extract';
+  payload: object;
+}
+
+/** The one place that puts an operation into words: for its page, its slip, Needs attention and activity logs. */
+export function describeOperation({ path, payload }: Describable, naming: Naming): Description {
+  const describe = path === 'extract' ? describeExtract : describers[path];
+  return describe(payload as never, naming);
+}

@@ -1,0 +1,76 @@
+import type { Money } from '@/domain/money';
+import type { Stamped } from '@/domain/operations/kind';
+import type { BusinessSettings } from '@/domain/operations/settings';
+import type { Posting } from '@/domain/posting';
+import { letterheadOf, lineIf, type Printout, type PrintSection } from '../printout/model';
+import { contactTypeWords, statusWords } from '../wording/record-kinds';
+import { factWords } from '../wording/records';
+import { receiptWords } from '../wording/sales';
+import { nameOf, type Naming } from './description';
+import { describeOperation } from './operation';
+
+interface Printed {
+  record: Posting;
+  /** The record's family. A sale's void and returns go on its receipt. */
+  postings: readonly Posting[];
+  balanceAfter?: Money;
+}
+
+const describe = ({ operation, effects }: Posting, naming: Naming) =>
+  describeOperation(operation, { ...naming, routes: effects.money });
+
+function whoAndWhen({ operation, at }: Posting, naming: Naming): PrintSection {
+  const { format } = naming;
+  const customerId = operation.path === 'sale' && operation.payload.customerId;
+  const late = at !== operation.payload.at;
+  return {
+    lines: [
+      ...lineIf(factWords.date, format.dateTime(at)),
+      ...lineIf(factWords.enteredOn, late && format.dateTime(operation.payload.at)),
+      ...lineIf(
+        operation.path === 'sale' ? factWords.cashier : factWords.enteredBy,
+        naming.personName(operation.by),
+      ),
+      ...lineIf(contactTypeWords.customer, customerId && nameOf(naming, customerId)),
+    ],
+  };
+}
+
+/** A void or a return, as one section under its sale. */
+function reversalSection(posting: Posting, naming: Naming): PrintSection {
+  const { title, sections } = describe(posting, naming);
+  return {
+    heading: title,
+    lines: [whoAndWhen(posting, naming), ...sections].flatMap(({ lines = [] }) => lines),
+    note: sections.find(({ note }) => note)?.note,
+  };
+}
+
+/** A sale's receipt, or any other record's slip. */
+export function recordPrintout(
+  { record, postings, balanceAfter }: Printed,
+  naming: Naming,
+  settings: BusinessSettings,
+): Printout {
+  const { operation, status } = record;
+  const { branchId }: Stamped = operation.payload;
+  const undone = status === 'voided' || status === 'cancelled';
+  const { title, sections } = describe(record, {
+    ...naming,
+    balanceAfter: undone ? undefined : balanceAfter,
+  });
+  const slip = {
+    title,
+    letterhead: letterheadOf(settings, branchId && naming.branchName(branchId)),
+    stamp: statusWords[status],
+    sections: [whoAndWhen(record, naming), ...sections],
+  };
+  if (operation.path !== 'sale') return slip;
+  const reversals = postings.filter(({ source }) => source === 'void' || source === 'return');
+  return {
+    ...slip,
+    title: receiptWords.numbered(operation.payload.receiptNo),
+    sections: [...slip.sections, ...reversals.map((posting) => reversalSection(posting, naming))],
+    footer: [settings.receiptFooter, receiptWords.notFiscal].filter(Boolean),
+  };
+}

@@ -1,0 +1,158 @@
+import { sum, type Money } from '@/domain/money';
+import { saleTotals } from '@/domain/sale-totals';
+import { settle, type Settlement } from '@/domain/split';
+import { dotted, lineIf, type PrintLine, type PrintTable } from '../printout/model';
+import { common } from '../wording/common';
+import { kindWords } from '../wording/record-kinds';
+import { factWords } from '../wording/records';
+import {
+  accountSection,
+  amountLines,
+  itemsSummary,
+  nameOf,
+  noteSection,
+  paymentLine,
+  paymentLines,
+  quantityOf,
+  routeText,
+  totalLine,
+  type Describer,
+  type Naming,
+  type PayloadOf,
+} from './description';
+
+function soldItems({ lines }: PayloadOf<'sale'>, amounts: readonly Money[], naming: Naming): PrintTable {
+  const { format } = naming;
+  const items = lines.map(({ productId, name, qty, price, discount }, index) => ({
+    name,
+    qty: quantityOf(naming, productId, qty),
+    price: format.amount(price),
+    discount: discount ? format.amount(discount) : '',
+    amount: format.amount(amounts[index] ?? 0),
+  }));
+  const discounted = items.some(({ discount }) => discount);
+  const figures = [
+    factWords.quantity,
+    factWords.price,
+    ...(discounted ? [factWords.discount] : []),
+    common.amount,
+  ];
+  return {
+    columns: [{ title: factWords.item }, ...figures.map((title) => ({ title, numeric: true }))],
+    rows: items.map(({ name, qty, price, discount, amount }) =>
+      discounted ? [name, qty, price, discount, amount] : [name, qty, price, amount],
+    ),
+    narrow: items.map(({ name, qty, price, discount, amount }) => ({
+      label: name,
+      value: amount,
+      detail: dotted(`${qty} × ${price}`, discount && factWords.less(discount)),
+    })),
+  };
+}
+
+/** The part of a sale's balance that the customer's earlier credit covered. */
+export const paidFromCredit = (balance: Money, balanceAfter = balance): Money =>
+  Math.max(0, Math.min(balance, balance - balanceAfter));
+
+function settlementLines(sale: PayloadOf<'sale'>, settlement: Settlement, naming: Naming): PrintLine[] {
+  const { payments, change, paid, balance } = settlement;
+  const corrected = payments.some(
+    (payment, index) => routeText(naming.routes?.[index] ?? payment) !== routeText(payment),
+  );
+  const handedOver = sale.tenders.filter(({ method, amount }) => method !== 'credit' && amount > 0);
+  // A correction is of the money kept. What was handed over and given back no longer adds up beside it.
+  const parts = corrected
+    ? paymentLines(naming, payments)
+    : [
+        ...handedOver.map((tender) => paymentLine(naming, tender, tender.amount)),
+        ...amountLines(naming, factWords.change, change),
+      ];
+  const fromCredit = paidFromCredit(balance, naming.balanceAfter);
+  return [
+    ...parts,
+    ...amountLines(naming, factWords.paid, balance > 0 && parts.length > 1 ? paid : 0),
+    ...amountLines(naming, factWords.fromCredit, fromCredit),
+    {
+      label: factWords.balance,
+      value: naming.format.amount(balance - fromCredit),
+      strong: balance > fromCredit,
+    },
+  ];
+}
+
+export const describeSale: Describer<'sale'> = (sale, naming) => {
+  const { subtotal, total, amounts } = saleTotals(sale, naming.format.currency);
+  const settlement = settle(total, sale.tenders);
+  const discountLines = sale.discount
+    ? [
+        ...amountLines(naming, factWords.subtotal, subtotal),
+        ...amountLines(naming, factWords.discount, -sale.discount),
+      ]
+    : [];
+  return {
+    title: `${kindWords.sale} ${sale.receiptNo}`,
+    summary: dotted(
+      sale.customerId && nameOf(naming, sale.customerId),
+      itemsSummary(sale.lines.map(({ name }) => name)),
+    ),
+    amount: total,
+    sections: [
+      { table: soldItems(sale, amounts, naming) },
+      { lines: [...discountLines, totalLine(naming, total)] },
+      { lines: settlementLines(sale, settlement, naming) },
+      settlement.balance > 0 ? accountSection(naming) : {},
+    ],
+  };
+};
+
+const paidBackLines = (naming: Naming, payments: PayloadOf<'return'>['payments']) =>
+  paymentLines(naming, payments).map((line) => ({
+    ...line,
+    label: factWords.paidBack,
+    detail: dotted(line.label, line.detail),
+  }));
+
+export const describeVoid: Describer<'void'> = ({ saleId, reason, derived }, naming) => {
+  const { total, payments = [] } = derived ?? {};
+  const paid = sum(payments, ({ amount }) => amount);
+  return {
+    title: kindWords.void,
+    summary: dotted(nameOf(naming, saleId), reason),
+    amount: total,
+    sections: [
+      {
+        lines: [
+          ...lineIf(factWords.reason, reason),
+          ...paidBackLines(naming, payments),
+          ...amountLines(naming, factWords.offTheDebt, total && total - paid),
+        ],
+      },
+    ],
+  };
+};
+
+export const describeReturn: Describer<'return'> = ({ saleId, lines, payments, note, derived }, naming) => {
+  const { format } = naming;
+  const value = derived && sum(derived.lines, (line) => line.value);
+  const items: PrintLine[] =
+    derived?.lines.map(({ productId, name, qty, value }) => ({
+      label: `${quantityOf(naming, productId, qty)} × ${name}`,
+      value: format.amount(-value),
+    })) ?? lines.map(({ line, qty }) => ({ label: factWords.line(line), value: format.quantity(qty) }));
+  const kept = value && value - sum(payments, ({ amount }) => amount);
+  return {
+    title: kindWords.return,
+    summary: dotted(nameOf(naming, saleId), itemsSummary(items.map(({ label }) => label))),
+    amount: value,
+    sections: [
+      {
+        lines: [
+          ...items,
+          ...paidBackLines(naming, payments),
+          ...amountLines(naming, factWords.toAccount, kept),
+        ],
+      },
+      noteSection(note),
+    ],
+  };
+};
