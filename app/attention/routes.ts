@@ -1,4 +1,5 @@
-import type { Route } from '@/app/navigation/route';
+import { anyMember, type Route } from '@/app/navigation/route';
+import { AttentionScreen } from './attention-screen';
 
 declare global {
   namespace ReactNavigation {
@@ -8,4 +9,6 @@ declare global {
   }
 }
 
-export const attentionRoutes: Route[] = [];
+export const attentionRoutes: Route[] = [
+  { name: 'NeedsAttention', component: AttentionScreen, path: 'attention', allowed: anyMember },
+];

@@ -1,0 +1,33 @@
+import { Card, EmptyState, Loaded, Page } from '@/components/base';
+import { HeldItems } from '@/components/attention/held-items';
+import { RefusedItems } from '@/components/attention/refused-items';
+import { useSession } from '@/contexts/session';
+import { useLiveQuery } from '@/hooks/use-live-query';
+import { reviewHeld, reviewRefused } from '@/services/business/attention-review';
+import { attentionWords as words } from '@/utils/wording/attention';
+
+export function AttentionScreen() {
+  const waiting = useSession().held;
+  const refused = useLiveQuery(['refused-items'], ['queue'], reviewRefused);
+  // The profile counts what is held, so the server is asked only when there is something, and when that changes.
+  const held = useLiveQuery(['held-items', waiting], [], reviewHeld, { enabled: waiting > 0 });
+  const nothingHeld = waiting === 0 || held.data?.items.length === 0;
+  return (
+    <Page title={words.title} width="narrow">
+      {waiting > 0 && (
+        <Loaded query={held}>{(review) => <HeldItems {...review} onDecided={held.retry} />}</Loaded>
+      )}
+      <Loaded query={refused}>{(review) => <RefusedItems {...review} />}</Loaded>
+      {nothingHeld && refused.data?.items.length === 0 && (
+        <Card flush>
+          <EmptyState
+            icon="checkmark-circle-outline"
+            tone="green"
+            title={words.none}
+            message={words.noneHelp}
+          />
+        </Card>
+      )}
+    </Page>
+  );
+}

@@ -1,0 +1,61 @@
+import { confirm, toast } from '@/contexts/overlays';
+import { useShop } from '@/contexts/shop';
+import type { Stamped } from '@/domain/operations/kind';
+import { actsAt } from '@/domain/operations/registry';
+import { useAction } from '@/hooks/use-action';
+import { useNaming } from '@/hooks/use-naming';
+import { dismissRefused, retryRefused } from '@/services/business/attention';
+import type { FailedItem } from '@/services/database/repositories/queue';
+import type { Names } from '@/utils/describe/description';
+import { describeOperation } from '@/utils/describe/operation';
+import { attentionWords as words } from '@/utils/wording/attention';
+import { common } from '@/utils/wording/common';
+import { AttentionCard, AttentionGroup } from './attention-card';
+
+/** What the server refused from this device. */
+export function RefusedItems({ items, names }: { items: FailedItem[]; names: Names }) {
+  const shop = useShop();
+  const naming = useNaming(names);
+  const retry = useAction(async (ids: string[]) => {
+    await retryRefused(shop, ids);
+    toast(words.retrying);
+  });
+  const dismiss = useAction(async ({ operation, held }: FailedItem, title: string) => {
+    const message = held ? words.dismissHeldEffect : words.dismissEffect;
+    const question = { title: words.dismissTitle(title), message, confirmLabel: words.dismiss, danger: true };
+    if (await confirm(question)) await dismissRefused(shop, [operation.id]);
+  });
+
+  function renderCard(item: FailedItem) {
+    const { operation, message, held } = item;
+    const description = describeOperation(operation, naming);
+    const { branchId }: Stamped = operation.payload;
+    return (
+      <AttentionCard
+        key={operation.seq}
+        description={description}
+        by={operation.by}
+        at={actsAt(operation.payload)}
+        branchId={branchId}
+        reason={held ? `${message} ${words.alsoHeld}` : message}
+        actions={[
+          {
+            label: words.dismiss,
+            variant: 'quietDanger',
+            onPress: () => dismiss.run(item, description.title),
+          },
+          { label: common.tryAgain, variant: 'secondary', onPress: () => retry.run([operation.id]) },
+        ]}
+      />
+    );
+  }
+  return (
+    <AttentionGroup
+      title={words.refused}
+      help={words.refusedHelp}
+      items={items}
+      all={{ label: words.retryAll, onPress: () => retry.run(items.map(({ operation }) => operation.id)) }}
+      renderCard={renderCard}
+    />
+  );
+}

@@ -1,0 +1,38 @@
+import { counted } from './common';
+
+export const attentionWords = {
+  title: 'Needs attention',
+  none: 'Nothing needs attention',
+  noneHelp: 'A record that the server refuses shows here, with the reason.',
+  refused: 'Refused by the server',
+  refusedHelp: 'These are in no figure. Try again once the cause is mended, or dismiss them.',
+  alsoHeld: 'The owner can still accept it.',
+  entered: 'What was entered',
+  hide: 'Hide',
+  retryAll: 'Try all again',
+  retrying: 'It will be sent again.',
+  dismiss: 'Dismiss',
+  dismissTitle: (what: string) => `Dismiss ${what}?`,
+  dismissEffect:
+    'It will not be recorded, and leaves this device for good. Note down what you need to enter again.',
+  dismissHeldEffect: 'It leaves this list. The owner can still accept it.',
+  held: 'Waiting for your decision',
+  heldHelp: 'These are in no figure yet. Accepting records one under its author’s name and time.',
+  heldReasons: {
+    forbidden: 'Their role or branches did not allow it when it arrived.',
+    member_deactivated: 'It was still unsent when they were deactivated.',
+    handed_in: 'It was still unsent when their device was signed out.',
+  } as Record<string, string | undefined>,
+  handedInBy: (name: string) => `It was handed in by ${name}, so the author is not proven.`,
+  unreadable: 'Unreadable record',
+  cannotAccept: (reason: string) => `This cannot be accepted: ${reason}`,
+  accept: 'Accept',
+  accepted: (count: number) => `${counted(count, 'record')} accepted`,
+  acceptAll: 'Accept all',
+  acceptAllTitle: (count: number) => `Accept ${counted(count, 'record')}?`,
+  ofKind: (kind: string, count: number) => `${kind}: ${count}`,
+  discard: 'Discard',
+  discardTitle: (what: string) => `Discard ${what}?`,
+  discardEffect: 'It will never be recorded. This cannot be undone.',
+  about: (action: string, what: string) => `${action}: ${what}`,
+};
