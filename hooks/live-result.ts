@@ -13,3 +13,14 @@ export interface LivePages<T> extends Live<T[]> {
   hasMore: boolean;
   loadMore: () => void;
 }
+
+/** Rows that are all in hand, for a `PagedList`, which draws only those in view. */
+export const allAtOnce = <T>(data: T[]): LivePages<T> => ({
+  data,
+  loading: false,
+  outdated: false,
+  error: null,
+  hasMore: false,
+  retry() {},
+  loadMore() {},
+});

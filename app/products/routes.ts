@@ -1,8 +1,11 @@
 import { anyMember, flag, type Route } from '@/app/navigation/route';
-import { can } from '@/domain/access';
+import { can, type Access } from '@/domain/access';
 import { ProductDetailScreen } from './product-detail-screen';
 import { ProductFormScreen } from './product-form-screen';
 import { ProductsScreen } from './products-screen';
+import { StockAdjustScreen } from './stock-adjust-screen';
+import { StockCountScreen } from './stock-count-screen';
+import { StockTransferScreen } from './stock-transfer-screen';
 
 declare global {
   namespace ReactNavigation {
@@ -18,6 +21,8 @@ declare global {
   }
 }
 
+const adjustsStock = (access: Access) => can(access, 'adjust_stock');
+
 export const productsRoutes: Route[] = [
   { name: 'Products', component: ProductsScreen, path: 'products', parse: { low: flag }, allowed: anyMember },
   { name: 'ProductDetail', component: ProductDetailScreen, path: 'products/:id', allowed: anyMember },
@@ -27,4 +32,7 @@ export const productsRoutes: Route[] = [
     path: 'products/form',
     allowed: (access) => can(access, 'manage_products'),
   },
+  { name: 'StockAdjust', component: StockAdjustScreen, path: 'stock/adjust', allowed: adjustsStock },
+  { name: 'StockCount', component: StockCountScreen, path: 'stock/count', allowed: adjustsStock },
+  { name: 'StockTransfer', component: StockTransferScreen, path: 'stock/transfer', allowed: adjustsStock },
 ];

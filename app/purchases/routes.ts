@@ -1,4 +1,7 @@
-import type { Route } from '@/app/navigation/route';
+import { flag, type Route } from '@/app/navigation/route';
+import { can } from '@/domain/access';
+import { PurchaseFormScreen } from './purchase-form-screen';
+import { PurchasesScreen } from './purchases-screen';
 
 declare global {
   namespace ReactNavigation {
@@ -10,4 +13,18 @@ declare global {
   }
 }
 
-export const purchasesRoutes: Route[] = [];
+export const purchasesRoutes: Route[] = [
+  {
+    name: 'Purchases',
+    component: PurchasesScreen,
+    path: 'purchases',
+    allowed: (access) => can(access, 'purchase', 'view_reports'),
+  },
+  {
+    name: 'PurchaseForm',
+    component: PurchaseFormScreen,
+    path: 'purchases/new',
+    parse: { isReturn: flag },
+    allowed: (access) => can(access, 'purchase'),
+  },
+];

@@ -6,6 +6,7 @@ import type { Product } from '@/domain/edits';
 import { useOpenRecord } from '@/hooks/use-open-record';
 import { useScreenWidth } from '@/hooks/use-screen-width';
 import type { Movement } from '@/services/business/product-history';
+import { dotted } from '@/utils/printout/model';
 import { productDetailWords as words } from '@/utils/wording/products';
 import { adjustmentReasonWords, kindWords } from '@/utils/wording/record-kinds';
 
@@ -23,20 +24,19 @@ export function MovementRow({ movement, product, namesBranch }: MovementRowProps
   const { source, change, struck, counted, sold, reason, otherBranchId } = movement;
   const cancelled = struck !== null;
   const countedQty = source === 'count' ? (counted ?? struck) : null;
-  const why = [
+  const why = dotted(
     source === 'adjustment' ? adjustmentReasonWords[reason as keyof typeof adjustmentReasonWords] : reason,
     countedQty !== null && words.counted(format.quantity(countedQty)),
     otherBranchId && ((struck ?? change) > 0 ? words.from : words.to)(branchName(otherBranchId)),
     movement.receiptNo,
     movement.contactName,
     movement.note,
-  ];
-  const who = [
+  );
+  const who = dotted(
     format.when(movement.at),
     personName(movement.author),
     namesBranch && branchName(movement.branchId),
-  ];
-  const line = (parts: unknown[]) => parts.filter(Boolean).join(' · ');
+  );
   // A cancelled count made no change of its own to show.
   const moved = cancelled && source !== 'count' ? struck : change;
   const figures =
@@ -52,7 +52,7 @@ export function MovementRow({ movement, product, namesBranch }: MovementRowProps
       {...(!phone && recordLooks[source])}
       {...figures}
       title={kindWords[source]}
-      detail={[line(why), line(who)].filter(Boolean).join('\n')}
+      detail={why ? `${why}\n${who}` : who}
       detailLines={4}
       valueTone={moved > 0 ? 'green' : moved < 0 ? 'red' : undefined}
       struck={cancelled}

@@ -2,8 +2,8 @@ import { useState } from 'react';
 import { Button, Dialog, PagedList } from '@/components/base';
 import { useSession } from '@/contexts/session';
 import { useProductSearch } from '@/hooks/use-product-search';
-import { useScreenWidth } from '@/hooks/use-screen-width';
 import type { StockedProduct } from '@/services/database/repositories/products';
+import { hasKeyboard } from '@/services/device/keys';
 import { productWords } from '@/utils/wording/products';
 import { NewProductDialog } from './new-product-dialog';
 import { NoProducts, ProductRow } from './product-row';
@@ -22,7 +22,6 @@ interface ProductPickerProps {
 /** A dialog that finds one product. It is open for as long as it is rendered. */
 export function ProductPicker({ branchId, goodsOnly, offersNew, onPick, onClose }: ProductPickerProps) {
   const { can } = useSession();
-  const desktop = useScreenWidth() === 'desktop';
   const [adding, setAdding] = useState(false);
   const search = useProductSearch({ scope: branchId, filter: goodsOnly ? 'goods' : 'all', onFound: onPick });
   return (
@@ -42,7 +41,7 @@ export function ProductPicker({ branchId, goodsOnly, offersNew, onPick, onClose 
         )
       }
     >
-      <ProductSearchBox search={search} autoFocus={desktop} deaf={adding} />
+      <ProductSearchBox search={search} autoFocus={hasKeyboard()} deaf={adding} />
       <PagedList
         query={search.results}
         keyOf={({ id }) => id}

@@ -1,6 +1,7 @@
 import { Badge, EmptyState, ListRow } from '@/components/base';
 import { useFormat } from '@/contexts/format';
 import type { StockedProduct } from '@/services/database/repositories/products';
+import { dotted } from '@/utils/printout/model';
 import { productWords } from '@/utils/wording/products';
 
 interface ProductRowProps {
@@ -14,16 +15,16 @@ export function ProductRow({ product, onPress, plain }: ProductRowProps) {
   const format = useFormat();
   const { name, code, unit, kind, price, qty, low, reorderLevel } = product;
   const isService = kind === 'service';
-  const facts = [
+  const facts = dotted(
     isService ? productWords.service : productWords.inStock(format.quantity(qty, unit ?? '')),
     low && reorderLevel !== null ? productWords.reorderAt(format.quantity(reorderLevel)) : code,
-  ];
+  );
   return (
     <ListRow
       icon={plain ? undefined : isService ? 'construct-outline' : 'cube-outline'}
       tone={low ? 'orange' : isService ? 'blue' : 'violet'}
       title={name}
-      detail={facts.filter(Boolean).join(' · ')}
+      detail={facts}
       value={format.amount(price)}
       badge={low && <Badge label={productWords.low} tone="orange" />}
       onPress={onPress}

@@ -5,6 +5,7 @@ import { useSession } from '@/contexts/session';
 import { extend, type Money } from '@/domain/money';
 import { useOpenRecord } from '@/hooks/use-open-record';
 import type { ProductInFull } from '@/services/business/product-history';
+import { dotted } from '@/utils/printout/model';
 import {
   productDetailWords as words,
   productFormWords as labels,
@@ -29,12 +30,10 @@ export function ProductFigures({ product }: SummaryProps) {
             label={branch ? words.stockAt(branch.name) : words.stockEverywhere}
             value={format.quantity(qty, unit ?? '')}
             valueTone={qty < 0 ? 'red' : low ? 'orange' : undefined}
-            detail={[
+            detail={dotted(
               low && productWords.low,
               reorderLevel !== null && productWords.reorderAt(format.quantity(reorderLevel)),
-            ]
-              .filter(Boolean)
-              .join(' · ')}
+            )}
           />
         )}
         <FigureTile

@@ -68,3 +68,11 @@ export function searchProducts(
   const query = { terms: searchTerms(text), branchIds: branchesIn(shop, scope), limit, offset };
   return shop.db.read((sql) => productsMatching(sql, query));
 }
+
+export function getProducts(
+  shop: Shop,
+  ids: readonly string[],
+  scope: BranchScope,
+): Promise<StockedProduct[]> {
+  return shop.db.read((sql) => productsById(sql, ids, branchesIn(shop, scope)));
+}

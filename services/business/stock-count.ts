@@ -1,6 +1,6 @@
 import type { Instant } from '@/domain/calendar';
 import { LIMITS } from '@/domain/limits';
-import type { Quantity } from '@/domain/money';
+import { extend, sum, type Quantity } from '@/domain/money';
 import type { OperationOf } from '@/domain/operations/registry';
 import type { Sql, Transaction } from '../database/database';
 import { deleteDraft, deleteDrafts, draftsOf, saveDraft } from '../database/repositories/drafts';
@@ -61,6 +61,18 @@ export const readCountSheet = (shop: Shop, sheet: CountSheet): Promise<SheetLine
     return lines.map((line, index) => ({ ...line, expected: expected[index] ?? 0 })).reverse();
   });
 
+export const differenceOf = ({ qty, expected }: SheetLine): Quantity => qty - expected;
+
+/** The lines that differ from the books, and what that is worth at today's buying prices, where they are known. */
+export function differencesOf(lines: readonly SheetLine[], currency: string) {
+  const differing = lines.filter((line) => differenceOf(line) !== 0);
+  const worth = sum(differing, (line) => {
+    const difference = differenceOf(line);
+    return Math.sign(difference) * extend(Math.abs(difference), line.product.cost ?? 0, currency);
+  });
+  return { differing, worth, costUnknown: differing.filter(({ product }) => product.cost === null).length };
+}
+
 /** Notes what is on the shelf now, or was at `at`, in place of any earlier line for the product. */
 export const enterCountLine = (
   shop: Shop,
@@ -75,16 +87,11 @@ export const discardCountSheet = (shop: Shop, sheet: CountSheet): Promise<void> 
   shop.db.transaction((tx) => deleteDrafts(tx, draftKind(sheet), sheet.branchId));
 
 /** Fills the sheet of a cancelled count with its lines and their times, unless work on it has begun. */
-export function reopenCount(
-  shop: Shop,
-  { id, payload }: OperationOf<'count'>,
-  at: Instant,
-): Promise<CountSheet> {
+export function reopenCount(shop: Shop, { id, payload }: OperationOf<'count'>, at: Instant): Promise<void> {
   const sheet = { branchId: payload.branchId, again: { id, at } };
   return shop.db.transaction(async (tx) => {
-    if ((await linesOf(tx, sheet)).length > 0) return sheet;
+    if ((await linesOf(tx, sheet)).length > 0) return;
     for (const line of payload.lines) await keepLine(tx, sheet, { ...line, at: line.at ?? at });
-    return sheet;
   });
 }
 

@@ -1,0 +1,103 @@
+import { useState } from 'react';
+import { Button, Loaded, Notice, Page, PagedList, Row, Segments } from '@/components/base';
+import { NoProducts } from '@/components/products/product-row';
+import { ProductSearchBox } from '@/components/products/product-search-box';
+import { CountDialog } from '@/components/stock/count-dialog';
+import { CountReview, CountRow } from '@/components/stock/count-review';
+import { StockFormStart } from '@/components/stock/stock-form-start';
+import { useFormat } from '@/contexts/format';
+import { useSession } from '@/contexts/session';
+import { useCountSheet } from '@/hooks/use-count-sheet';
+import { useParams } from '@/hooks/use-nav';
+import { useProductSearch } from '@/hooks/use-product-search';
+import type { FormStart } from '@/services/business/stock-forms';
+import { formWords } from '@/utils/wording/common';
+import { countWords as words, lineWords } from '@/utils/wording/stock';
+
+function StockCount({ start }: { start: FormStart<'count'> }) {
+  const format = useFormat();
+  const { branchName } = useSession();
+  const { sheet, lines, save, discard } = useCountSheet(start);
+  const [counting, setCounting] = useState(start.again ? undefined : start.products[0]);
+  const [view, setView] = useState<keyof typeof words.views>(
+    start.products.length > 0 ? 'counted' : 'shelves',
+  );
+  const search = useProductSearch({ scope: start.branchId, filter: 'goods', onFound: setCounting });
+  const entered = new Map(lines.data?.map((line) => [line.productId, line]));
+  const reviewing = view === 'counted' && search.text === '';
+  function show(next: typeof view) {
+    search.setText('');
+    setView(next);
+  }
+  return (
+    <Page
+      title={words.title}
+      branch={start.again ? undefined : 'one'}
+      scroll={false}
+      toolbar={
+        <>
+          {start.again && <Notice message={lineWords.entersAgain(branchName(start.branchId))} />}
+          <ProductSearchBox search={search} deaf={counting !== undefined} />
+          <Segments
+            label={words.title}
+            value={reviewing ? 'counted' : 'shelves'}
+            onChange={show}
+            options={[
+              { value: 'shelves', label: words.views.shelves },
+              {
+                value: 'counted',
+                label: entered.size > 0 ? words.withCount(format.count(entered.size)) : words.views.counted,
+              },
+            ]}
+          />
+        </>
+      }
+      footer={
+        entered.size > 0 &&
+        (reviewing ? (
+          <Row>
+            <Button variant="quietDanger" label={formWords.discard} onPress={discard.run} />
+            <Button grow label={words.save} busy={save.busy} onPress={save.run} />
+          </Row>
+        ) : (
+          <Button label={words.review(entered.size)} onPress={() => show('counted')} />
+        ))
+      }
+    >
+      {reviewing ? (
+        <Loaded query={lines}>{(all) => <CountReview lines={all} onOpen={setCounting} />}</Loaded>
+      ) : (
+        <PagedList
+          query={search.results}
+          keyOf={({ id }) => id}
+          renderRow={(product) => (
+            <CountRow
+              product={product}
+              line={entered.get(product.id)}
+              onPress={() => {
+                search.setText('');
+                setCounting(product);
+              }}
+            />
+          )}
+          empty={<NoProducts text={search.text} />}
+        />
+      )}
+      {counting && lines.data && (
+        <CountDialog
+          key={counting.id}
+          sheet={sheet}
+          product={counting}
+          line={entered.get(counting.id)}
+          onClose={() => setCounting(undefined)}
+        />
+      )}
+    </Page>
+  );
+}
+
+export const StockCountScreen = () => (
+  <StockFormStart title={words.title} paths={['count']} params={useParams<'StockCount'>()}>
+    {(start) => <StockCount start={start} />}
+  </StockFormStart>
+);

@@ -1,0 +1,54 @@
+import { useWatch } from 'react-hook-form';
+import { Card, EmptyState, Page } from '@/components/base';
+import { ChoiceField } from '@/components/form';
+import { LinedFormPage } from '@/components/stock/lined-form-page';
+import { ProductLines } from '@/components/stock/product-lines';
+import { StockFormStart } from '@/components/stock/stock-form-start';
+import { useSession } from '@/contexts/session';
+import { OUT } from '@/domain/effects';
+import { useParams } from '@/hooks/use-nav';
+import { useTransferForm } from '@/hooks/use-stock-forms';
+import type { FormStart } from '@/services/business/stock-forms';
+import { transferWords as words } from '@/utils/wording/stock';
+
+function TransferForm({ start }: { start: FormStart<'transfer'> }) {
+  const { branches, branchName } = useSession();
+  const others = branches.filter(({ id, archived }) => !archived && id !== start.branchId);
+  const form = useTransferForm(start, others.length === 1 ? others[0]?.id : undefined);
+  const toBranchId = useWatch({ control: form.control, name: 'toBranchId' });
+  if (others.length === 0) {
+    return (
+      <Page title={words.title} width="narrow">
+        <Card flush>
+          <EmptyState icon="storefront-outline" title={words.oneBranch} message={words.oneBranchHelp} />
+        </Card>
+      </Page>
+    );
+  }
+  return (
+    <LinedFormPage
+      form={form}
+      path="transfer"
+      start={start}
+      words={words}
+      branchIds={[start.branchId, toBranchId]}
+    >
+      <Card>
+        <ChoiceField
+          form={form}
+          name="toBranchId"
+          label={words.to(branchName(start.branchId))}
+          options={others.map(({ id, name }) => ({ value: id, label: name }))}
+          hint={words.hint}
+        />
+      </Card>
+      <ProductLines form={form} branchId={start.branchId} direction={OUT} />
+    </LinedFormPage>
+  );
+}
+
+export const StockTransferScreen = () => (
+  <StockFormStart title={words.title} paths={['transfer']} params={useParams<'StockTransfer'>()}>
+    {(start) => <TransferForm start={start} />}
+  </StockFormStart>
+);

@@ -1,0 +1,51 @@
+import { useWatch } from 'react-hook-form';
+import { Card } from '@/components/base';
+import { ContactField } from '@/components/contacts/contact-choice';
+import { LineAmount, SettlementCard, UnitCostField } from '@/components/purchases/purchase-fields';
+import { LinedFormPage } from '@/components/stock/lined-form-page';
+import { ProductLines } from '@/components/stock/product-lines';
+import { StockFormStart } from '@/components/stock/stock-form-start';
+import { useSession } from '@/contexts/session';
+import { IN, OUT } from '@/domain/effects';
+import { useParams } from '@/hooks/use-nav';
+import { PURCHASE_PATHS, usePurchaseForm, type PurchasePath } from '@/hooks/use-purchase-form';
+import type { FormStart } from '@/services/business/stock-forms';
+import { purchaseFormWords, purchaseWords } from '@/utils/wording/purchases';
+
+function PurchaseForm({ path, start }: { path: PurchasePath; start: FormStart<PurchasePath> }) {
+  const { can } = useSession();
+  const form = usePurchaseForm(path, start, useParams<'PurchaseForm'>()?.supplierId);
+  const [settlement, method] = useWatch({ control: form.control, name: ['settlement', 'route.method'] });
+  return (
+    <LinedFormPage
+      form={form}
+      path={path}
+      start={start}
+      words={purchaseFormWords[path]}
+      methods={settlement === 'none' ? [] : [method]}
+      noteExample={purchaseWords.noteExample}
+    >
+      <Card>
+        <ContactField optional form={form} name="supplierId" type="supplier" label={purchaseWords.supplier} />
+      </Card>
+      <ProductLines
+        buying
+        form={form}
+        branchId={start.branchId}
+        direction={path === 'purchase' ? IN : OUT}
+        {...(can('view_cost') && { Beside: UnitCostField, Below: LineAmount })}
+      />
+      <SettlementCard form={form} path={path} />
+    </LinedFormPage>
+  );
+}
+
+export function PurchaseFormScreen() {
+  const params = useParams<'PurchaseForm'>();
+  const path = params?.isReturn ? 'purchase_return' : 'purchase';
+  return (
+    <StockFormStart title={purchaseFormWords[path].title} paths={PURCHASE_PATHS} params={params}>
+      {(start) => <PurchaseForm path={start.again?.operation.path ?? path} start={start} />}
+    </StockFormStart>
+  );
+}

@@ -1,0 +1,67 @@
+import { Button, EmptyState, FigureTile, Grid, Page, PagedList, Row } from '@/components/base';
+import { PurchaseRow } from '@/components/purchases/purchase-row';
+import { useBranch } from '@/contexts/branch';
+import { useFormat } from '@/contexts/format';
+import { useMayOpen } from '@/contexts/may-open';
+import { useLivePages, useLiveQuery } from '@/hooks/use-live-query';
+import { useNav } from '@/hooks/use-nav';
+import { listPurchases, purchaseFigures, type ListedPurchase } from '@/services/business/purchases';
+import { presetRange } from '@/utils/day-ranges';
+import { purchaseWords as words } from '@/utils/wording/purchases';
+
+export function PurchasesScreen() {
+  const nav = useNav();
+  const format = useFormat();
+  const mayOpen = useMayOpen();
+  const { scope, branch } = useBranch('view');
+  const purchases = useLivePages<ListedPurchase>(['purchases', scope], ['documents'], (shop, page) =>
+    listPurchases(shop, scope, page),
+  );
+  const { data: figures } = useLiveQuery(['purchase-figures', scope], ['documents'], (shop) =>
+    purchaseFigures(shop, scope, presetRange('month', format.today)),
+  );
+  return (
+    <Page
+      title={words.title}
+      branch="view"
+      scroll={false}
+      footer={
+        mayOpen('PurchaseForm') && (
+          <Row>
+            <Button
+              variant="secondary"
+              label={words.addReturn}
+              spokenLabel={words.addReturnSpoken}
+              onPress={() => nav.navigate('PurchaseForm', { isReturn: true })}
+            />
+            <Button grow icon="add" label={words.add} onPress={() => nav.navigate('PurchaseForm')} />
+          </Row>
+        )
+      }
+    >
+      <PagedList
+        query={purchases}
+        keyOf={({ id }) => id}
+        renderRow={(purchase) => <PurchaseRow purchase={purchase} namesBranch={!branch} />}
+        header={
+          figures && (
+            <Grid>
+              <FigureTile
+                testID="bought"
+                label={words.boughtThisMonth}
+                value={format.amount(figures.bought)}
+              />
+              <FigureTile
+                testID="owed"
+                label={words.owed}
+                value={format.amount(figures.owed)}
+                valueTone={figures.owed > 0 ? 'orange' : undefined}
+              />
+            </Grid>
+          )
+        }
+        empty={<EmptyState icon="bag-add-outline" title={words.none} message={words.noneHelp} />}
+      />
+    </Page>
+  );
+}

@@ -1,0 +1,83 @@
+import { useWatch } from 'react-hook-form';
+import { Keyboard } from 'react-native';
+import { Card, KeyValue, optionsOf, Text } from '@/components/base';
+import { AmountField, ChoiceField, PaymentRouteFields } from '@/components/form';
+import { CostWarning } from '@/components/products/product-fields';
+import type { LineProps } from '@/components/stock/product-lines';
+import { useFormat } from '@/contexts/format';
+import { useSession } from '@/contexts/session';
+import { extend } from '@/domain/money';
+import { usePurchaseFigures, type PurchasePath, type PurchaseValues } from '@/hooks/use-purchase-form';
+import type { RecordForm } from '@/hooks/use-record-form';
+import { useTypedValues } from '@/hooks/use-typed-values';
+import { common } from '@/utils/wording/common';
+import { purchaseFormWords, purchaseWords } from '@/utils/wording/purchases';
+
+export function UnitCostField({ form, index, product }: LineProps) {
+  return (
+    <AmountField
+      optional
+      form={form}
+      name={`lines.${index}.unitCost`}
+      label={purchaseWords.unitCost}
+      spokenLabel={purchaseWords.unitCostOf(product.name)}
+      onSubmitEditing={Keyboard.dismiss}
+    />
+  );
+}
+
+export function LineAmount({ form, index, product }: LineProps) {
+  const format = useFormat();
+  const { amountSoFar, quantitySoFar } = useTypedValues();
+  const typed = useWatch({ control: form.control, name: [`lines.${index}.qty`, `lines.${index}.unitCost`] });
+  const [qty, cost] = [quantitySoFar(typed[0]), amountSoFar(typed[1])];
+  return (
+    <>
+      {qty !== undefined && cost !== undefined && (
+        <Text variant="label" align="right">
+          {purchaseWords.lineAmount(
+            format.quantity(qty),
+            format.amount(cost),
+            format.amount(extend(qty, cost, format.currency)),
+          )}
+        </Text>
+      )}
+      <CostWarning cost={cost} price={product.price} />
+    </>
+  );
+}
+
+/** The total, and how it is settled. */
+export function SettlementCard({ form, path }: { form: RecordForm<PurchaseValues>; path: PurchasePath }) {
+  const format = useFormat();
+  const { can } = useSession();
+  const words = purchaseFormWords[path];
+  const settlement = useWatch({ control: form.control, name: 'settlement' });
+  const { needsTotal, total, onAccount } = usePurchaseFigures(form);
+  return (
+    <Card>
+      {needsTotal ? (
+        <AmountField
+          form={form}
+          name="total"
+          label={common.total}
+          hint={can('view_cost') ? purchaseWords.typeTotal : undefined}
+        />
+      ) : (
+        <KeyValue strong testID="total" label={common.total} value={format.money(total)} />
+      )}
+      <ChoiceField
+        segmented
+        form={form}
+        name="settlement"
+        label={words.settlement}
+        options={optionsOf(words.settlements)}
+      />
+      {settlement === 'part' && <AmountField form={form} name="paid" label={words.paid} />}
+      {settlement !== 'none' && <PaymentRouteFields form={form} name="route" label={words.method} />}
+      {onAccount > 0 && (
+        <KeyValue testID="on-account" label={words.rest} value={format.amount(onAccount)} tone="orange" />
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,44 @@
+import { ListRow } from '@/components/base';
+import { recordLooks, StatusBadge } from '@/components/records/record-looks';
+import { useFormat } from '@/contexts/format';
+import { useSession } from '@/contexts/session';
+import { useOpenRecord } from '@/hooks/use-open-record';
+import { useScreenWidth } from '@/hooks/use-screen-width';
+import type { ListedPurchase } from '@/services/business/purchases';
+import { dotted } from '@/utils/printout/model';
+import { common } from '@/utils/wording/common';
+import { purchaseWords as words } from '@/utils/wording/purchases';
+import { kindWords } from '@/utils/wording/record-kinds';
+
+export function PurchaseRow({ purchase, namesBranch }: { purchase: ListedPurchase; namesBranch: boolean }) {
+  const format = useFormat();
+  const { branchName } = useSession();
+  const openRecord = useOpenRecord();
+  const phone = useScreenWidth() === 'phone';
+  const { id, path, status, total, balance, firstProductName, lineCount, money } = purchase;
+  const isReturn = path === 'purchase_return';
+  const cancelled = status === 'cancelled';
+  const goods = lineCount > 1 ? words.andMore(firstProductName, lineCount - 1) : firstProductName;
+  const settled =
+    balance > 0
+      ? (isReturn ? words.offDebt : words.onAccount)(format.amount(balance))
+      : money[0] && common.methods[money[0].method];
+  return (
+    <ListRow
+      testID="purchase"
+      {...(!phone && recordLooks[path])}
+      title={goods}
+      detail={dotted(
+        isReturn && kindWords[path],
+        purchase.contactName,
+        format.when(purchase.at),
+        namesBranch && branchName(purchase.branchId),
+      )}
+      value={format.amount(isReturn ? -total : total)}
+      valueDetail={cancelled ? undefined : settled}
+      struck={cancelled}
+      badge={<StatusBadge status={status} />}
+      onPress={() => openRecord(id, path)}
+    />
+  );
+}

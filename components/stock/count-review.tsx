@@ -1,0 +1,90 @@
+import { Badge, EmptyState, FigureTile, Grid, ListRow, PagedList, Text } from '@/components/base';
+import { useFormat } from '@/contexts/format';
+import { useSession } from '@/contexts/session';
+import { allAtOnce } from '@/hooks/live-result';
+import { differenceOf, differencesOf, type SheetLine } from '@/services/business/stock-count';
+import type { StockedProduct } from '@/services/database/repositories/products';
+import { countWords as words } from '@/utils/wording/stock';
+
+interface CountRowProps {
+  product: StockedProduct;
+  line?: SheetLine;
+  onPress: () => void;
+}
+
+export function CountRow({ product, line, onPress }: CountRowProps) {
+  const format = useFormat();
+  const unit = product.unit ?? undefined;
+  const difference = line && differenceOf(line);
+  const size = format.quantity(Math.abs(difference ?? 0));
+  return (
+    <ListRow
+      testID="count-line"
+      title={product.name}
+      detail={
+        line
+          ? words.line(format.quantity(line.qty, unit), format.quantity(line.expected))
+          : (product.code ?? undefined)
+      }
+      badge={
+        difference === undefined ? undefined : difference === 0 ? (
+          <Badge label={words.matches} tone="green" />
+        ) : (
+          <Badge
+            label={difference > 0 ? words.over(size) : words.short(size)}
+            tone={difference > 0 ? 'blue' : 'red'}
+          />
+        )
+      }
+      onPress={onPress}
+    />
+  );
+}
+
+/** What has been counted, differences first. */
+export function CountReview({
+  lines,
+  onOpen,
+}: {
+  lines: SheetLine[];
+  onOpen: (product: StockedProduct) => void;
+}) {
+  const format = useFormat();
+  const { can } = useSession();
+  const { differing, worth, costUnknown } = differencesOf(lines, format.currency);
+  const data = [...differing, ...lines.filter((line) => differenceOf(line) === 0)];
+  return (
+    <PagedList
+      query={allAtOnce(data)}
+      keyOf={({ productId }) => productId}
+      renderRow={(line) => (
+        <CountRow product={line.product} line={line} onPress={() => onOpen(line.product)} />
+      )}
+      header={
+        lines.length > 0 && (
+          <>
+            <Grid phone={can('view_cost') ? 2 : 1}>
+              <FigureTile
+                testID="differences"
+                label={words.differences}
+                value={format.count(differing.length)}
+                detail={words.ofProducts(lines.length)}
+              />
+              {can('view_cost') && (
+                <FigureTile
+                  testID="worth"
+                  label={words.worth}
+                  value={format.signedAmount(worth)}
+                  valueTone={worth < 0 ? 'red' : undefined}
+                  detail={costUnknown > 0 ? words.costUnknown(costUnknown) : format.currency}
+                />
+              )}
+            </Grid>
+            <Text variant="detail">{words.kept}</Text>
+          </>
+        )
+      }
+      empty={<EmptyState icon="clipboard-outline" title={words.none} message={words.noneHelp} />}
+    />
+  );
+}

@@ -1,0 +1,66 @@
+import type { ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
+import { Card, Notice } from '@/components/base';
+import { FormPage, LateWhenField, TextField } from '@/components/form';
+import { useSession } from '@/contexts/session';
+import * as fields from '@/domain/fields';
+import type { Method } from '@/domain/methods';
+import { kindOf } from '@/domain/operations/registry';
+import { linedPart, type LinedValues } from '@/hooks/product-lines';
+import type { RecordForm } from '@/hooks/use-record-form';
+import type { FormStart, LinedPath } from '@/services/business/stock-forms';
+import { common } from '@/utils/wording/common';
+import { lineWords } from '@/utils/wording/stock';
+
+interface TimingProps {
+  /** The branches and payment methods that the record changes. */
+  branchIds: readonly string[];
+  methods?: readonly Method[];
+}
+
+function When({ form, ...touched }: TimingProps & { form: RecordForm<LinedValues> }) {
+  const lines = useWatch({ control: form.control, name: 'lines' });
+  return (
+    <LateWhenField form={form} name="when" productIds={lines.map(({ product }) => product.id)} {...touched} />
+  );
+}
+
+interface LinedFormPageProps<Values extends LinedValues> extends Partial<TimingProps> {
+  form: RecordForm<Values>;
+  path: LinedPath;
+  start: FormStart<LinedPath>;
+  words: { title: string; save: string };
+  noteExample?: string;
+  children: ReactNode;
+}
+
+/** The page of a purchase, adjustment or transfer. It ends with the note and, for those who may set it, the time. */
+export function LinedFormPage<Values extends LinedValues>(props: LinedFormPageProps<Values>) {
+  const { path, start, words, noteExample, branchIds = [start.branchId], methods, children } = props;
+  const form = linedPart(props.form);
+  const { access, branchName } = useSession();
+  return (
+    <FormPage
+      form={form}
+      title={words.title}
+      submitLabel={words.save}
+      branch={start.again ? undefined : 'one'}
+    >
+      {start.again && <Notice message={lineWords.entersAgain(branchName(start.branchId))} />}
+      {children}
+      <Card>
+        {(kindOf(path).enteredLate || access.owner) && (
+          <When form={form} branchIds={branchIds} methods={methods} />
+        )}
+        <TextField
+          optional
+          form={form}
+          name="note"
+          label={common.note}
+          schema={fields.note}
+          placeholder={noteExample}
+        />
+      </Card>
+    </FormPage>
+  );
+}

@@ -1,0 +1,45 @@
+import { useEffect, useEffectEvent } from 'react';
+import { confirm, toast } from '@/contexts/overlays';
+import { useShop } from '@/contexts/shop';
+import {
+  discardCountSheet,
+  readCountSheet,
+  reopenCount,
+  saveCountSheet,
+  type CountSheet,
+} from '@/services/business/stock-count';
+import type { FormStart } from '@/services/business/stock-forms';
+import { formWords } from '@/utils/wording/common';
+import { countWords as words } from '@/utils/wording/stock';
+import { useAction } from './use-action';
+import { useLiveQuery } from './use-live-query';
+import { useNav } from './use-nav';
+
+export function useCountSheet({ branchId, again }: FormStart<'count'>) {
+  const shop = useShop();
+  const nav = useNav();
+  const sheet: CountSheet = { branchId, again: again && { id: again.operation.id, at: again.at } };
+  const lines = useLiveQuery(['count-sheet', sheet], ['drafts', 'stock', 'products'], (shop) =>
+    readCountSheet(shop, sheet),
+  );
+
+  const reopen = useAction(async () => again && reopenCount(shop, again.operation, again.at));
+  const onOpened = useEffectEvent(reopen.run);
+  useEffect(() => void onOpened(), []);
+
+  const save = useAction(async () => {
+    const count = await saveCountSheet(shop, sheet);
+    if (count === 0) return;
+    toast(words.saved(count));
+    nav.back();
+  });
+  const discard = useAction(async () => {
+    const message = words.discardHelp(lines.data?.length ?? 0);
+    if (
+      await confirm({ title: words.discardTitle, message, confirmLabel: formWords.discard, danger: true })
+    ) {
+      await discardCountSheet(shop, sheet);
+    }
+  });
+  return { sheet, lines, save, discard };
+}

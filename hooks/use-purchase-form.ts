@@ -1,0 +1,96 @@
+import { useWatch } from 'react-hook-form';
+import { useFormat } from '@/contexts/format';
+import { toast } from '@/contexts/overlays';
+import { useShop } from '@/contexts/shop';
+import type { Money } from '@/domain/money';
+import { purchaseTotal } from '@/domain/operations/purchase';
+import { Refusal } from '@/domain/refusal';
+import { plainAmount } from '@/domain/typed-numbers';
+import { record } from '@/services/business/recording';
+import type { FormStart } from '@/services/business/stock-forms';
+import { purchaseFormWords } from '@/utils/wording/purchases';
+import { linedDefaults, linedEntry, type LinedValues } from './product-lines';
+import { routeFrom, routeValues, type RouteValues } from './route-values';
+import { useNav } from './use-nav';
+import { useRecordForm, type RecordForm } from './use-record-form';
+import { useTypedValues } from './use-typed-values';
+
+export const PURCHASE_PATHS = ['purchase', 'purchase_return'] as const;
+export type PurchasePath = (typeof PURCHASE_PATHS)[number];
+
+export interface PurchaseValues extends LinedValues {
+  supplierId: string;
+  /** Typed only while a line has no cost. */
+  total: string;
+  /** How much of the total changes hands now. The rest goes on the supplier's account. */
+  settlement: 'full' | 'part' | 'none';
+  paid: string;
+  route: RouteValues;
+}
+
+function defaultsOf(path: PurchasePath, start: FormStart<PurchasePath>, supplierId = ''): PurchaseValues {
+  const shared = { ...linedDefaults(start), route: routeValues(start.again?.route) };
+  if (!start.again)
+    return { ...shared, supplierId, total: '', paid: '', settlement: path === 'purchase' ? 'full' : 'none' };
+  const { total, payment, ...before } = start.again.operation.payload;
+  return {
+    ...shared,
+    supplierId: before.supplierId ?? '',
+    total: plainAmount(total),
+    paid: payment ? plainAmount(payment.amount) : '',
+    settlement: (payment?.amount ?? 0) === total ? 'full' : payment ? 'part' : 'none',
+  };
+}
+
+const paidOf = (settlement: PurchaseValues['settlement'], total: Money, typedPart: () => Money): Money =>
+  settlement === 'part' ? typedPart() : settlement === 'full' ? total : 0;
+
+export function usePurchaseForm(path: PurchasePath, start: FormStart<PurchasePath>, supplierId?: string) {
+  const shop = useShop();
+  const nav = useNav();
+  const typed = useTypedValues();
+  const { currency } = useFormat();
+  const words = purchaseFormWords[path];
+  return useRecordForm<PurchaseValues>({
+    defaults: defaultsOf(path, start, supplierId),
+    save(values) {
+      const entry = linedEntry(values, ({ qty, unitCost }) => ({
+        qty: typed.quantity(qty),
+        unitCost: typed.optionalAmount(unitCost),
+      }));
+      const total = purchaseTotal(entry.lines, currency) ?? typed.amount(values.total);
+      const amount = paidOf(values.settlement, total, () => typed.amount(values.paid));
+      // Above the button, since the supplier's field may have scrolled out of view.
+      if (amount < total && !values.supplierId) throw new Refusal('supplier_required', words.needsSupplier);
+      return record(shop, path, {
+        ...entry,
+        branchId: start.branchId,
+        supplierId: values.supplierId || undefined,
+        total,
+        payment: amount > 0 ? { ...routeFrom(values.route), amount } : undefined,
+      });
+    },
+    onSaved() {
+      toast(words.saved);
+      nav.back();
+    },
+    fieldFor: (field) => (field === 'payment.amount' ? 'paid' : field.replace('payment.', 'route.')),
+  });
+}
+
+/** The figures as far as they are typed. */
+export function usePurchaseFigures({ control }: RecordForm<PurchaseValues>) {
+  const { amountSoFar, quantitySoFar } = useTypedValues();
+  const { currency } = useFormat();
+  const [lines, typedTotal, settlement, paid] = useWatch({
+    control,
+    name: ['lines', 'total', 'settlement', 'paid'],
+  });
+  const needsTotal = lines.some(({ unitCost }) => unitCost.trim() === '');
+  const costed = lines.map(({ qty, unitCost }) => ({
+    qty: quantitySoFar(qty) ?? 0,
+    unitCost: amountSoFar(unitCost),
+  }));
+  const total = (needsTotal ? amountSoFar(typedTotal) : purchaseTotal(costed, currency)) ?? 0;
+  return { needsTotal, total, onAccount: total - paidOf(settlement, total, () => amountSoFar(paid) ?? 0) };
+}

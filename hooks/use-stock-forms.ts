@@ -1,0 +1,70 @@
+import { toast } from '@/contexts/overlays';
+import { useSession } from '@/contexts/session';
+import { useShop } from '@/contexts/shop';
+import { directed, IN, OUT } from '@/domain/effects';
+import type { StoredOf } from '@/domain/operations/registry';
+import { Refusal } from '@/domain/refusal';
+import { record } from '@/services/business/recording';
+import type { FormStart } from '@/services/business/stock-forms';
+import { adjustWords, transferWords } from '@/utils/wording/stock';
+import { linedDefaults, linedEntry, type LinedValues } from './product-lines';
+import { useNav } from './use-nav';
+import { useRecordForm } from './use-record-form';
+import { useTypedValues } from './use-typed-values';
+
+export const DIRECTIONS = { out: OUT, in: IN } as const;
+
+interface AdjustmentValues extends LinedValues {
+  direction: keyof typeof DIRECTIONS;
+  reason: StoredOf<'adjustment'>['reason'];
+}
+
+export function useAdjustmentForm(start: FormStart<'adjustment'>) {
+  const shop = useShop();
+  const nav = useNav();
+  const typed = useTypedValues();
+  const before = start.again?.operation.payload;
+  return useRecordForm<AdjustmentValues>({
+    defaults: {
+      ...linedDefaults(start),
+      direction: before?.lines.some(({ qty }) => qty > 0) ? 'in' : 'out',
+      reason: before?.reason,
+    },
+    save(values) {
+      const { direction, reason } = values;
+      if (reason === 'damage' && direction === 'in')
+        throw new Refusal('invalid_input', adjustWords.damageGoesOut, 'reason');
+      const entry = linedEntry(values, ({ qty }) => ({
+        qty: directed(DIRECTIONS[direction], typed.quantity(qty)),
+      }));
+      return record(shop, 'adjustment', { branchId: start.branchId, reason, ...entry });
+    },
+    onSaved() {
+      toast(adjustWords.saved);
+      nav.back();
+    },
+  });
+}
+
+export function useTransferForm(start: FormStart<'transfer'>, proposedBranchId = '') {
+  const shop = useShop();
+  const nav = useNav();
+  const typed = useTypedValues();
+  const { branchName } = useSession();
+  return useRecordForm<LinedValues & { toBranchId: string }>({
+    defaults: {
+      ...linedDefaults(start),
+      toBranchId: start.again?.operation.payload.toBranchId ?? proposedBranchId,
+    },
+    save: (values) =>
+      record(shop, 'transfer', {
+        branchId: start.branchId,
+        toBranchId: values.toBranchId,
+        ...linedEntry(values, ({ qty }) => ({ qty: typed.quantity(qty) })),
+      }),
+    onSaved(_, { toBranchId }) {
+      toast(transferWords.saved(branchName(toBranchId)));
+      nav.back();
+    },
+  });
+}

@@ -1,0 +1,66 @@
+import { counted } from './common';
+
+export const lineWords = {
+  products: 'Products',
+  add: 'Add a product',
+  addAnother: 'Add another product',
+  none: 'Add at least one product.',
+  remove: (name: string) => `Remove ${name}`,
+  quantity: 'Quantity',
+  quantityOf: (name: string) => `Quantity of ${name}`,
+  stockChange: (before: string, after: string) => `Stock ${before} → ${after}`,
+  belowZero: 'This takes the stock below zero.',
+  missing: 'This record is not on this device',
+  entersAgain: (branch: string) =>
+    `Filled in from the cancelled record at ${branch}. Correct what was wrong, then save.`,
+};
+
+export const adjustWords = {
+  title: 'Adjust stock',
+  direction: 'Change',
+  directions: { out: '− Take out', in: '+ Put in' },
+  reason: 'Reason',
+  countHint: 'If you know what is on the shelf, Count is safer: it stays right when a sale syncs late.',
+  damageGoesOut: 'Damage takes stock out. To put stock in, choose another reason.',
+  save: 'Save adjustment',
+  saved: 'Stock adjusted',
+};
+
+export const transferWords = {
+  title: 'Transfer stock',
+  to: (from: string) => `From ${from} to`,
+  hint: 'Save it when the goods arrive. Both branches change at once.',
+  save: 'Save transfer',
+  saved: (to: string) => `Transferred to ${to}`,
+  oneBranch: 'There is no other branch',
+  oneBranchHelp: 'The owner can add one under Settings.',
+};
+
+export const countWords = {
+  title: 'Count stock',
+  views: { shelves: 'Products', counted: 'Counted' },
+  withCount: (count: string) => `Counted (${count})`,
+  onShelf: 'On the shelf',
+  books: (qty: string) => `The books say ${qty}.`,
+  line: (qty: string, expected: string) => `Counted ${qty} · books ${expected}`,
+  matches: 'Matches',
+  over: (qty: string) => `${qty} over`,
+  short: (qty: string) => `${qty} short`,
+  before: (qty: string, when: string) => `Counted before: ${qty} (${when})`,
+  modes: { replace: 'Replace it', add: 'Add to it' },
+  enter: 'Enter count',
+  remove: 'Take off this count',
+  none: 'Nothing counted yet',
+  noneHelp: 'Search, scan or tap a product, and type what is on the shelf. The shop can go on selling.',
+  differences: 'Differences',
+  ofProducts: (count: number) => `of ${counted(count, 'product')}`,
+  worth: 'At buying prices',
+  costUnknown: (count: number) => `${count.toLocaleString('en-US')} without a price`,
+  kept: 'Stock changes when you save. Until then this count is kept on this device.',
+  review: (count: number) => `Review ${counted(count, 'product')}`,
+  save: 'Save count',
+  saved: (count: number) => `Count of ${counted(count, 'product')} saved`,
+  discardTitle: 'Discard this count?',
+  discardHelp: (count: number) =>
+    `What you entered for ${counted(count, 'product')} is lost. Stock does not change.`,
+};
