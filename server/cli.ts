@@ -83,7 +83,12 @@ program.action(async () => {
     logger: { level: logLevel },
     trustProxy: trustProxy !== 'none' && trustProxy,
   });
-  for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => void server.close());
+  function stop() {
+    void server.close();
+    // A phone that lost its signal never hangs up. Every acknowledged write is on disk already.
+    setTimeout(() => process.exit(), 5000).unref();
+  }
+  process.once('SIGINT', stop).once('SIGTERM', stop);
   console.log(`Business Manager is running at ${server.url}`);
   console.log(`Its data is in ${options.databaseUrl ? 'PostgreSQL' : options.dataDir}`);
 });

@@ -13,6 +13,7 @@ const reasons = {
   too_large: [413, 'This request is too large. Send less at a time.'],
   too_deep: [400, 'This request is nested too deeply.'],
   unreadable: [400, 'This request could not be decompressed.'],
+  unknown_encoding: [415, 'Send the request plain, or compressed with gzip or br.'],
   too_many: [409, 'This business already has as many of these as the server allows.'],
   hand_in_full: [409, 'This device has handed in all that it may. Sign in again to send the rest.'],
   business_required: [409, 'Create or choose a business first.'],

@@ -1,7 +1,9 @@
+import { promisify } from 'node:util';
+import { brotliDecompress, gunzip } from 'node:zlib';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import type { z } from 'zod';
 import { parseFields, recordId } from '@/domain/fields';
-import { reject, rejection } from '../failure';
+import { reject } from '../failure';
 import { SIZE_LIMITS } from '../limits';
 
 /** Counts brackets outside strings, so that a body is refused before anything is built from it. */
@@ -19,14 +21,32 @@ function isTooDeep(json: string): boolean {
   return false;
 }
 
+const unpackers = new Map([
+  ['gzip', promisify(gunzip)],
+  ['br', promisify(brotliDecompress)],
+]);
+
+async function unpack({ headers, routeOptions }: FastifyRequest, body: Buffer): Promise<Buffer> {
+  const { 'content-encoding': encoding = 'identity' } = headers;
+  if (encoding === 'identity') return body;
+  const unpacker = unpackers.get(encoding) ?? reject('unknown_encoding');
+  return unpacker(body, { maxOutputLength: routeOptions.bodyLimit }).catch((error) =>
+    reject(error.code === 'ERR_BUFFER_TOO_LARGE' ? 'too_large' : 'unreadable'),
+  );
+}
+
 export function acceptOnlyJson(app: FastifyInstance): void {
-  const parseJson = app.getDefaultJsonParser('error', 'error');
+  const parseJson = promisify(app.getDefaultJsonParser('error', 'error'));
   app.removeAllContentTypeParsers();
-  app.addContentTypeParser('application/json', { parseAs: 'string' }, (request, body: string, done) => {
-    if (body === '') done(null, undefined);
-    else if (isTooDeep(body)) done(rejection('too_deep'));
-    else void parseJson(request, body, done);
-  });
+  app.addContentTypeParser(
+    'application/json',
+    { parseAs: 'buffer' },
+    async (request: FastifyRequest, body: Buffer) => {
+      const json = (await unpack(request, body)).toString();
+      if (isTooDeep(json)) reject('too_deep');
+      return json === '' ? undefined : parseJson(request, json);
+    },
+  );
 }
 
 export const bodyOf = <Schema extends z.ZodType>(request: FastifyRequest, schema: Schema): z.output<Schema> =>

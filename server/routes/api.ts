@@ -17,11 +17,11 @@ export async function api(app: FastifyInstance, { context }: { context: Context 
   });
   await app.register(compress, {
     encodings: ['br', 'gzip'],
-    requestEncodings: ['br', 'gzip'],
+    // Bodies are unpacked where they are parsed, which stops at the size limit.
+    globalDecompression: false,
     // The default levels take many times as long, and a page comes out hardly smaller.
     brotliOptions: { params: { [constants.BROTLI_PARAM_QUALITY]: 2 } },
     zlibOptions: { level: 3 },
-    onInvalidRequestPayload: () => rejection('unreadable'),
   });
   // As a hook of the whole API it runs before a route looks its token up.
   app.addHook('onRequest', app.rateLimit());

@@ -14,7 +14,14 @@ const ignore = () => {};
 export async function openPostgres(connectionString: string): Promise<Storage> {
   const numbers = new TypeOverrides();
   numbers.setTypeParser(types.builtins.INT8, Number);
-  const config = { connectionString, types: numbers, connectionTimeoutMillis: 10_000, keepAlive: true };
+  const config = {
+    connectionString,
+    types: numbers,
+    connectionTimeoutMillis: 10_000,
+    keepAlive: true,
+    // A process whose machine dies must not keep a business locked.
+    idle_in_transaction_session_timeout: 60_000,
+  };
   const pool = new Pool(config).on('error', ignore).on('connect', (client) => client.on('error', ignore));
   const db = new Kysely<Tables>({ dialect: new PostgresDialect({ pool }) });
   try {
