@@ -19,7 +19,7 @@ export async function startProcess(command: string[], options: { env? }, isUp: (
   for (const stream of [child.stdout, child.stderr]) stream.on('data', (text) => (output += text));
   child.on('error', (error) => (output += error.message));
   const closed = new Promise((resolve) => child.on('close', resolve)).then(() => (ended = true));
-  const stop = async () => void (child.kill(), await closed);
+  const stop = async (signal?: NodeJS.Signals) => void (child.kill(signal), await closed);
 
   const deadline = Date.now() + 60_000;
   while (!(await isUp().catch(() => false))) {
@@ -29,7 +29,7 @@ export async function startProcess(command: string[], options: { env? }, isUp: (
     }
     await sleep(50);
   }
-  return { stop };
+  return { stop, output: () => output };
 }
 
 /** The built server as a process of its own on loopback, never on the developer's own database. */
@@ -37,10 +37,11 @@ export async function startBuiltServer({
   dataDir,
   command = [process.execPath, require.resolve('../../dist/server/cli.js')],
   port = 0,
+  env = {},
 }) {
   port ||= await freePort();
   const url = `http://127.0.0.1:${port}`;
-  const settings = { DATABASE_URL: undefined, HOST: '127.0.0.1', PORT: `${port}`, DATA_DIR: dataDir };
+  const settings = { DATABASE_URL: undefined, HOST: '127.0.0.1', PORT: `${port}`, DATA_DIR: dataDir, ...env };
   const running = await startProcess(
     command,
     { env: { ...process.env, ...settings } },
