@@ -9,7 +9,7 @@ import {
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useCallback, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { enableScreens } from 'react-native-screens';
+import { enableScreens, screensEnabled } from 'react-native-screens';
 import { HomeScreen } from '@/app/home/home-screen';
 import { MayOpenContext } from '@/contexts/may-open';
 import { useSession } from '@/contexts/session';
@@ -25,7 +25,7 @@ import { Rail } from './rail';
 import { TabBar } from './tab-bar';
 
 // On the web this hides the tabs that are not on show, which the keyboard would otherwise reach.
-enableScreens();
+if (!screensEnabled()) enableScreens();
 
 const Stack = createNativeStackNavigator<ScreenParams>();
 const Tabs = createBottomTabNavigator<TabParams>();
