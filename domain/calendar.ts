@@ -23,6 +23,7 @@ export const LAST_INSTANT: Instant = 253_402_300_799_999;
 export const ALL_TIME: TimeSpan = { start: 0, end: LAST_INSTANT + 1 };
 
 export const isTimeZone = (name: string): boolean => IANAZone.isValidZone(name);
+export const isDay = (text: string): boolean => DateTime.fromFormat(text, 'yyyy-MM-dd').isValid;
 
 // Day arithmetic runs in UTC, where every day has 24 hours.
 const utcMidnight = (day: Day): Instant => Date.parse(`${day}T00:00:00Z`);

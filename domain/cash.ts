@@ -4,22 +4,23 @@ import { MONEY_SCALE, type Money } from './money';
 interface Cash {
   /** The smallest coin that a shop can count on having. */
   coin: Money;
-  /** In whole units, from the smallest. */
+  /** The coins and small notes that a drawer also holds. Both lists are in whole units, from the smallest. */
+  smaller: readonly number[];
   notes: readonly number[];
 }
 
 const CASH: Record<string, Cash> = {
-  TZS: { coin: 50_00, notes: [500, 1000, 2000, 5000, 10_000] },
-  KES: { coin: 1_00, notes: [50, 100, 200, 500, 1000] },
-  UGX: { coin: 100_00, notes: [1000, 2000, 5000, 10_000, 20_000, 50_000] },
-  RWF: { coin: 10_00, notes: [500, 1000, 2000, 5000] },
-  BIF: { coin: 50_00, notes: [500, 1000, 2000, 5000, 10_000] },
-  NGN: { coin: 10_00, notes: [50, 100, 200, 500, 1000] },
-  XAF: { coin: 25_00, notes: [500, 1000, 2000, 5000, 10_000] },
-  XOF: { coin: 25_00, notes: [500, 1000, 2000, 5000, 10_000] },
-  ZAR: { coin: 10, notes: [10, 20, 50, 100, 200] },
-  GHS: { coin: 10, notes: [5, 10, 20, 50, 100, 200] },
-  INR: { coin: 1_00, notes: [10, 20, 50, 100, 200, 500] },
+  TZS: { coin: 50_00, smaller: [50, 100, 200], notes: [500, 1000, 2000, 5000, 10_000] },
+  KES: { coin: 1_00, smaller: [1, 5, 10, 20], notes: [50, 100, 200, 500, 1000] },
+  UGX: { coin: 100_00, smaller: [100, 200, 500], notes: [1000, 2000, 5000, 10_000, 20_000, 50_000] },
+  RWF: { coin: 10_00, smaller: [10, 20, 50, 100], notes: [500, 1000, 2000, 5000] },
+  BIF: { coin: 50_00, smaller: [50, 100], notes: [500, 1000, 2000, 5000, 10_000] },
+  NGN: { coin: 10_00, smaller: [10, 20], notes: [50, 100, 200, 500, 1000] },
+  XAF: { coin: 25_00, smaller: [25, 50, 100], notes: [500, 1000, 2000, 5000, 10_000] },
+  XOF: { coin: 25_00, smaller: [25, 50, 100, 200, 250], notes: [500, 1000, 2000, 5000, 10_000] },
+  ZAR: { coin: 10, smaller: [1, 2, 5], notes: [10, 20, 50, 100, 200] },
+  GHS: { coin: 10, smaller: [1, 2], notes: [5, 10, 20, 50, 100, 200] },
+  INR: { coin: 1_00, smaller: [1, 2, 5], notes: [10, 20, 50, 100, 200, 500] },
 };
 
 const NOTES_OFFERED = 4;
@@ -45,4 +46,14 @@ export function likelyCash(due: Money, currency: string): Money[] {
     .filter((sum) => sum > due)
     .sort((a, b) => a - b)
     .slice(-NOTES_OFFERED);
+}
+
+const USUAL_PIECES = [1, 2, 5, 10, 20, 50, 100, 200, 500, 1000];
+
+/** The notes and coins to count a drawer by, from the largest. */
+export function denominationsOf(currency: string): Money[] {
+  const cash = CASH[currency];
+  return (cash ? [...cash.smaller, ...cash.notes] : USUAL_PIECES)
+    .map((piece) => piece * MONEY_SCALE)
+    .reverse();
 }

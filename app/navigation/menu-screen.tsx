@@ -3,7 +3,7 @@ import { Badge, Grid, MenuRow, Page } from '@/components/base';
 import { useMayOpen } from '@/contexts/may-open';
 import { useNav, type TabName } from '@/hooks/use-nav';
 import { menuWords, shellWords } from '@/utils/wording/shell';
-import { menus } from './menus';
+import { offeredIn } from './menus';
 import { useMenuBadges } from './use-menu-badges';
 
 /** The Records and More tabs. */
@@ -15,17 +15,16 @@ export function MenuScreen() {
   return (
     <Page title={shellWords.tabs[tab]} branch="view" width="wide">
       <Grid phone={1} wide={2}>
-        {menus[tab]
-          ?.filter(({ screen }) => mayOpen(screen))
-          .map(({ screen, ...look }) => (
-            <MenuRow
-              key={screen}
-              {...look}
-              {...menuWords[screen]}
-              badge={badges[screen] && <Badge {...badges[screen]} />}
-              onPress={() => nav.navigate(screen)}
-            />
-          ))}
+        {offeredIn(tab, mayOpen).map(({ screen, icon, tone }) => (
+          <MenuRow
+            key={screen}
+            icon={icon}
+            tone={tone}
+            {...menuWords[screen]}
+            badge={badges[screen] && <Badge {...badges[screen]} />}
+            onPress={() => nav.navigate(screen)}
+          />
+        ))}
       </Grid>
     </Page>
   );

@@ -7,6 +7,8 @@ export interface MenuEntry {
   screen: keyof typeof menuWords;
   icon: IconName;
   tone: Tone;
+  /** Left out for members who reach it through this screen. */
+  under?: keyof typeof menuWords;
 }
 
 export const tabs: { name: TabName; icon: IconName }[] = [
@@ -24,6 +26,8 @@ export const menus: Partial<Record<TabName, MenuEntry[]>> = {
     { screen: 'Purchases', icon: 'bag-add', tone: 'orange' },
     { screen: 'Expenses', icon: 'trending-down', tone: 'red' },
     { screen: 'Money', icon: 'wallet', tone: 'blue' },
+    { screen: 'Moves', icon: 'swap-horizontal', tone: 'blue', under: 'Money' },
+    { screen: 'CashUp', icon: 'calculator', tone: 'violet', under: 'Money' },
   ],
   More: [
     { screen: 'Reports', icon: 'bar-chart', tone: 'blue' },
@@ -32,3 +36,6 @@ export const menus: Partial<Record<TabName, MenuEntry[]>> = {
     { screen: 'NeedsAttention', icon: 'alert-circle', tone: 'orange' },
   ],
 };
+
+export const offeredIn = (tab: TabName, mayOpen: (screen: MenuEntry['screen']) => boolean): MenuEntry[] =>
+  menus[tab]?.filter(({ screen, under }) => mayOpen(screen) && !(under && mayOpen(under))) ?? [];

@@ -6,7 +6,7 @@ import { useSession } from '@/contexts/session';
 import type { TabName } from '@/hooks/use-nav';
 import { colors, radius, sizes, space, tones } from '@/theme';
 import { menuWords, shellWords } from '@/utils/wording/shell';
-import { menus, tabs, type MenuEntry } from './menus';
+import { menus, offeredIn, tabs, type MenuEntry } from './menus';
 import { useMenuBadges, type MenuBadge } from './use-menu-badges';
 
 interface RailProps {
@@ -46,17 +46,15 @@ export function Rail({ current, onOpen }: RailProps) {
                 selected={current === name}
                 onPress={() => onOpen(name)}
               />
-              {menus[name]
-                ?.filter(({ screen }) => mayOpen(screen))
-                .map(({ screen }) => (
-                  <RailLink
-                    key={screen}
-                    label={menuWords[screen].title}
-                    badge={badges[screen]}
-                    selected={current === screen}
-                    onPress={() => onOpen(name, screen)}
-                  />
-                ))}
+              {offeredIn(name, mayOpen).map(({ screen }) => (
+                <RailLink
+                  key={screen}
+                  label={menuWords[screen].title}
+                  badge={badges[screen]}
+                  selected={current === screen}
+                  onPress={() => onOpen(name, screen)}
+                />
+              ))}
             </View>
           ))}
       </ScrollView>

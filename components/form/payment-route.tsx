@@ -81,14 +81,12 @@ interface PaymentRouteFieldsProps<Values extends FieldValues> extends Pick<
   label?: string;
   /** Leaves out the method's chips, where the form has settled the method. */
   fixedMethod?: boolean;
-  /** For one end of a payment whose reference is asked for at the other. */
-  withoutReference?: boolean;
   exceptId?: string;
 }
 
 /** Method, provider and reference. `name` holds `RouteValues`: start with `routeValues()`, and save `routeFrom(…)`. */
 export function PaymentRouteFields<Values extends FieldValues>(props: PaymentRouteFieldsProps<Values>) {
-  const { form, name, label = common.method, fixedMethod, withoutReference, exceptId } = props;
+  const { form, name, label = common.method, fixedMethod, exceptId } = props;
   const part = (key: string) => ({ form, name: `${name}.${key}` as Path<Values> });
   const providers = useProviders();
   const method = useField<Values, Method>(part('method'));
@@ -112,7 +110,7 @@ export function PaymentRouteFields<Values extends FieldValues>(props: PaymentRou
           onChange={(next) => provider.onChange(next ?? '')}
         />
       )}
-      {method.value !== 'cash' && !withoutReference && (
+      {method.value !== 'cash' && (
         <>
           <TextField
             {...part('reference')}

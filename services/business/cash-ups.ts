@@ -5,10 +5,11 @@ import type { Money } from '@/domain/money';
 import type { Sql } from '../database/database';
 import { cashUpBefore, cashUpEntries, type CashUpEntry } from '../database/repositories/cash-ups';
 import { balancesAt, entryGroups, stretchOf } from '../database/repositories/method-ledger';
-import type { ListPage } from '../database/repositories/money-records';
+import type { ListPosition } from '../database/repositories/document-lists';
+import { firstEntryTime } from '../database/repositories/money-records';
+import { listDocuments, type ListedDocument } from './document-lists';
 import { breakdownOf, type Breakdown } from './method-ledger';
-import { readListed, type Listed } from './money-records';
-import type { BranchScope, Shop } from './shop';
+import { branchesIn, type BranchScope, type Shop } from './shop';
 
 const ALL_ENTRIES = stretchOf(ALL_TIME);
 
@@ -49,6 +50,8 @@ export const explainExpected = (
 
 export interface CashUpFinding extends CashUpEntry, Expectation {
   expected: Money;
+  /** Where the entries that it covers begin. */
+  firstAt: Instant;
 }
 
 /** How a cash-up compares with the records as they stand now. Empty if it is cancelled, or without `view_reports`. */
@@ -57,18 +60,24 @@ export function cashUpFindings(shop: Shop, cashUp: { at: Instant; seq: number })
     const findings: CashUpFinding[] = [];
     for (const entry of await cashUpEntries(sql, [cashUp])) {
       const expectation = await expectationAt(sql, entry.branchId, entry.method, entry);
-      findings.push({ ...entry, ...expectation, expected: entry.counted - entry.change });
+      const firstAt = expectation.previous?.at ?? (await firstEntryTime(sql, entry.branchId)) ?? entry.at;
+      findings.push({ ...entry, ...expectation, expected: entry.counted - entry.change, firstAt });
     }
     return findings;
   });
 }
 
-export type ListedCashUp = Listed<'cash_up'> & { entries: CashUpEntry[] };
+export type ListedCashUp = ListedDocument & { entries: CashUpEntry[] };
 
-export function listCashUps(shop: Shop, scope: BranchScope, page: ListPage): Promise<ListedCashUp[]> {
-  return shop.db.read(async (sql) => {
-    const cashUps = await readListed(shop, sql, 'cash_up', { scope }, page);
-    const entries = await cashUpEntries(sql, cashUps);
-    return cashUps.map((cashUp) => ({ ...cashUp, entries: entries.filter(({ seq }) => seq === cashUp.seq) }));
-  });
+export async function listCashUps(
+  shop: Shop,
+  scope: BranchScope,
+  page: { after?: ListPosition; limit?: number },
+): Promise<ListedCashUp[]> {
+  const cashUps = await listDocuments(shop, { paths: ['cash_up'], branchIds: branchesIn(shop, scope) }, page);
+  const entries = await shop.db.read((sql) => cashUpEntries(sql, cashUps));
+  return cashUps.map((cashUp) => ({
+    ...cashUp,
+    entries: entries.filter(({ recordId }) => recordId === cashUp.id),
+  }));
 }

@@ -27,6 +27,8 @@ export interface DocumentFilter extends Partial<DayRange> {
   branchIds: readonly string[];
   /** The uid of whoever made them. */
   by?: string;
+  /** An expense's category. */
+  label?: string;
 }
 
 export const DOCUMENTS_PER_PAGE = 50;

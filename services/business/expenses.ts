@@ -4,18 +4,10 @@ import {
   expensesByCategory,
   recentCategories,
   type CategoryTotal,
-  type ListPage,
 } from '../database/repositories/money-records';
-import { readListed, type Listed } from './money-records';
 import { recordIn, type Entered } from './recording';
 import { branchesIn, spanOfDays, type Shop } from './shop';
 import type { FigureQuery } from './trade-figures';
-
-export const listExpenses = (
-  shop: Shop,
-  query: FigureQuery & { category?: string },
-  page: ListPage,
-): Promise<Listed<'expense'>[]> => shop.db.read((sql) => readListed(shop, sql, 'expense', query, page));
 
 export const spentByCategory = (shop: Shop, query: FigureQuery): Promise<CategoryTotal[]> =>
   shop.db.read((sql) => expensesByCategory(sql, branchesIn(shop, query.scope), spanOfDays(shop, query)));

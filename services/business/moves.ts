@@ -1,13 +1,9 @@
 import type { Instant } from '@/domain/calendar';
 import { METHODS, type Method } from '@/domain/methods';
 import type { Money } from '@/domain/money';
-import { firstEntryTime, type ListPage } from '../database/repositories/money-records';
-import { readListed, type Listed } from './money-records';
+import { firstEntryTime } from '../database/repositories/money-records';
 import { recordAll, type NewOperation } from './recording';
-import type { BranchScope, Shop } from './shop';
-
-export const listMoves = (shop: Shop, scope: BranchScope, page: ListPage): Promise<Listed<'move'>[]> =>
-  shop.db.read((sql) => readListed(shop, sql, 'move', { scope }, page));
+import type { Shop } from './shop';
 
 /** When the branch's first money entry was made. Opening balances belong before it. */
 export const tradingSince = (shop: Shop, branchId: string): Promise<Instant | null> =>

@@ -28,6 +28,8 @@ export const menuWords = {
   Purchases: { title: 'Purchases', detail: 'Stock bought from suppliers' },
   Expenses: { title: 'Expenses', detail: 'Rent, wages and other costs' },
   Money: { title: 'Money', detail: 'Cash, mobile money, card, bank' },
+  Moves: { title: 'Money moves', detail: 'Float, banking and drawings' },
+  CashUp: { title: 'Cash-up', detail: 'Count the money at closing time' },
   Reports: { title: 'Reports', detail: 'Sales, profit, stock, cash flow' },
   Staff: { title: 'Staff', detail: 'Invites, roles and activity' },
   Settings: { title: 'Settings', detail: 'Business, alerts and sign-out' },

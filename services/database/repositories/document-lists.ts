@@ -29,6 +29,7 @@ export interface DocumentQuery {
   branchIds: readonly string[];
   span: TimeSpan;
   by?: string;
+  label?: string;
   after?: ListPosition;
   limit: number;
 }
@@ -40,13 +41,19 @@ const newestOf = (documents: string) => `
   FROM (${documents}) AS found CROSS JOIN operations USING (seq) LEFT JOIN contacts ON contacts.id = contact_id
   ORDER BY found.at DESC, found.seq DESC LIMIT ?1`;
 
+const BRANCHES = '(SELECT value FROM json_each(?5))';
+// A move is listed at both of its ends.
+const MOVED_TO_BRANCHES = `(path = 'move'
+  AND (SELECT payload ->> 'toBranchId' FROM operations WHERE seq = documents.seq) IN ${BRANCHES})`;
+
 export function documentsPage(sql: Sql, query: DocumentQuery): Promise<DocumentRow[]> {
-  const { paths, branchIds, span, by = null, after = { at: span.end, seq: 0 }, limit } = query;
+  const { paths, branchIds, span, by = null, label = null, after = { at: span.end, seq: 0 }, limit } = query;
   // Each kind is read backwards along the key and stops after one page, however many rows the span holds.
   const pages = paths.map(
     (_, index) => `SELECT * FROM (
-      SELECT * FROM documents WHERE path = ?${index + 7} AND at >= ?2 AND (at, seq) < (?3, ?4)
-        AND branch_id IN (SELECT value FROM json_each(?5)) AND (?6 IS NULL OR author = ?6)
+      SELECT * FROM documents WHERE path = ?${index + 8} AND at >= ?2 AND (at, seq) < (?3, ?4)
+        AND (branch_id IN ${BRANCHES} OR ${MOVED_TO_BRANCHES})
+        AND (?6 IS NULL OR author = ?6) AND (?7 IS NULL OR label = ?7)
       ORDER BY at DESC, seq DESC LIMIT ?1)`,
   );
   return sql.all(newestOf(pages.join(' UNION ALL ')), [
@@ -56,6 +63,7 @@ export function documentsPage(sql: Sql, query: DocumentQuery): Promise<DocumentR
     after.seq,
     JSON.stringify(branchIds),
     by,
+    label,
     ...paths,
   ]);
 }

@@ -23,37 +23,6 @@ export async function standingOperations(
   return rows.map(toOperation);
 }
 
-export interface ListPage {
-  limit: number;
-  /** The last record so far. */
-  after?: { at: Instant; seq: number };
-}
-
-export interface ListFilter {
-  branchIds: readonly string[];
-  span: TimeSpan;
-  /** An expense's category. */
-  label?: string;
-}
-
-/** The ids of a page of expenses, moves or cash-ups, newest first. A move is listed at both of its ends. */
-export async function recordIds(
-  sql: Sql,
-  path: RecordPath,
-  { branchIds, span, label }: ListFilter,
-  { limit, after = { at: span.end, seq: 0 } }: ListPage,
-): Promise<string[]> {
-  const branches = JSON.stringify(branchIds);
-  const rows = await sql.all<{ id: string }>(
-    `SELECT id FROM documents CROSS JOIN operations ON operations.seq = documents.seq
-     WHERE documents.path = ? AND documents.at >= ? AND (documents.at, documents.seq) < (?, ?)
-       AND (branch_id IN ${LIST} OR payload ->> 'toBranchId' IN ${LIST}) AND label IS COALESCE(?, label)
-     ORDER BY documents.at DESC, documents.seq DESC LIMIT ?`,
-    [path, span.start, after.at, after.seq, branches, branches, label ?? null, limit],
-  );
-  return rows.map((row) => row.id);
-}
-
 export interface CategoryTotal {
   category: string;
   count: number;

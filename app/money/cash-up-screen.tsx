@@ -1,0 +1,80 @@
+import { useState } from 'react';
+import { Button, Card, Notice, Page, Text } from '@/components/base';
+import { FormPage, TextField, WhenField } from '@/components/form';
+import { CashUpBody } from '@/components/money/cash-up-body';
+import { FreshnessNotice } from '@/components/money/freshness-notice';
+import { MethodCount } from '@/components/money/method-count';
+import { FreshOrAgain } from '@/components/records/fresh-or-again';
+import { useSession } from '@/contexts/session';
+import * as fields from '@/domain/fields';
+import { METHODS } from '@/domain/methods';
+import type { OperationOf } from '@/domain/operations/registry';
+import type { FormStart } from '@/hooks/form-start';
+import { useCashUpForm } from '@/hooks/use-cash-up-form';
+import { useLiveQuery } from '@/hooks/use-live-query';
+import { useNav, useParams } from '@/hooks/use-nav';
+import { expectedAt } from '@/services/business/cash-ups';
+import { cashUpWords as words } from '@/utils/wording/cash-up';
+import { common } from '@/utils/wording/common';
+import { lateWords } from '@/utils/wording/payment-fields';
+
+type CashUp = OperationOf<'cash_up'>;
+
+function CashUpForm({ onSaved, ...start }: FormStart<'cash_up'> & { onSaved: (cashUp: CashUp) => void }) {
+  const { branchId, again } = start;
+  const { can, access, branchName } = useSession();
+  const form = useCashUpForm(start, onSaved);
+  const when = form.watch('when');
+  const { data: expected } = useLiveQuery(
+    ['expected', branchId, when],
+    ['money'],
+    (shop) => expectedAt(shop, branchId, when),
+    {
+      enabled: can('view_reports'),
+    },
+  );
+  return (
+    <FormPage form={form} title={words.title} branch={again ? undefined : 'one'} submitLabel={words.save}>
+      <FreshnessNotice />
+      <Text tone="grey">{words.wholeBranch(branchName(branchId))}</Text>
+      {METHODS.map((method) => (
+        <MethodCount
+          key={method}
+          form={form}
+          branchId={branchId}
+          method={method}
+          when={when}
+          expected={expected?.[method]}
+        />
+      ))}
+      <Card>
+        {access.owner && <WhenField form={form} name="when" label={lateWords.when} />}
+        <TextField form={form} name="note" label={common.note} optional schema={fields.note} />
+      </Card>
+    </FormPage>
+  );
+}
+
+export function CashUpScreen() {
+  const nav = useNav();
+  const { can } = useSession();
+  const againId = useParams<'CashUp'>()?.again;
+  // A blind count leaves the device once it is sent, so its slip is drawn from memory.
+  const [blind, setBlind] = useState<CashUp>();
+  const onSaved = (cashUp: CashUp) =>
+    can('view_reports') ? nav.replace('Record', { id: cashUp.id }) : setBlind(cashUp);
+
+  if (blind) {
+    return (
+      <Page title={words.saved} width="narrow" footer={<Button label={common.done} onPress={nav.back} />}>
+        <Notice kind="done" message={words.handIn} />
+        <CashUpBody cashUp={blind} status="standing" />
+      </Page>
+    );
+  }
+  return (
+    <FreshOrAgain title={words.title} path="cash_up" againId={againId}>
+      {(start) => <CashUpForm {...start} onSaved={onSaved} />}
+    </FreshOrAgain>
+  );
+}

@@ -1,0 +1,84 @@
+import { StyleSheet } from 'react-native';
+import { Badge, Button, EmptyState, Page, PagedList, Row, Text, Touchable } from '@/components/base';
+import { toneOfDifference } from '@/components/money/tones';
+import { StatusBadge } from '@/components/records/record-looks';
+import { useBranch } from '@/contexts/branch';
+import { useFormat } from '@/contexts/format';
+import { useMayOpen } from '@/contexts/may-open';
+import { useSession } from '@/contexts/session';
+import { useLivePages } from '@/hooks/use-live-query';
+import { useNav } from '@/hooks/use-nav';
+import { useOpenRecord } from '@/hooks/use-open-record';
+import { listCashUps, type ListedCashUp } from '@/services/business/cash-ups';
+import { ALL_BRANCHES } from '@/services/business/shop';
+import { colors, space } from '@/theme';
+import { differenceText } from '@/utils/money-text';
+import { dotted } from '@/utils/printout/model';
+import { cashUpWords as words } from '@/utils/wording/cash-up';
+import { common } from '@/utils/wording/common';
+
+function CashUpRow({ cashUp, withBranch }: { cashUp: ListedCashUp; withBranch: boolean }) {
+  const format = useFormat();
+  const openRecord = useOpenRecord();
+  const { branchName, personName } = useSession();
+  const { id, at, by, branchId, status, money, entries } = cashUp;
+  return (
+    <Touchable testID="cash-up-row" onPress={() => openRecord(id)} style={styles.row}>
+      <Row spread>
+        <Text variant="strong">
+          {dotted(format.when(at), personName(by), withBranch && branchName(branchId))}
+        </Text>
+        <StatusBadge status={status} />
+      </Row>
+      {money.map(({ method, counted = 0 }) => {
+        const entry = entries.find((found) => found.method === method);
+        return (
+          <Row key={method} spread wrap>
+            <Text variant="detail" struck={!entry}>
+              {common.methods[method]} {format.amount(counted)}
+            </Text>
+            {entry && <Badge label={differenceText(entry.change)} tone={toneOfDifference(entry.change)} />}
+          </Row>
+        );
+      })}
+    </Touchable>
+  );
+}
+
+export function CashUpsScreen() {
+  const nav = useNav();
+  const mayOpen = useMayOpen();
+  const { scope } = useBranch('report');
+  const cashUps = useLivePages<ListedCashUp>(['cash-ups', scope], ['money'], (shop, page) =>
+    listCashUps(shop, scope, page),
+  );
+  return (
+    <Page
+      title={words.history}
+      branch="report"
+      scroll={false}
+      footer={
+        mayOpen('CashUp') && <Button icon="add" label={words.add} onPress={() => nav.navigate('CashUp')} />
+      }
+    >
+      <PagedList
+        query={cashUps}
+        keyOf={({ id }) => id}
+        renderRow={(cashUp) => <CashUpRow cashUp={cashUp} withBranch={scope === ALL_BRANCHES} />}
+        empty={
+          <EmptyState icon="calculator-outline" tone="violet" title={words.none} message={words.noneHelp} />
+        }
+      />
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    gap: space.xs,
+    paddingVertical: space.md,
+    paddingHorizontal: space.lg,
+    backgroundColor: colors.card,
+    outlineOffset: -2,
+  },
+});

@@ -1,0 +1,67 @@
+import { Card, Chips } from '@/components/base';
+import { AmountField, FormPage, LateWhenField, PaymentRouteFields, TextField } from '@/components/form';
+import { FreshOrAgain } from '@/components/records/fresh-or-again';
+import { toast } from '@/contexts/overlays';
+import * as fields from '@/domain/fields';
+import { searchKey } from '@/domain/search';
+import type { FormStart } from '@/hooks/form-start';
+import { useExpenseForm } from '@/hooks/use-expense-form';
+import { useLiveQuery } from '@/hooks/use-live-query';
+import { useNav, useParams } from '@/hooks/use-nav';
+import { expenseCategories } from '@/services/business/expenses';
+import { common } from '@/utils/wording/common';
+import { expenseWords as words } from '@/utils/wording/money';
+
+const CATEGORIES_OFFERED = 6;
+
+function ExpenseForm(start: FormStart<'expense'>) {
+  const nav = useNav();
+  const form = useExpenseForm(start, () => {
+    toast(words.saved);
+    nav.back();
+  });
+  const { data: used = [] } = useLiveQuery(['expense-categories'], ['documents'], expenseCategories);
+  const category = form.watch('category');
+  const offered = categoriesFor(category, [...used, ...words.suggestions]).slice(0, CATEGORIES_OFFERED);
+  return (
+    <FormPage form={form} title={words.add} branch={start.again ? undefined : 'one'} submitLabel={words.save}>
+      <Card>
+        <AmountField form={form} name="amount" label={common.amount} positive />
+        <TextField form={form} name="category" label={words.category} schema={fields.name} />
+        {offered.length > 0 && (
+          <Chips
+            label={words.usualCategories}
+            options={offered.map((name) => ({ value: name, label: name }))}
+            value={category}
+            onChange={(name) => form.setValue('category', name, { shouldDirty: true, shouldValidate: true })}
+          />
+        )}
+      </Card>
+      <Card>
+        <PaymentRouteFields form={form} name="route" label={words.paidBy} />
+        <LateWhenField
+          form={form}
+          name="when"
+          branchIds={[start.branchId]}
+          methods={[form.watch('route.method')]}
+        />
+        <TextField form={form} name="note" label={common.note} optional schema={fields.note} />
+      </Card>
+    </FormPage>
+  );
+}
+
+/** Narrows the names to what is being typed. Once one is chosen, all stay on offer. */
+function categoriesFor(typed: string, names: readonly string[]): string[] {
+  const keys = names.map(searchKey);
+  const distinct = names.filter((name, index) => keys.indexOf(searchKey(name)) === index);
+  return distinct.includes(typed)
+    ? distinct
+    : distinct.filter((name) => searchKey(name).includes(searchKey(typed)));
+}
+
+export const ExpenseFormScreen = () => (
+  <FreshOrAgain title={words.add} path="expense" againId={useParams<'ExpenseForm'>()?.again}>
+    {(start) => <ExpenseForm {...start} />}
+  </FreshOrAgain>
+);

@@ -1,0 +1,117 @@
+import { ScrollView } from 'react-native';
+import {
+  EmptyState,
+  IconButton,
+  Loaded,
+  optionsOf,
+  Page,
+  PagedList,
+  RangePicker,
+  Row,
+  SearchBox,
+  Segments,
+  Stack,
+} from '@/components/base';
+import { LedgerFilters } from '@/components/money/ledger-filters';
+import { LedgerRow } from '@/components/money/ledger-row';
+import { LedgerTotals } from '@/components/money/ledger-totals';
+import { useFormat } from '@/contexts/format';
+import { addDays } from '@/domain/calendar';
+import { useMethodLedger } from '@/hooks/use-method-ledger';
+import { useScreenWidth } from '@/hooks/use-screen-width';
+import { ALL_BRANCHES } from '@/services/business/shop';
+import { space } from '@/theme';
+import { dotted } from '@/utils/printout/model';
+import { common } from '@/utils/wording/common';
+import { ledgerWords as words } from '@/utils/wording/money';
+
+const SIDE_WIDTH = 380;
+
+export function LedgerScreen() {
+  const { today } = useFormat();
+  const beside = useScreenWidth() === 'desktop';
+  const { query, fixedBranch, ask, summary, lines, exportCsv } = useMethodLedger();
+  const lastYear = { from: addDays(today, -365), to: today };
+
+  const figures = (
+    <>
+      <Segments
+        label={common.method}
+        options={optionsOf(words.methods)}
+        value={query.method}
+        onChange={(method) => ask({ method, provider: undefined })}
+      />
+      <RangePicker range={query} onChange={({ from, to }) => ask({ from, to })} />
+      <LedgerFilters
+        entries={summary.data?.all}
+        withProviders={query.method !== 'cash'}
+        value={query}
+        onChange={({ member, provider }) => ask({ member, provider })}
+      />
+      <Loaded query={summary}>{(data) => <LedgerTotals summary={data} />}</Loaded>
+    </>
+  );
+  const list = (
+    <PagedList
+      query={lines}
+      header={!beside && figures}
+      keyOf={({ recordId, n }) => `${recordId} ${n}`}
+      renderRow={(line) => <LedgerRow line={line} withBranch={query.scope === ALL_BRANCHES} />}
+      empty={
+        summary.data?.filtered ? (
+          <EmptyState
+            icon="search"
+            title={words.noMatch}
+            message={words.noMatchHelp}
+            action={
+              query.from > lastYear.from
+                ? { label: words.searchYear, onPress: () => ask(lastYear) }
+                : undefined
+            }
+          />
+        ) : (
+          <EmptyState icon="book-outline" title={words.none} message={words.noneHelp} />
+        )
+      }
+    />
+  );
+
+  return (
+    <Page
+      title={dotted(words.title, fixedBranch)}
+      branch={fixedBranch ? undefined : 'report'}
+      width={beside ? 'wide' : 'regular'}
+      scroll={false}
+      actions={
+        <IconButton
+          icon="download-outline"
+          label={words.export}
+          disabled={exportCsv.busy}
+          onPress={exportCsv.run}
+        />
+      }
+      toolbar={
+        <SearchBox
+          label={words.search}
+          value={query.search ?? ''}
+          onChangeText={(search) => ask({ search })}
+        />
+      }
+    >
+      {beside ? (
+        <Row grow gap="md" style={{ alignItems: 'stretch' }}>
+          <ScrollView
+            tabIndex={0}
+            style={{ flexGrow: 0, width: SIDE_WIDTH }}
+            contentContainerStyle={{ gap: space.md }}
+          >
+            {figures}
+          </ScrollView>
+          <Stack grow>{list}</Stack>
+        </Row>
+      ) : (
+        list
+      )}
+    </Page>
+  );
+}

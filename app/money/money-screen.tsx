@@ -1,0 +1,105 @@
+import { useState } from 'react';
+import { Button, Card, DayStepper, Grid, Loaded, MenuRow, Page, Row, Text } from '@/components/base';
+import { MethodCard, OnCreditCard } from '@/components/money/method-cards';
+import { useBranch } from '@/contexts/branch';
+import { useFormat } from '@/contexts/format';
+import { useMayOpen } from '@/contexts/may-open';
+import type { Day } from '@/domain/calendar';
+import { METHODS } from '@/domain/methods';
+import { sum } from '@/domain/money';
+import { useLiveQuery } from '@/hooks/use-live-query';
+import { useNav } from '@/hooks/use-nav';
+import { moneyOnDay } from '@/services/business/money-day';
+import { cashUpWords } from '@/utils/wording/cash-up';
+import { moneyWords as words, moveWords } from '@/utils/wording/money';
+
+const LINKS = [
+  { screen: 'CashUps', icon: 'calculator', tone: 'violet' },
+  { screen: 'Moves', icon: 'swap-horizontal', tone: 'blue' },
+  { screen: 'Providers', icon: 'phone-portrait', tone: 'green' },
+] as const;
+
+export function MoneyScreen() {
+  const nav = useNav();
+  const mayOpen = useMayOpen();
+  const format = useFormat();
+  const { scope } = useBranch('report');
+  // Left on today, the screen follows the clock past midnight.
+  const [earlierDay, setEarlierDay] = useState<Day>();
+  const day = earlierDay ?? format.today;
+  const figures = useLiveQuery(['money-day', scope, day], ['money', 'documents'], (shop) =>
+    moneyOnDay(shop, scope, day),
+  );
+
+  return (
+    <Page
+      title={words.title}
+      branch="report"
+      width="wide"
+      toolbar={
+        <DayStepper day={day} onChange={(next) => setEarlierDay(next < format.today ? next : undefined)} />
+      }
+      footer={
+        (mayOpen('MoveForm') || mayOpen('CashUp')) && (
+          <Row>
+            {mayOpen('MoveForm') && (
+              <Button
+                grow
+                variant="secondary"
+                label={moveWords.add}
+                onPress={() => nav.navigate('MoveForm')}
+              />
+            )}
+            {mayOpen('CashUp') && (
+              <Button
+                grow
+                icon="calculator-outline"
+                label={cashUpWords.title}
+                onPress={() => nav.navigate('CashUp')}
+              />
+            )}
+          </Row>
+        )
+      }
+    >
+      <Loaded query={figures}>
+        {({ methods, credit, opened }) => (
+          <>
+            {!opened && mayOpen('OpeningBalances') && (
+              <Card title={words.start}>
+                <Text tone="grey">{words.startHelp}</Text>
+                <Button
+                  variant="secondary"
+                  label={words.startAction}
+                  onPress={() => nav.navigate('OpeningBalances')}
+                />
+              </Card>
+            )}
+            <Card>
+              <Row wrap spread accessible testID="money-total">
+                <Text tone="grey">{earlierDay ? words.balanceThen : words.balanceNow}</Text>
+                <Text variant="title">{format.money(sum(METHODS, (method) => methods[method].closing))}</Text>
+              </Row>
+            </Card>
+            <Grid phone={1} wide={2}>
+              {METHODS.map((method) => (
+                <MethodCard
+                  key={method}
+                  method={method}
+                  day={methods[method]}
+                  onPress={() => nav.navigate('MoneyLedger', { method, from: day, to: day })}
+                />
+              ))}
+              <OnCreditCard credit={credit} onPress={() => nav.navigate('Contacts')} />
+            </Grid>
+          </>
+        )}
+      </Loaded>
+      <Grid phone={1} wide={3}>
+        {LINKS.filter(({ screen }) => mayOpen(screen)).map(({ screen, ...look }) => (
+          <MenuRow key={screen} {...look} {...words.links[screen]} onPress={() => nav.navigate(screen)} />
+        ))}
+      </Grid>
+    </Page>
+  );
+}

@@ -1,0 +1,62 @@
+import { Button, EmptyState, ListRow, Page, PagedList } from '@/components/base';
+import { recordLooks, StatusBadge } from '@/components/records/record-looks';
+import { useBranch } from '@/contexts/branch';
+import { useFormat } from '@/contexts/format';
+import { useMayOpen } from '@/contexts/may-open';
+import { useSession } from '@/contexts/session';
+import { useLivePages } from '@/hooks/use-live-query';
+import { useNav } from '@/hooks/use-nav';
+import { useOpenRecord } from '@/hooks/use-open-record';
+import { listDocuments, type ListedDocument } from '@/services/business/document-lists';
+import { ALL_BRANCHES, branchesIn } from '@/services/business/shop';
+import { moveTitle } from '@/utils/money-text';
+import { dotted } from '@/utils/printout/model';
+import { moveWords as words } from '@/utils/wording/money';
+
+export function MovesScreen() {
+  const nav = useNav();
+  const format = useFormat();
+  const mayOpen = useMayOpen();
+  const openRecord = useOpenRecord();
+  const { branchName, personName } = useSession();
+  const { scope } = useBranch('view');
+  const moves = useLivePages<ListedDocument>(['moves', scope], ['documents'], (shop, page) =>
+    listDocuments(shop, { paths: ['move'], branchIds: branchesIn(shop, scope) }, page),
+  );
+  return (
+    <Page
+      title={words.title}
+      branch="view"
+      scroll={false}
+      footer={
+        mayOpen('MoveForm') && (
+          <Button icon="add" label={words.add} onPress={() => nav.navigate('MoveForm')} />
+        )
+      }
+    >
+      <PagedList
+        query={moves}
+        keyOf={({ id }) => id}
+        empty={<EmptyState icon="swap-horizontal-outline" title={words.none} message={words.noneHelp} />}
+        renderRow={({ id, at, by, branchId, total, status, operation }) =>
+          operation.path === 'move' && (
+            <ListRow
+              {...recordLooks.move}
+              title={moveTitle(operation.payload, branchName)}
+              detail={dotted(
+                format.when(at),
+                personName(by),
+                scope === ALL_BRANCHES && branchName(branchId),
+                operation.payload.note,
+              )}
+              value={format.amount(total)}
+              struck={status === 'cancelled'}
+              badge={<StatusBadge status={status} />}
+              onPress={() => openRecord(id)}
+            />
+          )
+        }
+      />
+    </Page>
+  );
+}

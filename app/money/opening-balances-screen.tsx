@@ -1,0 +1,49 @@
+import { Card, InBranch, Text } from '@/components/base';
+import { AmountField, FormPage } from '@/components/form';
+import { useFormat } from '@/contexts/format';
+import { toast } from '@/contexts/overlays';
+import { useShop } from '@/contexts/shop';
+import { METHODS, perMethod } from '@/domain/methods';
+import { useLiveQuery } from '@/hooks/use-live-query';
+import { useNav } from '@/hooks/use-nav';
+import { useRecordForm } from '@/hooks/use-record-form';
+import { useTypedValues } from '@/hooks/use-typed-values';
+import { recordOpeningBalances, tradingSince } from '@/services/business/moves';
+import { common } from '@/utils/wording/common';
+import { openingWords as words } from '@/utils/wording/money';
+
+function OpeningBalances({ branchId }: { branchId: string }) {
+  const shop = useShop();
+  const nav = useNav();
+  const format = useFormat();
+  const typed = useTypedValues();
+  const { data: since } = useLiveQuery(['trading-since', branchId], ['money'], () =>
+    tradingSince(shop, branchId),
+  );
+  const form = useRecordForm({
+    defaults: perMethod(() => ''),
+    async save(values) {
+      const held = perMethod((method) => typed.optionalAmount(values[method]));
+      if (!METHODS.some((method) => held[method])) throw new Error(words.atLeastOne);
+      await recordOpeningBalances(shop, { branchId, held, note: words.note });
+    },
+    onSaved() {
+      toast(words.saved);
+      nav.back();
+    },
+  });
+  return (
+    <FormPage form={form} title={words.title} branch="one">
+      <Card>
+        <Text tone="grey">{since ? words.helpSince(format.dateTime(since)) : words.help}</Text>
+        {METHODS.map((method) => (
+          <AmountField key={method} form={form} name={method} label={common.methods[method]} optional />
+        ))}
+      </Card>
+    </FormPage>
+  );
+}
+
+export const OpeningBalancesScreen = () => (
+  <InBranch title={words.title}>{({ id }) => <OpeningBalances branchId={id} />}</InBranch>
+);

@@ -1,0 +1,74 @@
+import { Button, Card, Divided, IconButton, Page, Row, Text } from '@/components/base';
+import { TextField } from '@/components/form';
+import { toast } from '@/contexts/overlays';
+import { useShop } from '@/contexts/shop';
+import * as fields from '@/domain/fields';
+import type { ProviderMethod } from '@/domain/methods';
+import { searchKey } from '@/domain/search';
+import { useAction } from '@/hooks/use-action';
+import { useProviders } from '@/hooks/use-providers';
+import { useRecordForm } from '@/hooks/use-record-form';
+import { record } from '@/services/business/recording';
+import { common } from '@/utils/wording/common';
+import { providerWords as words } from '@/utils/wording/money';
+
+function ProviderList({ method }: { method: ProviderMethod }) {
+  const shop = useShop();
+  const names = useProviders().listed(method);
+  const saveList = (list: string[]) => record(shop, 'settings', { set: { [`${method}Providers`]: list } });
+  const form = useRecordForm({
+    defaults: { name: '' },
+    save: ({ name }) => saveList([...names, name]),
+    fieldFor: () => 'name',
+    onSaved: (): void => form.reset({ name: '' }),
+  });
+  const remove = useAction(async (name: string) => {
+    await saveList(names.filter((other) => other !== name));
+    toast(words.removed(name));
+  });
+  const title = common.methods[method];
+  return (
+    <Card title={title}>
+      {names.length === 0 && <Text tone="grey">{words.none}</Text>}
+      <Divided>
+        {names.map((name) => (
+          <Row key={name} spread>
+            <Text>{name}</Text>
+            <IconButton
+              icon="trash-outline"
+              tone="red"
+              label={words.remove(name)}
+              onPress={() => remove.run(name)}
+            />
+          </Row>
+        ))}
+      </Divided>
+      <TextField
+        form={form}
+        name="name"
+        label={words.newProvider}
+        spokenLabel={words.name(title)}
+        schema={fields.name}
+        check={(typed) => names.some((name) => searchKey(name) === searchKey(typed)) && words.listed}
+        trailing={
+          <Button
+            compact
+            variant="quiet"
+            label={words.add}
+            spokenLabel={words.addTo(title)}
+            onPress={form.submit}
+          />
+        }
+      />
+    </Card>
+  );
+}
+
+export const ProvidersScreen = () => (
+  <Page title={words.title} width="narrow">
+    <Text tone="grey">{words.help}</Text>
+    <ProviderList method="mobile" />
+    <ProviderList method="card" />
+    <ProviderList method="bank" />
+  </Page>
+);

@@ -1,0 +1,129 @@
+import { StyleSheet, View } from 'react-native';
+import { Button, Input, Row, Stack, Text } from '@/components/base';
+import { AmountField, useField } from '@/components/form';
+import { useFormat } from '@/contexts/format';
+import { denominationsOf } from '@/domain/cash';
+import { amountCounted, isBlankCount, parsePieces } from '@/domain/cash-count';
+import type { Method } from '@/domain/methods';
+import type { Money } from '@/domain/money';
+import { attempt } from '@/domain/refusal';
+import { plainAmount } from '@/domain/typed-numbers';
+import type { CashUpValues, CountRow } from '@/hooks/use-cash-up-form';
+import type { RecordForm } from '@/hooks/use-record-form';
+import { space } from '@/theme';
+import { cashUpWords as words } from '@/utils/wording/cash-up';
+
+type Form = RecordForm<CashUpValues>;
+type RowName = `${Method}.rows.${number}`;
+
+interface PiecesFieldProps {
+  form: Form;
+  name: `${RowName}.pieces.${number}.count`;
+  value: Money;
+  place: string;
+}
+
+function PiecesField({ form, name, value: worth, place }: PiecesFieldProps) {
+  const format = useFormat();
+  const {
+    value = '',
+    onChange,
+    onBlur,
+    focusTarget,
+    error,
+  } = useField({ form, name }, (typed: string = '') => parsePieces(typed));
+  const pieces = attempt(() => parsePieces(value));
+  const message = error ?? (pieces.ok ? undefined : pieces.refusal.message);
+  return (
+    <Stack gap="xs">
+      <Row>
+        <Text variant="strong" align="right" style={styles.worth}>
+          {format.amount(worth)} ×
+        </Text>
+        <View style={styles.pieces}>
+          <Input
+            ref={focusTarget}
+            label={words.piecesOf(format.amount(worth), place)}
+            inputMode="numeric"
+            autoComplete="off"
+            selectTextOnFocus
+            value={value}
+            invalid={message !== undefined}
+            onChangeText={onChange}
+            onBlur={onBlur}
+          />
+        </View>
+        <Text tone="grey" align="right" style={styles.product}>
+          {pieces.ok && pieces.value > 0 ? format.amount(worth * pieces.value) : ''}
+        </Text>
+      </Row>
+      {message && (
+        <Text role="alert" variant="label" tone="red">
+          {message}
+        </Text>
+      )}
+    </Stack>
+  );
+}
+
+interface CountRowFieldsProps {
+  form: Form;
+  name: RowName;
+  row: CountRow;
+  isCash: boolean;
+}
+
+/** One drawer or provider: one sum, or for cash the number of each note and coin. */
+export function CountRowFields({ form, name, row, isCash }: CountRowFieldsProps) {
+  const { currency } = useFormat();
+  const { label, pieces } = row;
+  const counted = attempt(() => amountCounted(row, currency));
+  const change = (next: Partial<CountRow>) => form.setValue(name, { ...row, ...next }, { shouldDirty: true });
+  // The typed sum gives way to the notes, or it would be counted twice.
+  const byNotes = () =>
+    change({ amount: '', pieces: denominationsOf(currency).map((value) => ({ value, count: '' })) });
+  const asOneSum = () =>
+    counted.ok && change({ amount: isBlankCount(row) ? '' : plainAmount(counted.value), pieces: [] });
+  const hasPieces = Boolean(pieces?.length);
+  return (
+    <Stack gap="sm">
+      {hasPieces && <Text variant="label">{label}</Text>}
+      {pieces?.map(({ value }, index) => (
+        <PiecesField
+          key={value}
+          form={form}
+          name={`${name}.pieces.${index}.count`}
+          value={value}
+          place={label}
+        />
+      ))}
+      <AmountField
+        form={form}
+        name={`${name}.amount`}
+        label={hasPieces ? words.loose : label}
+        spokenLabel={hasPieces ? words.looseIn(label) : undefined}
+        optional
+        // Enter must not save a count that is half done.
+        onSubmitEditing={undefined}
+      />
+      {isCash && (
+        <Button
+          compact
+          variant="quiet"
+          icon={hasPieces ? 'create-outline' : 'cash-outline'}
+          label={hasPieces ? words.asOneSum : words.byNotes}
+          disabled={hasPieces && !counted.ok}
+          onPress={hasPieces ? asOneSum : byNotes}
+          style={styles.switch}
+        />
+      )}
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({
+  worth: { minWidth: 84 },
+  pieces: { width: 88 },
+  product: { flex: 1 },
+  switch: { alignSelf: 'flex-start', marginLeft: -space.md },
+});

@@ -1,0 +1,86 @@
+import { Chip, Row, type IconName } from '@/components/base';
+import { useFormat } from '@/contexts/format';
+import { choose } from '@/contexts/overlays';
+import { useSession } from '@/contexts/session';
+import type { Subtotal } from '@/domain/money-flow';
+import type { Breakdown, LedgerQuery } from '@/services/business/method-ledger';
+import { ledgerWords as words } from '@/utils/wording/money';
+
+interface FilterChipProps<Key> {
+  title: string;
+  icon: IconName;
+  /** What it says while it filters nothing. */
+  anyLabel: string;
+  subtotals: readonly Subtotal<Key>[];
+  nameOf: (key: Key) => string;
+  value: Key | undefined;
+  onChange: (value: Key | undefined) => void;
+}
+
+function FilterChip<Key>({
+  title,
+  icon,
+  anyLabel,
+  subtotals,
+  nameOf,
+  value,
+  onChange,
+}: FilterChipProps<Key>) {
+  const format = useFormat();
+  async function ask() {
+    // An option's value is its position, since a provider may be called anything. "Any" is at -1.
+    const options = subtotals.map((subtotal, index) => ({
+      value: `${index}`,
+      label: nameOf(subtotal.key),
+      detail: words.inAndOut(format.amount(subtotal.in), format.amount(subtotal.out)),
+    }));
+    const picked = await choose({
+      title,
+      options: [{ value: '-1', label: anyLabel }, ...options],
+      selected: `${subtotals.findIndex(({ key }) => key === value)}`,
+    });
+    if (picked !== undefined) onChange(subtotals[Number(picked)]?.key);
+  }
+  const isOn = value !== undefined;
+  return (
+    <Chip role="button" icon={icon} selected={isOn} label={isOn ? nameOf(value) : anyLabel} onPress={ask} />
+  );
+}
+
+export type WhoAndHow = Pick<LedgerQuery, 'member' | 'provider'>;
+
+interface LedgerFiltersProps {
+  /** The entries of the days on show. */
+  entries: Breakdown | undefined;
+  withProviders: boolean;
+  value: WhoAndHow;
+  onChange: (value: WhoAndHow) => void;
+}
+
+export function LedgerFilters({ entries, withProviders, value, onChange }: LedgerFiltersProps) {
+  const { personName } = useSession();
+  return (
+    <Row wrap>
+      <FilterChip
+        title={words.member}
+        icon="person-outline"
+        anyLabel={words.everyone}
+        subtotals={entries?.byMember ?? []}
+        nameOf={personName}
+        value={value.member}
+        onChange={(member) => onChange({ ...value, member })}
+      />
+      {withProviders && (
+        <FilterChip
+          title={words.provider}
+          icon="funnel-outline"
+          anyLabel={words.allProviders}
+          subtotals={entries?.byProvider ?? []}
+          nameOf={(name) => name ?? words.noProvider}
+          value={value.provider}
+          onChange={(provider) => onChange({ ...value, provider })}
+        />
+      )}
+    </Row>
+  );
+}

@@ -1,0 +1,71 @@
+import { StyleSheet, View } from 'react-native';
+import { Badge, IconDisc, Row, Text, Touchable } from '@/components/base';
+import { recordLooks, StatusBadge } from '@/components/records/record-looks';
+import { useFormat } from '@/contexts/format';
+import { useSession } from '@/contexts/session';
+import { useOpenRecord } from '@/hooks/use-open-record';
+import { useScreenWidth } from '@/hooks/use-screen-width';
+import type { LedgerLine } from '@/services/business/method-ledger';
+import { colors, space } from '@/theme';
+import { differenceText, entryTitle } from '@/utils/money-text';
+import { dotted } from '@/utils/printout/model';
+import { ledgerWords as words } from '@/utils/wording/money';
+import { toneOfChange } from './tones';
+
+/** Unlike a `ListRow` it cuts nothing off, since a reference is compared letter by letter. */
+export function LedgerRow({ line, withBranch }: { line: LedgerLine; withBranch: boolean }) {
+  const format = useFormat();
+  const { personName, branchName } = useSession();
+  const openRecord = useOpenRecord();
+  const phone = useScreenWidth() === 'phone';
+  const { source, change, struck, status, corrected } = line;
+  const { icon, tone } = recordLooks[source];
+  const isCashUp = source === 'cash_up';
+  const details = dotted(
+    line.contactName,
+    line.provider,
+    line.reference,
+    line.move?.note,
+    line.counted !== null && differenceText(change),
+  );
+  return (
+    <Touchable testID="ledger-row" onPress={() => openRecord(line.recordId, source)} style={styles.row}>
+      {!phone && <IconDisc name={icon} tone={tone} />}
+      <View style={styles.words}>
+        <Text variant="strong" struck={struck !== null}>
+          {entryTitle(line, branchName)}
+        </Text>
+        {details !== '' && <Text variant="detail">{details}</Text>}
+        <Text variant="detail">
+          {dotted(format.when(line.at), personName(line.member), withBranch && branchName(line.branchId))}
+        </Text>
+        {(corrected || status !== 'standing') && (
+          <Row gap="xs" wrap>
+            <StatusBadge status={status} />
+            {corrected && <Badge tone="blue" label={words.corrected} />}
+          </Row>
+        )}
+      </View>
+      <View style={styles.figures}>
+        <Text variant="strong" tone={toneOfChange(change) ?? 'grey'} struck={struck !== null}>
+          {format.signedAmount(isCashUp ? change : (struck ?? change))}
+        </Text>
+        <Text variant="detail">{words.runningBalance(format.amount(line.balance))}</Text>
+      </View>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    gap: space.md,
+    paddingVertical: space.md,
+    paddingHorizontal: space.lg,
+    backgroundColor: colors.card,
+    outlineOffset: -2,
+  },
+  words: { flex: 1, minWidth: 0 },
+  figures: { alignItems: 'flex-end' },
+});

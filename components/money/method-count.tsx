@@ -1,0 +1,89 @@
+import { useState } from 'react';
+import { useWatch } from 'react-hook-form';
+import { Button, Card, Divider, Loaded, Stack } from '@/components/base';
+import { SwitchField } from '@/components/form';
+import { useFormat } from '@/contexts/format';
+import type { Instant } from '@/domain/calendar';
+import { amountCounted, isBlankCount } from '@/domain/cash-count';
+import type { Method } from '@/domain/methods';
+import { sum, type Money } from '@/domain/money';
+import { attempt } from '@/domain/refusal';
+import type { CashUpValues } from '@/hooks/use-cash-up-form';
+import { useLiveQuery } from '@/hooks/use-live-query';
+import type { RecordForm } from '@/hooks/use-record-form';
+import { explainExpected } from '@/services/business/cash-ups';
+import { cashUpWords as words } from '@/utils/wording/cash-up';
+import { common } from '@/utils/wording/common';
+import { CountRowFields } from './count-row';
+import { Comparison, ExpectationLists } from './expectation';
+
+interface Counting {
+  branchId: string;
+  method: Method;
+  when: Instant | null;
+}
+
+function Explanation(counting: Counting) {
+  const [shown, setShown] = useState(false);
+  const query = useLiveQuery(
+    ['expectation', counting],
+    ['money'],
+    (shop) => explainExpected(shop, counting),
+    { enabled: shown },
+  );
+  return (
+    <>
+      {shown && (
+        <Loaded query={query}>{(expectation) => <ExpectationLists expectation={expectation} />}</Loaded>
+      )}
+      <Button
+        compact
+        variant="quiet"
+        icon={shown ? 'chevron-up' : 'chevron-down'}
+        label={shown ? words.hideExplanation : words.explain}
+        onPress={() => setShown(!shown)}
+      />
+    </>
+  );
+}
+
+interface MethodCountProps extends Counting {
+  form: RecordForm<CashUpValues>;
+  /** Left out for a member who counts blind. */
+  expected?: Money;
+}
+
+/** One method of a cash-up: its rows, their sum, and how that compares. */
+export function MethodCount({ form, expected, ...counting }: MethodCountProps) {
+  const { method } = counting;
+  const { currency } = useFormat();
+  const { counting: isOn, rows } = useWatch({ control: form.control, name: method });
+  const total = attempt(() => sum(rows, (row) => amountCounted(row, currency)));
+  const counted = total.ok && !rows.every(isBlankCount) ? total.value : undefined;
+  const addRow = () =>
+    form.setValue(`${method}.rows`, [...rows, { label: words.place(method, rows.length + 1), amount: '' }]);
+  return (
+    <Card>
+      <Stack testID={`count-${method}`}>
+        <SwitchField form={form} name={`${method}.counting`} label={words.count(common.methods[method])} />
+        {isOn && (
+          <>
+            {rows.map((row, index) => (
+              <CountRowFields
+                key={index}
+                form={form}
+                name={`${method}.rows.${index}`}
+                row={row}
+                isCash={method === 'cash'}
+              />
+            ))}
+            <Button compact variant="secondary" icon="add" label={words.addPlace(method)} onPress={addRow} />
+            {(expected ?? counted) !== undefined && <Divider />}
+            <Comparison expected={expected} counted={counted} />
+            {expected !== undefined && <Explanation {...counting} />}
+          </>
+        )}
+      </Stack>
+    </Card>
+  );
+}

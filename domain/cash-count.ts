@@ -1,0 +1,38 @@
+import { sum, type Money } from './money';
+import { Refusal } from './refusal';
+import { parseAmount } from './typed-numbers';
+
+/** One drawer or provider of a cash-up, as typed. */
+export interface TypedCount {
+  /** With `pieces`, only what is there beside them. */
+  amount: string;
+  /** How many there are of each note and coin, where it is counted that way. */
+  pieces?: { value: Money; count: string }[];
+}
+
+export function parsePieces(typed: string): number {
+  const digits = typed.trim();
+  if (!/^(\d{0,6}|\d{1,3},\d{3})$/.test(digits)) {
+    throw new Refusal('invalid_quantity', 'Type how many there are: a whole number below 1,000,000.');
+  }
+  return Number(digits.replace(',', ''));
+}
+
+export const isBlankCount = ({ amount, pieces = [] }: TypedCount): boolean =>
+  [amount, ...pieces.map(({ count }) => count)].every((typed) => typed.trim() === '');
+
+/** Throws a Refusal while something in it cannot be read. */
+export const amountCounted = ({ amount, pieces = [] }: TypedCount, currency: string): Money =>
+  (amount.trim() === '' ? 0 : parseAmount(amount, currency)) +
+  sum(pieces, ({ value, count }) => value * parsePieces(count));
+
+/** Two methods that are short and over by the same amount, which is what a payment under the wrong method leaves. */
+export function offsettingPair<Found extends { change: Money }>(
+  found: readonly Found[],
+): { short: Found; over: Found } | undefined {
+  for (const short of found) {
+    const over = found.find(({ change }) => change > 0 && change === -short.change);
+    if (over) return { short, over };
+  }
+  return undefined;
+}

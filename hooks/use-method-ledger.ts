@@ -1,0 +1,55 @@
+import { useState } from 'react';
+import { useBranch } from '@/contexts/branch';
+import { useFormat } from '@/contexts/format';
+import { useSession } from '@/contexts/session';
+import { useShop } from '@/contexts/shop';
+import { isDay, type DayRange } from '@/domain/calendar';
+import { METHODS } from '@/domain/methods';
+import { ledgerCsv } from '@/services/business/ledger-export';
+import {
+  ledgerLines,
+  ledgerSummary,
+  type LedgerLine,
+  type LedgerQuery,
+} from '@/services/business/method-ledger';
+import { shareTextFile } from '@/services/device/share';
+import { CSV_MIME_TYPE } from '@/utils/csv';
+import { common } from '@/utils/wording/common';
+import { ledgerWords } from '@/utils/wording/money';
+import { useAction } from './use-action';
+import { useLivePages, useLiveQuery } from './use-live-query';
+import { useParams } from './use-nav';
+
+/** One method's ledger: what is asked for, what is found, and its export. */
+export function useMethodLedger() {
+  const shop = useShop();
+  const session = useSession();
+  const { today } = useFormat();
+  const params = useParams<'MoneyLedger'>();
+  const chosen = useBranch('report');
+  const [asked, setAsked] = useState<Omit<LedgerQuery, 'scope'>>(() => {
+    // These may come from a typed address.
+    const { from = today, to = today, search = '' } = params;
+    const range: DayRange =
+      isDay(from) && isDay(to) && from <= to ? { from, to } : { from: today, to: today };
+    return { ...range, search, method: METHODS.find((method) => method === params.method) ?? 'cash' };
+  });
+  const query = { ...asked, scope: params.branch ?? chosen.scope };
+  const branchLabel = params.branch ? session.branchName(params.branch) : chosen.label;
+  const topics = ['money', 'documents'] as const;
+  return {
+    query,
+    /** Set where the ledger was opened for one branch, whatever the header says. */
+    fixedBranch: params.branch && branchLabel,
+    ask: (change: Partial<typeof asked>) => setAsked((before) => ({ ...before, ...change })),
+    summary: useLiveQuery(['ledger-summary', query], topics, () => ledgerSummary(shop, query)),
+    lines: useLivePages<LedgerLine>(['ledger', query], topics, (_, page) => ledgerLines(shop, query, page)),
+    exportCsv: useAction(async () =>
+      shareTextFile({
+        name: ledgerWords.file(common.methods[query.method], branchLabel, query.from, query.to),
+        text: await ledgerCsv(shop, query, session),
+        mimeType: CSV_MIME_TYPE,
+      }),
+    ),
+  };
+}

@@ -1,0 +1,43 @@
+import type { MoneyEntry } from '@/domain/ledger';
+import type { Method } from '@/domain/methods';
+import type { Money } from '@/domain/money';
+import type { MoveEnds } from '@/domain/move-kinds';
+import { formatAmount } from './format';
+import { cashUpWords } from './wording/cash-up';
+import { common } from './wording/common';
+import { ledgerWords, moveWords } from './wording/money';
+import { kindWords } from './wording/record-kinds';
+
+type BranchName = (id: string) => string;
+
+/** `Cash to Bank`, `Cash (Main) to Cash (Town)`, `Put into Cash` */
+export function moveTitle(
+  { from, to, branchId, toBranchId = branchId }: MoveEnds,
+  branchName: BranchName,
+): string {
+  const place = (method: Method, id: string) =>
+    toBranchId === branchId
+      ? common.methods[method]
+      : moveWords.atBranch(common.methods[method], branchName(id));
+  const source = from && place(from.method, branchId);
+  const target = to && place(to.method, toBranchId);
+  if (source && target) return moveWords.shifted(source, target);
+  return source ? moveWords.takenOut(source) : moveWords.putIn(target ?? '');
+}
+
+type Titled = Pick<MoneyEntry, 'source' | 'counted' | 'struck'> & { label: string | null; move?: MoveEnds };
+
+/** What a ledger calls an entry. */
+export function entryTitle({ source, label, move, counted, struck }: Titled, branchName: BranchName): string {
+  if (move) return moveTitle(move, branchName);
+  if (source === 'cash_up') return ledgerWords.countedAs(formatAmount(counted ?? struck ?? 0));
+  if (source === 'void') return ledgerWords.reversal(label ?? '');
+  if (source === 'expense') return `${kindWords.expense}: ${label}`;
+  return source === 'sale' || source === 'return' ? `${kindWords[source]} ${label}` : kindWords[source];
+}
+
+/** `Short by 3,000`, `Over by 500`, `Balanced` */
+export function differenceText(difference: Money): string {
+  if (difference === 0) return cashUpWords.exact;
+  return cashUpWords[difference > 0 ? 'over' : 'short'](formatAmount(Math.abs(difference)));
+}
