@@ -1,5 +1,5 @@
 import { monotonicFactory } from 'ulid';
-import { Database } from '../database/database';
+import { Database, TUNING } from '../database/database';
 import { migrate } from '../database/migrate';
 import type { Ports } from '../ports';
 import { Clock } from '../sync/clock';
@@ -11,6 +11,7 @@ import type { Shop } from './shop';
 /** Opens this device's database and starts syncing. It needs no network. */
 export async function openApp(ports: Ports): Promise<Shop> {
   const db = new Database(ports.driver);
+  await ports.driver.exec(TUNING);
   await migrate(db);
   // Ids that grow with time keep the indexes on them compact.
   const nextUlid = monotonicFactory(ports.random);

@@ -17,6 +17,9 @@ export const TOPICS = [
 
 export type Topic = (typeof TOPICS)[number];
 
+/** The same on every platform: 16 MB of cache, and no temporary files. Drivers set the journal and `synchronous`. */
+export const TUNING = 'PRAGMA cache_size = -16000; PRAGMA temp_store = MEMORY;';
+
 export interface Sql {
   all<Row>(sql: string, params?: readonly SqlValue[]): Promise<Row[]>;
   first<Row>(sql: string, params?: readonly SqlValue[]): Promise<Row | undefined>;

@@ -23,7 +23,7 @@ export async function reviewLowStock(
 
   await lowStockTable.remove(tx, risen);
   await lowStockTable.insert(tx, fallen);
-  await markWatched(tx, [...new Set(stock.filter((row) => !row.watched).map((row) => row.productId))]);
+  await markWatched(tx, productIds);
   if (fallen.length + risen.length > 0) tx.announce('lowStock');
   return fallen.filter((row) => row.watched);
 }

@@ -8,18 +8,20 @@ export function nodeDriver(file = ':memory:'): SqlDriver {
   db.pragma('journal_mode = WAL');
   db.pragma('synchronous = FULL');
   const statements = new Map();
-  const prepared = (sql) => {
-    if (!statements.has(sql)) statements.set(sql, db.prepare(sql));
-    return statements.get(sql);
+  const execute = (how, sql, params) => {
+    if (!statements.has(sql))
+      statements.set(sql, { statement: db.prepare(sql), numbered: sql.includes('?1') });
+    const { statement, numbered } = statements.get(sql);
+    // better-sqlite3 takes numbered parameters such as ?1 only by name, and binds arguments faster than an array.
+    return numbered
+      ? statement[how](Object.fromEntries(params.map((value, index) => [index + 1, value])))
+      : statement[how](...params);
   };
-  // better-sqlite3 takes numbered parameters such as ?1 only by name.
-  const bound = (sql, params) =>
-    sql.includes('?1') ? Object.fromEntries(params.map((value, index) => [index + 1, value])) : params;
 
   return {
     exec: async (script) => void db.exec(script),
-    run: async (sql, params) => void prepared(sql).run(bound(sql, params)),
-    all: async (sql, params) => prepared(sql).all(bound(sql, params)),
+    run: async (sql, params) => void execute('run', sql, params),
+    all: async (sql, params) => execute('all', sql, params),
     close: async () => void db.close(),
   };
 }

@@ -30,9 +30,10 @@ export function tableWriter<Item>(shape: TableShape<Item>): TableWriter<Item> {
   const { table, columns, keyWidth, row, onConflict = '' } = shape;
   const placeholders = `(${columns.map(() => '?').join()})`;
   const inserts: string[] = [];
+  // OR FAIL spares SQLite a journal for each statement; any error undoes the whole transaction anyway.
   const insertOf = (count: number) =>
     (inserts[count] ??=
-      `INSERT INTO ${table} (${columns.join()}) VALUES ${Array(count).fill(placeholders).join()} ${onConflict}`);
+      `INSERT OR FAIL INTO ${table} (${columns.join()}) VALUES ${Array(count).fill(placeholders).join()} ${onConflict}`);
   const removal = `DELETE FROM ${table} WHERE (${columns.slice(0, keyWidth).join()}) IN ${rowList(keyWidth)}`;
 
   return {
@@ -51,6 +52,10 @@ export function tableWriter<Item>(shape: TableShape<Item>): TableWriter<Item> {
     },
   };
 }
+
+/** An upsert clause that adds to the given columns. */
+export const addTo = (columns: readonly string[]): string =>
+  `ON CONFLICT DO UPDATE SET ${columns.map((column) => `${column} = ${column} + excluded.${column}`).join(', ')}`;
 
 /** An upsert clause that overwrites the given columns. */
 export const overwrite = (columns: readonly string[]): string =>

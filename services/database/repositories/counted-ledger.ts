@@ -2,53 +2,67 @@ import type { Instant } from '@/domain/calendar';
 import { byPlace, settleCounts, type CountableEntry } from '@/domain/ledger';
 import { sum } from '@/domain/money';
 import type { Transaction } from '../database';
-import type { TableWriter } from './bulk';
+import { overwrite, tableWriter, type TableWriter } from './bulk';
 
-type AccountKey = readonly [string, string];
+type BranchEntry = CountableEntry & { branchId: string };
 
-/** What one write does to an account's running totals. */
+/** What one write does to an account: a product or a method, in a branch. */
 export interface AccountChange<Entry> {
-  key: AccountKey;
+  subject: string;
+  branchId: string;
   added: Entry[];
   removed: Entry[];
   /** The time of the earliest entry added or removed. */
   from: Instant;
   balanceChange: number;
-  /** Null leaves it as it is. */
-  countedUntil: Instant | null;
+  /** Whether a count is among the added entries, or stands at or after `from`. */
+  meetsCount: boolean;
 }
 
-/** A stored entry, with the position of its account in the list asked for. */
-export type StoredEntry = Omit<CountableEntry, 'struck'> & { account: number };
-
-/** How a ledger that can be counted is stored: stock by product and branch, money by branch and method. */
-export interface CountedLedger<Entry extends CountableEntry> {
-  keyOf(entry: Entry): AccountKey;
+/** How a ledger that can be counted is stored: stock by product, money by method. */
+export interface CountedLedger<Entry extends BranchEntry> {
+  name: 'stock' | 'money';
+  subjectOf(entry: Entry): string;
   entries: TableWriter<Entry>;
   totals: TableWriter<AccountChange<Entry>>;
-  /** Each of these statements takes the accounts as JSON rows of their key and `from`. */
-  selectCountedSince: string;
+  /** Both take the accounts as JSON rows of subject, branch and `from`. */
   selectBalances: string;
   selectEntriesSince: string;
-  /** Takes JSON rows of key, at, seq, n and change. */
+  /** Takes JSON rows of subject, branch, at, seq, n and change. */
   updateChanges: string;
 }
 
-function groupByAccount<Entry extends CountableEntry>(
+/** A stored entry, with the position of its account in the list asked for. */
+type StoredEntry = Omit<CountableEntry, 'struck'> & { account: number };
+
+const horizonsTable = tableWriter<[ledger: string, subject: string, branchId: string, at: Instant]>({
+  table: 'count_horizons',
+  columns: ['ledger', 'subject', 'branch_id', 'at'],
+  keyWidth: 3,
+  row: (horizon) => horizon,
+  onConflict: overwrite(['at']),
+});
+
+const isCount = (entry: Pick<CountableEntry, 'counted'>) => entry.counted !== null;
+
+/** The accounts that the entries touch, by subject. */
+function groupByAccount<Entry extends BranchEntry>(
   ledger: CountedLedger<Entry>,
   removed: readonly Entry[],
   added: readonly Entry[],
-): AccountChange<Entry>[] {
-  const accounts = new Map<string, AccountChange<Entry>>();
+): Map<string, AccountChange<Entry>[]> {
+  const bySubject = new Map<string, AccountChange<Entry>[]>();
   const accountOf = (entry: Entry) => {
-    const key = ledger.keyOf(entry);
-    const name = `${key[0]} ${key[1]}`;
-    let account = accounts.get(name);
+    const { branchId, at } = entry;
+    const subject = ledger.subjectOf(entry);
+    let accounts = bySubject.get(subject);
+    if (!accounts) bySubject.set(subject, (accounts = []));
+    let account = accounts.find((other) => other.branchId === branchId);
     if (!account) {
-      account = { key, added: [], removed: [], from: entry.at, balanceChange: 0, countedUntil: null };
-      accounts.set(name, account);
+      account = { subject, branchId, added: [], removed: [], from: at, balanceChange: 0, meetsCount: false };
+      accounts.push(account);
     }
-    account.from = Math.min(account.from, entry.at);
+    account.from = Math.min(account.from, at);
     return account;
   };
   for (const entry of removed) {
@@ -60,32 +74,28 @@ function groupByAccount<Entry extends CountableEntry>(
     const account = accountOf(entry);
     account.added.push(entry);
     account.balanceChange += entry.change;
+    account.meetsCount ||= isCount(entry);
   }
-  return [...accounts.values()];
+  return bySubject;
 }
 
-const asRows = (accounts: readonly AccountChange<unknown>[]) => [
-  JSON.stringify(accounts.map(({ key, from }) => [key[0], key[1], from])),
-];
-
-const isCount = (entry: Pick<CountableEntry, 'counted'>) => entry.counted !== null;
-
 /** Walks each account from its earliest change on, since a count after a change absorbs it. */
-async function resettle<Entry extends CountableEntry>(
+async function resettle<Entry extends BranchEntry>(
   tx: Transaction,
   ledger: CountedLedger<Entry>,
   accounts: readonly AccountChange<Entry>[],
 ): Promise<void> {
-  const rows = asRows(accounts);
-  const balances = await tx.all<{ account: number; balance: number }>(ledger.selectBalances, rows);
+  const wanted = [JSON.stringify(accounts.map(({ subject, branchId, from }) => [subject, branchId, from]))];
+  const balances = await tx.all<{ account: number; balance: number }>(ledger.selectBalances, wanted);
   const balanceOf = new Map(balances.map(({ account, balance }) => [account, balance]));
   const tails = accounts.map((): StoredEntry[] => []);
-  for (const entry of await tx.all<StoredEntry>(ledger.selectEntriesSince, rows)) {
+  for (const entry of await tx.all<StoredEntry>(ledger.selectEntriesSince, wanted)) {
     tails[entry.account]?.push(entry);
   }
 
   const updates: (string | number)[][] = [];
-  accounts.forEach((account, index) => {
+  const horizons = accounts.map((account, index): [string, string, string, Instant] => {
+    const { subject, branchId } = account;
     const tail = tails[index] ?? [];
     const balance = balanceOf.get(index) ?? 0;
     const opening = balance - sum(tail, (entry) => entry.change);
@@ -95,61 +105,66 @@ async function resettle<Entry extends CountableEntry>(
     const entries = [...kept, ...account.added].sort(byPlace);
 
     account.balanceChange = settleCounts(opening, entries) - balance;
-    account.countedUntil = entries.findLast(isCount)?.at ?? account.from - 1;
     for (const { entry, changeBefore } of keptCounts) {
-      if (entry.change !== changeBefore)
-        updates.push([...account.key, entry.at, entry.seq, entry.n, entry.change]);
+      const { at, seq, n, change } = entry;
+      if (change !== changeBefore) updates.push([subject, branchId, at, seq, n, change]);
     }
+    return [ledger.name, subject, branchId, entries.findLast(isCount)?.at ?? account.from - 1];
   });
   if (updates.length > 0) await tx.run(ledger.updateChanges, [JSON.stringify(updates)]);
+  await horizonsTable.insert(tx, horizons);
 }
 
 /** Removes and adds entries, and updates each account's totals once. An account's balance is the sum of its changes. */
-export async function writeCountedLedger<Entry extends CountableEntry>(
+export async function writeCountedLedger<Entry extends BranchEntry>(
   tx: Transaction,
   ledger: CountedLedger<Entry>,
   removed: readonly Entry[],
   added: readonly Entry[],
 ): Promise<void> {
-  const accounts = groupByAccount(ledger, removed, added);
-  if (accounts.length === 0) return;
+  if (removed.length + added.length === 0) return;
+  const bySubject = groupByAccount(ledger, removed, added);
+  // SQLite writes rows much faster in the order of their keys.
+  const accounts = [...bySubject.keys()].sort().flatMap((subject) => bySubject.get(subject) ?? []);
 
-  const countedSince = await tx.all<{ account: number }>(ledger.selectCountedSince, asRows(accounts));
-  const hasLaterCount = new Set(countedSince.map(({ account }) => account));
-  const unsettled = accounts.filter(
-    (account, index) => hasLaterCount.has(index) || account.added.some(isCount),
+  const laterCounts = await tx.all<{ subject: string; branchId: string; at: Instant }>(
+    'SELECT subject, branch_id AS branchId, at FROM count_horizons WHERE ledger = ? AND at >= ?',
+    [ledger.name, accounts.reduce((earliest, { from }) => Math.min(earliest, from), Infinity)],
   );
+  for (const { subject, branchId, at } of laterCounts) {
+    const account = bySubject.get(subject)?.find((other) => other.branchId === branchId);
+    if (account && at >= account.from) account.meetsCount = true;
+  }
+  const unsettled = accounts.filter((account) => account.meetsCount);
   if (unsettled.length > 0) await resettle(tx, ledger, unsettled);
 
   await ledger.entries.remove(tx, removed);
-  await ledger.entries.insert(tx, added);
+  await ledger.entries.insert(
+    tx,
+    accounts.flatMap((account) => account.added),
+  );
   await ledger.totals.insert(tx, accounts);
 }
 
-/** The statements and the upsert clause that every counted ledger shares, given its tables. */
+/** The statements that every counted ledger shares, given its tables and the column that holds its subject. */
 export function countedLedgerSql(tables: {
   entries: string;
   totals: string;
-  key: AccountKey;
-  /** Extra conditions that lead to the entries from a time on, and at a time, where the primary key needs them. */
-  seekFrom?: (time: string) => string;
-  seekAt?: (time: string) => string;
+  subject: string;
+  /** Where the primary key needs them: conditions that lead to an account's entries, and to those at one time. */
+  seekAccount?: string;
+  seekTime?: (time: string) => string;
 }) {
-  const { entries, totals, key, seekFrom = () => 'TRUE', seekAt = () => 'TRUE' } = tables;
-  const sameAccount = `${key[0]} = wanted.value ->> 0 AND ${key[1]} = wanted.value ->> 1`;
+  const { entries, totals, subject, seekAccount = 'TRUE', seekTime = () => 'TRUE' } = tables;
+  const sameAccount = `${subject} = wanted.value ->> 0 AND branch_id = wanted.value ->> 1`;
   const time = '(wanted.value ->> 2)';
-  const totalsOfWanted = `FROM json_each(?) AS wanted CROSS JOIN ${totals} ON ${sameAccount}`;
   return {
-    selectCountedSince: `SELECT wanted.key AS account ${totalsOfWanted} WHERE counted_until >= ${time}`,
-    selectBalances: `SELECT wanted.key AS account, balance ${totalsOfWanted}`,
+    selectBalances: `SELECT wanted.key AS account, balance
+      FROM json_each(?) AS wanted CROSS JOIN ${totals} ON ${sameAccount}`,
     selectEntriesSince: `SELECT wanted.key AS account, at, seq, n, change, counted
-      FROM json_each(?) AS wanted CROSS JOIN ${entries} ON ${seekFrom(time)} AND ${sameAccount} AND at >= ${time}`,
+      FROM json_each(?) AS wanted CROSS JOIN ${entries} ON ${seekAccount} AND ${sameAccount} AND at >= ${time}`,
     updateChanges: `UPDATE ${entries} SET change = wanted.value ->> 5 FROM json_each(?) AS wanted
-      WHERE ${seekAt(time)} AND ${sameAccount} AND at = ${time} AND seq = wanted.value ->> 3 AND n = wanted.value ->> 4`,
+      WHERE ${seekTime(time)} AND ${sameAccount} AND at = ${time}
+        AND seq = wanted.value ->> 3 AND n = wanted.value ->> 4`,
   };
 }
-
-export const ADD_TO_TOTALS = `ON CONFLICT DO UPDATE SET
-  balance = balance + excluded.balance,
-  entries = entries + excluded.entries,
-  counted_until = COALESCE(excluded.counted_until, counted_until)`;

@@ -1,6 +1,6 @@
 import type { DebtEntry } from '@/domain/ledger';
 import type { Transaction } from '../database';
-import { tableWriter } from './bulk';
+import { addTo, tableWriter } from './bulk';
 
 const entriesTable = tableWriter<DebtEntry>({
   table: 'debt_entries',
@@ -21,8 +21,7 @@ const totalsTable = tableWriter<TotalsChange>({
   columns: ['contact_id', 'balance', 'entries', 'paid'],
   keyWidth: 1,
   row: (change) => [change.contactId, change.balance, change.entries, change.paid],
-  onConflict: `ON CONFLICT DO UPDATE SET
-    balance = balance + excluded.balance, entries = entries + excluded.entries, paid = paid + excluded.paid`,
+  onConflict: addTo(['balance', 'entries', 'paid']),
 });
 
 export async function writeDebtLedger(

@@ -12,6 +12,7 @@ const DOWNLOADED_TABLES = [
   'cost_entries',
   'money_entries',
   'money_balances',
+  'count_horizons',
   'debt_entries',
   'contact_balances',
 ];

@@ -13,21 +13,27 @@ export interface WatchedStock extends Pick<Product, 'name' | 'unit' | 'kind' | '
   wasLow: number;
 }
 
+const among = (productIds?: readonly string[]) =>
+  productIds
+    ? { condition: `products.id IN ${LIST}`, params: [JSON.stringify(productIds)] }
+    : { condition: 'TRUE', params: [] };
+
 /** Each product that is or could be low, once for each branch. Without ids, all products are looked at. */
 export function stockToReview(
   sql: Sql,
   branchIds: readonly string[],
   productIds?: readonly string[],
 ): Promise<WatchedStock[]> {
+  const { condition, params } = among(productIds);
   return sql.all<WatchedStock>(
     `SELECT products.id AS productId, branch.value AS branchId, name, unit, kind, reorder_level AS reorderLevel,
        archived, watched, COALESCE(balance, 0) AS qty, low_stock.unseen IS NOT NULL AS wasLow
      FROM products CROSS JOIN json_each(?) AS branch
      LEFT JOIN stock_levels ON stock_levels.product_id = products.id AND stock_levels.branch_id = branch.value
      LEFT JOIN low_stock ON low_stock.product_id = products.id AND low_stock.branch_id = branch.value
-     WHERE ${productIds ? `products.id IN ${LIST} AND` : ''}
-       (reorder_level IS NOT NULL OR wasLow OR NOT watched)`,
-    [branchIds, ...(productIds ? [productIds] : [])].map((list) => JSON.stringify(list)),
+     WHERE ${condition}
+       AND (reorder_level IS NOT NULL OR EXISTS (SELECT 1 FROM low_stock WHERE product_id = products.id))`,
+    [JSON.stringify(branchIds), ...params],
   );
 }
 
@@ -38,9 +44,9 @@ export const lowStockTable = tableWriter<{ productId: string; branchId: string; 
   row: ({ productId, branchId, watched }) => [productId, branchId, watched],
 });
 
-export async function markWatched(tx: Transaction, productIds: readonly string[]): Promise<void> {
-  if (productIds.length === 0) return;
-  await tx.run(`UPDATE products SET watched = 1 WHERE id IN ${LIST}`, [JSON.stringify(productIds)]);
+export async function markWatched(tx: Transaction, productIds?: readonly string[]): Promise<void> {
+  const { condition, params } = among(productIds);
+  await tx.run(`UPDATE products SET watched = 1 WHERE ${condition} AND NOT watched`, params);
 }
 
 /** Forgets what was low, so that the next review takes every product as new and fires no alert. */

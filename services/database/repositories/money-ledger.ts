@@ -1,9 +1,10 @@
 import type { MoneyEntry } from '@/domain/ledger';
-import { tableWriter } from './bulk';
-import { ADD_TO_TOTALS, countedLedgerSql, type AccountChange, type CountedLedger } from './counted-ledger';
+import { addTo, tableWriter } from './bulk';
+import { countedLedgerSql, type AccountChange, type CountedLedger } from './counted-ledger';
 
 export const moneyLedger: CountedLedger<MoneyEntry> = {
-  keyOf: (entry) => [entry.branchId, entry.method],
+  name: 'money',
+  subjectOf: (entry) => entry.method,
   entries: tableWriter({
     table: 'money_entries',
     columns: [
@@ -36,16 +37,15 @@ export const moneyLedger: CountedLedger<MoneyEntry> = {
   }),
   totals: tableWriter<AccountChange<MoneyEntry>>({
     table: 'money_balances',
-    columns: ['branch_id', 'method', 'balance', 'entries', 'counted_until'],
+    columns: ['branch_id', 'method', 'balance', 'entries'],
     keyWidth: 2,
-    row: ({ key, balanceChange, added, removed, countedUntil }) => [
-      key[0],
-      key[1],
+    row: ({ subject, branchId, balanceChange, added, removed }) => [
+      branchId,
+      subject,
       balanceChange,
       added.length - removed.length,
-      countedUntil,
     ],
-    onConflict: ADD_TO_TOTALS,
+    onConflict: addTo(['balance', 'entries']),
   }),
-  ...countedLedgerSql({ entries: 'money_entries', totals: 'money_balances', key: ['branch_id', 'method'] }),
+  ...countedLedgerSql({ entries: 'money_entries', totals: 'money_balances', subject: 'method' }),
 };

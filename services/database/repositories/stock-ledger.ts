@@ -1,8 +1,8 @@
 import type { Instant, TimeSpan } from '@/domain/calendar';
 import type { CostEntry, StockEntry } from '@/domain/ledger';
 import { sum } from '@/domain/money';
-import { tableWriter } from './bulk';
-import { ADD_TO_TOTALS, countedLedgerSql, type AccountChange, type CountedLedger } from './counted-ledger';
+import { addTo, tableWriter } from './bulk';
+import { countedLedgerSql, type AccountChange, type CountedLedger } from './counted-ledger';
 
 // A period is 2^30 ms, about twelve days. It is part of the stored format.
 const PERIOD_BITS = 30;
@@ -15,7 +15,8 @@ export const stockSpan = ({ start, end }: TimeSpan): number[] => [periodOf(start
 const timesSold = (entries: readonly StockEntry[]) => sum(entries, ({ sold }) => ((sold ?? 0) > 0 ? 1 : 0));
 
 export const stockLedger: CountedLedger<StockEntry> = {
-  keyOf: (entry) => [entry.productId, entry.branchId],
+  name: 'stock',
+  subjectOf: (entry) => entry.productId,
   entries: tableWriter({
     table: 'stock_entries',
     columns: [
@@ -48,24 +49,23 @@ export const stockLedger: CountedLedger<StockEntry> = {
   }),
   totals: tableWriter<AccountChange<StockEntry>>({
     table: 'stock_levels',
-    columns: ['product_id', 'branch_id', 'balance', 'entries', 'times_sold', 'counted_until'],
+    columns: ['product_id', 'branch_id', 'balance', 'entries', 'times_sold'],
     keyWidth: 2,
-    row: ({ key, balanceChange, added, removed, countedUntil }) => [
-      key[0],
-      key[1],
+    row: ({ subject, branchId, balanceChange, added, removed }) => [
+      subject,
+      branchId,
       balanceChange,
       added.length - removed.length,
       timesSold(added) - timesSold(removed),
-      countedUntil,
     ],
-    onConflict: `${ADD_TO_TOTALS}, times_sold = times_sold + excluded.times_sold`,
+    onConflict: addTo(['balance', 'entries', 'times_sold']),
   }),
   ...countedLedgerSql({
     entries: 'stock_entries',
     totals: 'stock_levels',
-    key: ['product_id', 'branch_id'],
-    seekFrom: () => 'period IN stock_periods',
-    seekAt: (time) => `period = ${time} >> ${PERIOD_BITS}`,
+    subject: 'product_id',
+    seekAccount: 'period IN stock_periods',
+    seekTime: (time) => `period = ${time} >> ${PERIOD_BITS}`,
   }),
 };
 

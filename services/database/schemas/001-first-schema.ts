@@ -125,14 +125,12 @@ CREATE VIEW stock_periods AS
   )
   SELECT period FROM found WHERE period IS NOT NULL;
 
--- No count of the account is later than counted_until.
 CREATE TABLE stock_levels (
   product_id TEXT NOT NULL,
   branch_id TEXT NOT NULL,
   balance INTEGER NOT NULL,
   entries INTEGER NOT NULL,
   times_sold INTEGER NOT NULL,
-  counted_until INTEGER,
   PRIMARY KEY (product_id, branch_id)
 ) WITHOUT ROWID;
 
@@ -172,9 +170,18 @@ CREATE TABLE money_balances (
   method TEXT NOT NULL,
   balance INTEGER NOT NULL,
   entries INTEGER NOT NULL,
-  counted_until INTEGER,
   PRIMARY KEY (branch_id, method)
 ) WITHOUT ROWID;
+
+-- For each stock or money account that has been counted: no count of it is later than this.
+CREATE TABLE count_horizons (
+  ledger TEXT NOT NULL,
+  subject TEXT NOT NULL,
+  branch_id TEXT NOT NULL,
+  at INTEGER NOT NULL,
+  PRIMARY KEY (ledger, subject, branch_id)
+) WITHOUT ROWID;
+CREATE INDEX count_horizons_by_time ON count_horizons (ledger, at);
 
 CREATE TABLE debt_entries (
   contact_id TEXT NOT NULL,
