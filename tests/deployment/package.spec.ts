@@ -3,6 +3,7 @@ import { existsSync, mkdtempSync, readdirSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { expect, test as shopTest } from '../browser/support';
+import { TillPage } from '../browser/support/till';
 
 // Without what `npm run` tells its children about this checkout.
 const env = Object.fromEntries(
@@ -37,9 +38,9 @@ test('the installed command serves the app, takes a sale and backs it up', async
   owner,
   secondDevice,
 }) => {
-  const soap = await office.addProduct({ name: 'Soap', price: 2000, stock: 10 });
-  await office.sell([[soap, 3]], { cash: 4000, mobile: 2000 });
-  await expect(owner.getByText('6,000').first()).toBeVisible();
+  await office.addProduct({ name: 'Soap', price: 2000, stock: 10 });
+  await new TillPage(owner).sell({ Soap: 3 }, { cash: 4000, mobile: 2000 });
+  await expect((await secondDevice()).getByText('6,000').first()).toBeVisible();
 
   await server.stop();
   await server.start();
