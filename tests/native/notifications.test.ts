@@ -1,10 +1,7 @@
+import { askToNotify, notificationPermission, notify } from '@/services/device/notifications';
 import { android, native } from './support/native-modules';
 
-const setChannel = jest.fn();
-globalThis.expo.modules.ExpoNotificationChannelManager = { setNotificationChannelAsync: setChannel };
-globalThis.expo.modules.ExpoNotificationChannelGroupManager = {};
-const { askToNotify, notificationPermission, notify } = require('@/services/device/notifications');
-
+const setChannel = globalThis.expo.modules.ExpoNotificationChannelManager.setNotificationChannelAsync;
 const permissions = native.ExpoNotificationPermissionsModule;
 const schedule = native.ExpoNotificationScheduler.scheduleNotificationAsync;
 const granted = { status: 'granted', granted: true, canAskAgain: true };

@@ -15,3 +15,7 @@ delete require('expo-modules-core').NativeModulesProxy.ExpoNetwork.addListener;
 require('react-native').UIManager.getViewManagerConfig.mockImplementation((name) =>
   name === 'RNSScreen' ? {} : undefined,
 );
+
+// jest-expo has no stand-in for Android's notification channels.
+globalThis.expo.modules.ExpoNotificationChannelManager = { setNotificationChannelAsync: jest.fn() };
+globalThis.expo.modules.ExpoNotificationChannelGroupManager = {};
