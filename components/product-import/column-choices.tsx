@@ -24,14 +24,17 @@ const FOR_VARIANTS: ImportField[] = ['variant2', 'variant3', 'group'];
 const SAMPLED_ROWS = 200;
 const NO_COLUMN = 'none';
 
+const shortened = (text: string, length: number) =>
+  text.length > length ? `${text.slice(0, length)}…` : text;
+
 /** Each column's heading, and its first few values. */
 function columnOptions({ headings, rows }: Sheet) {
   const sampled = rows.slice(0, SAMPLED_ROWS);
   return headings.map((heading, column) => {
-    const values = [...new Set(sampled.map((row) => cellAt(row, column).slice(0, 24)))].filter(Boolean);
+    const values = [...new Set(sampled.map((row) => shortened(cellAt(row, column), 24)))].filter(Boolean);
     return {
       value: String(column),
-      label: heading.slice(0, 60) || words.column(column + 1),
+      label: shortened(heading, 60) || words.column(column + 1),
       detail: values.slice(0, 3).join(' · '),
     };
   });

@@ -71,7 +71,7 @@ export const importWords = {
       : `${problems.toLocaleString('en-US')} of ${counted(rows, 'row')} cannot be imported. Nothing is saved yet.`,
   stockGoesTo: (branch: string) => `Stock is counted in ${branch}.`,
   zeroCosts: (count: number) => `A buying price of 0 is read as unknown in ${counted(count, 'row')}.`,
-  saveList: 'Save this list',
+  saveList: 'Save problems and notes',
   listName: 'import-problems.csv',
   listHeadings: ['Row', 'Name', 'Imported', 'Message'],
   listImported: { problems: 'no', notes: 'yes' },
