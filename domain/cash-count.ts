@@ -25,14 +25,3 @@ export const isBlankCount = ({ amount, pieces = [] }: TypedCount): boolean =>
 export const amountCounted = ({ amount, pieces = [] }: TypedCount, currency: string): Money =>
   (amount.trim() === '' ? 0 : parseAmount(amount, currency)) +
   sum(pieces, ({ value, count }) => value * parsePieces(count));
-
-/** Two methods that are short and over by the same amount, which is what a payment under the wrong method leaves. */
-export function offsettingPair<Found extends { change: Money }>(
-  found: readonly Found[],
-): { short: Found; over: Found } | undefined {
-  for (const short of found) {
-    const over = found.find(({ change }) => change > 0 && change === -short.change);
-    if (over) return { short, over };
-  }
-  return undefined;
-}

@@ -1,5 +1,6 @@
 import { sum, type Money } from './money';
 import { isCashFlow } from './operations/record-kinds';
+import type { Path } from './operations/registry';
 
 export interface InAndOut {
   in: Money;
@@ -49,4 +50,31 @@ export function subtotalsBy<Row extends InAndOut, Key>(
     subtotals.set(key, { key, in: before.in + row.in, out: before.out + row.out });
   }
   return [...subtotals.values()].sort((a, b) => netOf(b) - netOf(a));
+}
+
+export interface EntryGroup extends InAndOut {
+  source: Path;
+  member: string;
+  provider: string | null;
+  entries: number;
+}
+
+/** Some entries, added up in each of the ways that a difference is looked for. */
+export interface Breakdown extends InAndOut {
+  entries: number;
+  bySource: Subtotal<Path>[];
+  byMember: Subtotal<string>[];
+  byProvider: Subtotal<string | null>[];
+}
+
+export function breakdownOf(groups: readonly EntryGroup[]): Breakdown {
+  const moving = groups.filter((group) => group.in + group.out > 0);
+  return {
+    in: sum(groups, (group) => group.in),
+    out: sum(groups, (group) => group.out),
+    entries: sum(groups, (group) => group.entries),
+    bySource: subtotalsBy(moving, (group) => group.source),
+    byMember: subtotalsBy(moving, (group) => group.member),
+    byProvider: subtotalsBy(moving, (group) => group.provider),
+  };
 }

@@ -1,8 +1,10 @@
 import { useSession } from '@/contexts/session';
 import type { Path } from '@/domain/operations/registry';
 import type { Posting } from '@/domain/posting';
+import { cashUpFindings } from '@/services/business/cash-ups';
 import type { RecordDetails } from '@/services/business/record-details';
 import type { Shop } from '@/services/business/shop';
+import { findingSections } from '@/utils/describe/balances';
 import type { Naming } from '@/utils/describe/description';
 import { recordPrintout } from '@/utils/describe/record-printout';
 import type { Printout, PrintSection } from '@/utils/printout/model';
@@ -12,7 +14,11 @@ import { useNaming } from './use-naming';
 type Findings = (shop: Shop, record: Posting, naming: Naming) => Promise<PrintSection[]>;
 
 /** What only the ledgers know about a kind of record. It follows what was entered, on the page and on the slip. */
-const findingsOf: Partial<Record<Path, Findings>> = {};
+const findingsOf: Partial<Record<Path, Findings>> = {
+  async cash_up(shop, { at, operation: { seq } }, naming) {
+    return (await cashUpFindings(shop, { at, seq })).flatMap((finding) => findingSections(finding, naming));
+  },
+};
 
 export function useRecordPrintout(details: RecordDetails): { printout: Printout; error: Error | null } {
   const { record } = details;

@@ -1,19 +1,23 @@
 import { useState } from 'react';
 import { Button, Card, Notice, Page, Text } from '@/components/base';
 import { FormPage, TextField, WhenField } from '@/components/form';
-import { CashUpBody } from '@/components/money/cash-up-body';
 import { FreshnessNotice } from '@/components/money/freshness-notice';
 import { MethodCount } from '@/components/money/method-count';
+import { PrintActions } from '@/components/printout/print-actions';
+import { PrintoutView } from '@/components/printout/printout-view';
 import { FreshOrAgain } from '@/components/records/fresh-or-again';
 import { useSession } from '@/contexts/session';
 import * as fields from '@/domain/fields';
 import { METHODS } from '@/domain/methods';
 import type { OperationOf } from '@/domain/operations/registry';
+import { postFamily } from '@/domain/posting';
 import type { FormStart } from '@/hooks/form-start';
 import { useCashUpForm } from '@/hooks/use-cash-up-form';
 import { useLiveQuery } from '@/hooks/use-live-query';
+import { useNaming } from '@/hooks/use-naming';
 import { useNav, useParams } from '@/hooks/use-nav';
 import { expectedAt } from '@/services/business/cash-ups';
+import { recordPrintout } from '@/utils/describe/record-printout';
 import { cashUpWords as words } from '@/utils/wording/cash-up';
 import { common } from '@/utils/wording/common';
 import { lateWords } from '@/utils/wording/payment-fields';
@@ -55,6 +59,29 @@ function CashUpForm({ onSaved, ...start }: FormStart<'cash_up'> & { onSaved: (ca
   );
 }
 
+function BlindSlip({ cashUp }: { cashUp: CashUp }) {
+  const nav = useNav();
+  const { settings, business } = useSession();
+  const naming = useNaming({});
+  const postings = postFamily([cashUp], business.currency);
+  const slip = postings[0] && recordPrintout({ record: postings[0], postings }, naming, settings);
+  return (
+    <Page
+      title={words.saved}
+      width="narrow"
+      footer={
+        <>
+          {slip && <PrintActions printout={() => slip} />}
+          <Button label={common.done} onPress={nav.back} />
+        </>
+      }
+    >
+      <Notice kind="done" message={words.handIn} />
+      {slip && <PrintoutView printout={slip} />}
+    </Page>
+  );
+}
+
 export function CashUpScreen() {
   const nav = useNav();
   const { can } = useSession();
@@ -64,14 +91,7 @@ export function CashUpScreen() {
   const onSaved = (cashUp: CashUp) =>
     can('view_reports') ? nav.replace('Record', { id: cashUp.id }) : setBlind(cashUp);
 
-  if (blind) {
-    return (
-      <Page title={words.saved} width="narrow" footer={<Button label={common.done} onPress={nav.back} />}>
-        <Notice kind="done" message={words.handIn} />
-        <CashUpBody cashUp={blind} status="standing" />
-      </Page>
-    );
-  }
+  if (blind) return <BlindSlip cashUp={blind} />;
   return (
     <FreshOrAgain title={words.title} path="cash_up" againId={againId}>
       {(start) => <CashUpForm {...start} onSaved={onSaved} />}

@@ -2,8 +2,8 @@ import { Chip, Row, type IconName } from '@/components/base';
 import { useFormat } from '@/contexts/format';
 import { choose } from '@/contexts/overlays';
 import { useSession } from '@/contexts/session';
-import type { Subtotal } from '@/domain/money-flow';
-import type { Breakdown, LedgerQuery } from '@/services/business/method-ledger';
+import type { Breakdown, Subtotal } from '@/domain/money-flow';
+import type { LedgerQuery } from '@/services/business/method-ledger';
 import { ledgerWords as words } from '@/utils/wording/money';
 
 interface FilterChipProps<Key> {

@@ -1,12 +1,14 @@
 import { useState } from 'react';
-import { Button, Card, Divider, KeyValue, Stack } from '@/components/base';
+import { Button, Card, KeyValue, Stack } from '@/components/base';
+import { SectionsView } from '@/components/printout/printout-view';
 import { useFormat } from '@/contexts/format';
 import { netOf } from '@/domain/money-flow';
+import { useNaming } from '@/hooks/use-naming';
 import { useScreenWidth } from '@/hooks/use-screen-width';
 import type { LedgerSummary } from '@/services/business/method-ledger';
 import { space } from '@/theme';
+import { breakdownSections } from '@/utils/describe/balances';
 import { ledgerWords as words, moneyWords } from '@/utils/wording/money';
-import { BreakdownLists } from './subtotals';
 import { toneOfChange } from './tones';
 
 function Change({ label, change }: { label: string; change: number }) {
@@ -22,6 +24,7 @@ export function LedgerTotals({
 }) {
   const format = useFormat();
   const [asked, setAsked] = useState(false);
+  const subtotals = breakdownSections(filtered ?? all, useNaming({}));
   const hasRoom = useScreenWidth() === 'desktop';
   return (
     <Card title={filtered && words.matching(filtered.entries)}>
@@ -41,13 +44,8 @@ export function LedgerTotals({
           <KeyValue strong label={words.closing} value={format.amount(closing)} />
         </Stack>
       )}
-      {(hasRoom || asked) && (
-        <>
-          <Divider />
-          <BreakdownLists breakdown={filtered ?? all} />
-        </>
-      )}
-      {!hasRoom && (
+      {(hasRoom || asked) && <SectionsView sections={subtotals} />}
+      {!hasRoom && (filtered ?? all).bySource.length > 0 && (
         <Button
           compact
           variant="quiet"

@@ -1,7 +1,8 @@
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
-import { Button, Card, Divider, Loaded, Stack } from '@/components/base';
+import { Button, Card, Divider, KeyValue, Loaded, Stack } from '@/components/base';
 import { SwitchField } from '@/components/form';
+import { SectionsView } from '@/components/printout/printout-view';
 import { useFormat } from '@/contexts/format';
 import type { Instant } from '@/domain/calendar';
 import { amountCounted, isBlankCount } from '@/domain/cash-count';
@@ -10,12 +11,15 @@ import { sum, type Money } from '@/domain/money';
 import { attempt } from '@/domain/refusal';
 import type { CashUpValues } from '@/hooks/use-cash-up-form';
 import { useLiveQuery } from '@/hooks/use-live-query';
+import { useNaming } from '@/hooks/use-naming';
 import type { RecordForm } from '@/hooks/use-record-form';
 import { explainExpected } from '@/services/business/cash-ups';
+import { expectationSections } from '@/utils/describe/balances';
+import { differenceText } from '@/utils/money-text';
 import { cashUpWords as words } from '@/utils/wording/cash-up';
 import { common } from '@/utils/wording/common';
 import { CountRowFields } from './count-row';
-import { Comparison, ExpectationLists } from './expectation';
+import { toneOfDifference } from './tones';
 
 interface Counting {
   branchId: string;
@@ -24,6 +28,7 @@ interface Counting {
 }
 
 function Explanation(counting: Counting) {
+  const naming = useNaming({});
   const [shown, setShown] = useState(false);
   const query = useLiveQuery(
     ['expectation', counting],
@@ -34,7 +39,9 @@ function Explanation(counting: Counting) {
   return (
     <>
       {shown && (
-        <Loaded query={query}>{(expectation) => <ExpectationLists expectation={expectation} />}</Loaded>
+        <Loaded query={query}>
+          {(expectation) => <SectionsView sections={expectationSections(expectation, naming)} />}
+        </Loaded>
       )}
       <Button
         compact
@@ -44,6 +51,26 @@ function Explanation(counting: Counting) {
         onPress={() => setShown(!shown)}
       />
     </>
+  );
+}
+
+/** `counted` is left out while nothing readable has been typed. */
+function Comparison({ expected, counted }: { expected: Money | undefined; counted: Money | undefined }) {
+  const format = useFormat();
+  const difference = expected === undefined || counted === undefined ? undefined : counted - expected;
+  return (
+    <Stack gap="xs">
+      {counted !== undefined && <KeyValue label={words.counted} value={format.amount(counted)} />}
+      {expected !== undefined && <KeyValue label={words.expected} value={format.amount(expected)} />}
+      {difference !== undefined && (
+        <KeyValue
+          strong
+          label={words.result}
+          value={differenceText(difference)}
+          tone={toneOfDifference(difference)}
+        />
+      )}
+    </Stack>
   );
 }
 

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { Button, Columns, Notice, Page } from '@/components/base';
+import { CashUpOutcome } from '@/components/money/cash-up-outcome';
 import { PrintActions } from '@/components/printout/print-actions';
 import { PrintoutView } from '@/components/printout/printout-view';
 import { SaleOutcome } from '@/components/sales/sale-outcome';
@@ -47,6 +48,7 @@ export function RecordPage({ details, justSold }: { details: RecordDetails; just
   return (
     <Page title={isSale ? receiptWords.title : kindWords[source]} footer={footer}>
       {justSold && <SaleOutcome details={details} />}
+      {source === 'cash_up' && <CashUpOutcome record={details.record} />}
       {status === 'cancelled' && <Notice kind="warning" message={recordWords.countsNowhere} />}
       {!whole && <Notice icon="lock-closed" message={recordWords.extract} />}
       {error && <Notice kind="failed" message={error.message} />}

@@ -1,14 +1,15 @@
 import { ALL_TIME, type Instant } from '@/domain/calendar';
+import type { CashUpEntry, CashUpFinding, Expectation } from '@/domain/cash-up-findings';
 import type { Place } from '@/domain/ledger';
 import { perMethod, METHODS, type Method } from '@/domain/methods';
 import type { Money } from '@/domain/money';
+import { breakdownOf } from '@/domain/money-flow';
 import type { Sql } from '../database/database';
-import { cashUpBefore, cashUpEntries, type CashUpEntry } from '../database/repositories/cash-ups';
+import { cashUpBefore, cashUpEntries } from '../database/repositories/cash-ups';
 import { balancesAt, entryGroups, stretchOf } from '../database/repositories/method-ledger';
 import type { ListPosition } from '../database/repositories/document-lists';
 import { firstEntryTime } from '../database/repositories/money-records';
 import { listDocuments, type ListedDocument } from './document-lists';
-import { breakdownOf, type Breakdown } from './method-ledger';
 import { branchesIn, type BranchScope, type Shop } from './shop';
 
 const ALL_ENTRIES = stretchOf(ALL_TIME);
@@ -31,12 +32,6 @@ export function expectedAt(
   });
 }
 
-/** What made up an expected figure: the previous count, and all that happened since. */
-export interface Expectation {
-  previous: CashUpEntry | null;
-  since: Breakdown;
-}
-
 async function expectationAt(sql: Sql, branchId: string, method: Method, place: Place): Promise<Expectation> {
   const previous = (await cashUpBefore(sql, branchId, method, place)) ?? null;
   const stretch = { after: previous ?? ALL_ENTRIES.after, before: place };
@@ -47,12 +42,6 @@ export const explainExpected = (
   shop: Shop,
   { branchId, method, when }: { branchId: string; method: Method; when: Instant | null },
 ): Promise<Expectation> => shop.db.read((sql) => expectationAt(sql, branchId, method, placeOfNew(when)));
-
-export interface CashUpFinding extends CashUpEntry, Expectation {
-  expected: Money;
-  /** Where the entries that it covers begin. */
-  firstAt: Instant;
-}
 
 /** How a cash-up compares with the records as they stand now. Empty if it is cancelled, or without `view_reports`. */
 export function cashUpFindings(shop: Shop, cashUp: { at: Instant; seq: number }): Promise<CashUpFinding[]> {

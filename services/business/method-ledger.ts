@@ -1,9 +1,8 @@
 import type { DayRange } from '@/domain/calendar';
 import type { Place } from '@/domain/ledger';
 import type { Method } from '@/domain/methods';
-import { sum, type Money } from '@/domain/money';
-import { flowOf, subtotalsBy, type Flow, type InAndOut, type Subtotal } from '@/domain/money-flow';
-import type { Path } from '@/domain/operations/registry';
+import type { Money } from '@/domain/money';
+import { breakdownOf, flowOf, type Breakdown, type Flow } from '@/domain/money-flow';
 import { attempt } from '@/domain/refusal';
 import { referenceKey } from '@/domain/search';
 import { parseAmount } from '@/domain/typed-numbers';
@@ -14,7 +13,6 @@ import {
   stretchOf,
   type DescribedEntry,
   type EntryFilter,
-  type EntryGroup,
 } from '../database/repositories/method-ledger';
 import { branchesIn, currencyOf, spanOfDays, type BranchScope, type Shop } from './shop';
 
@@ -60,26 +58,6 @@ export function ledgerLines(
     const balances = await balancesAt(sql, account, entries);
     return entries.map((entry, index) => ({ ...entry, balance: balances[index] ?? 0 }));
   });
-}
-
-/** Some entries, added up in each of the ways that a difference is looked for. */
-export interface Breakdown extends InAndOut {
-  entries: number;
-  bySource: Subtotal<Path>[];
-  byMember: Subtotal<string>[];
-  byProvider: Subtotal<string | null>[];
-}
-
-export function breakdownOf(groups: readonly EntryGroup[]): Breakdown {
-  const moving = groups.filter((group) => group.in + group.out > 0);
-  return {
-    in: sum(groups, (group) => group.in),
-    out: sum(groups, (group) => group.out),
-    entries: sum(groups, (group) => group.entries),
-    bySource: subtotalsBy(moving, (group) => group.source),
-    byMember: subtotalsBy(moving, (group) => group.member),
-    byProvider: subtotalsBy(moving, (group) => group.provider),
-  };
 }
 
 export interface LedgerSummary {

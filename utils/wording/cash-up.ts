@@ -25,6 +25,7 @@ export const cashUpWords = {
   looseIn: (place: string) => `${place}: anything else`,
   nothingTyped: 'Enter what you counted, or 0 if there is nothing.',
   counted: 'Counted',
+  against: (counted: string, expected: string) => `Counted ${counted}, expected ${expected}`,
   expected: 'Expected',
   over: (amount: string) => `Over by ${amount}`,
   short: (amount: string) => `Short by ${amount}`,
@@ -32,10 +33,11 @@ export const cashUpWords = {
   result: 'Result',
   explain: 'What makes up this figure',
   hideExplanation: 'Hide the figures',
-  previous: (time: string) => `Last count (${time})`,
+  lastCount: 'Last count',
+  since: 'In and out since',
   neverCounted: 'Never counted before',
   seeEntries: 'See the entries',
-  findAmount: (amount: string) => `Find entries of ${amount}`,
+  findAmount: (amount: string) => `Find ${amount}`,
   swapped: (amount: string, short: string, over: string) =>
     `${short} is short by ${amount} and ${over} is over by the same. A payment may have the wrong method: open it and correct it, and this cash-up comes right by itself.`,
   stale: (time: string, unsent: number) =>
@@ -43,9 +45,6 @@ export const cashUpWords = {
   neverSynced:
     'This device has not finished its download. You can still count: the result updates when it has.',
   handIn: 'Print or share this slip now. It is not kept on this device.',
-  by: 'Counted by',
-  time: 'Time',
-  signature: 'Signed: ____________________',
   history: 'Past cash-ups',
   add: 'New cash-up',
   none: 'No cash-ups yet',

@@ -54,7 +54,6 @@ export const ledgerWords = {
   subtotals: 'Subtotals',
   hideSubtotals: 'Hide subtotals',
   inAndOut: (moneyIn: string, moneyOut: string) => `${moneyIn} in, ${moneyOut} out`,
-  nothingMoved: 'No money has moved.',
   bySource: 'By source',
   byMember: 'By member',
   byProvider: 'By provider',

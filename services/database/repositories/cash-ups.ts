@@ -1,18 +1,9 @@
 import type { Instant } from '@/domain/calendar';
+import type { CashUpEntry } from '@/domain/cash-up-findings';
 import type { Place } from '@/domain/ledger';
 import { METHODS, type Method } from '@/domain/methods';
-import type { Money } from '@/domain/money';
 import type { Sql } from '../database';
 import { LIST, rowList } from './bulk';
-
-export interface CashUpEntry extends Place {
-  recordId: string;
-  branchId: string;
-  method: Method;
-  counted: Money;
-  /** Over is positive, and short is negative. */
-  change: Money;
-}
 
 const CASH_UP_ENTRIES = `SELECT id AS recordId, entry.branch_id AS branchId, method, entry.at, entry.seq, n, counted, change
   FROM documents CROSS JOIN money_entries AS entry

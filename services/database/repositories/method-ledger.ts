@@ -2,8 +2,8 @@ import type { TimeSpan } from '@/domain/calendar';
 import type { MoneyEntry, Place } from '@/domain/ledger';
 import type { Method } from '@/domain/methods';
 import type { Money } from '@/domain/money';
-import type { InAndOut } from '@/domain/money-flow';
-import type { Path, StoredOf } from '@/domain/operations/registry';
+import type { EntryGroup } from '@/domain/money-flow';
+import type { StoredOf } from '@/domain/operations/registry';
 import type { RecordStatus } from '@/domain/posting';
 import type { Sql } from '../database';
 import type { SqlValue } from '../driver';
@@ -114,13 +114,6 @@ export async function entriesIn(
     corrected: row.corrected === 1,
     move: row.move ? JSON.parse(row.move) : undefined,
   }));
-}
-
-export interface EntryGroup extends InAndOut {
-  source: Path;
-  member: string;
-  provider: string | null;
-  entries: number;
 }
 
 export function entryGroups(
