@@ -18,7 +18,7 @@ export function Touchable({ style, role = 'button', onPress, disabled, ...rest }
       {...(role !== 'button' && !disabled && spaceKeyProps(onPress))}
       role={role}
       disabled={disabled}
-      onPress={() => onPress()}
+      onPress={() => void onPress()}
       onHoverIn={() => setHovered(true)}
       onHoverOut={() => setHovered(false)}
       style={({ pressed }) => [

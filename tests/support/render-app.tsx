@@ -46,10 +46,10 @@ export async function renderApp({
 /** Presses a control once it is there. A string must be its whole name. */
 export async function press(name, role = 'button') {
   const control = await screen.findByRole(role, { name });
-  await act(async () => fireEvent.press(control));
+  await act(async () => void fireEvent.press(control));
 }
 
 export async function fill(label, text) {
   const field = await screen.findByLabelText(label);
-  await act(async () => fireEvent.changeText(field, text));
+  await act(async () => void fireEvent.changeText(field, text));
 }
