@@ -1,4 +1,5 @@
 import { useFormat } from '@/contexts/format';
+import { useShop } from '@/contexts/shop';
 import { parseFields, paymentDetails } from '@/domain/fields';
 import type { TenderMethod } from '@/domain/methods';
 import { sum, type Money } from '@/domain/money';
@@ -13,6 +14,7 @@ import {
 } from '@/domain/payment-parts';
 import { attempt, type Refusal } from '@/domain/refusal';
 import { checkedSettlement } from '@/domain/split';
+import { findProductsByCode } from '@/services/business/products';
 import type { Till, TillState } from '@/services/business/till';
 import { common } from '@/utils/wording/common';
 import { paymentWords as words } from '@/utils/wording/till';
@@ -21,8 +23,17 @@ import { useObserved } from './use-observed';
 import { useProviders } from './use-providers';
 import { useSell } from './use-sell';
 
+const BARCODE = /^\d{8,}$/;
+
+interface PaymentEvents {
+ onSold: (saleId: string) => void;
+ /** One more product was scanned, into an amount. */
+ onScan: (code: string) => void;
+}
+
 /** The split as entered so far: what it comes to, why it cannot be confirmed yet, and how to change it. */
-export function usePayment(till: Till, onSold: (saleId: string) => void) {
+export function usePayment(till: Till, { onSold, onScan }: PaymentEvents) {
+ const shop = useShop();
   const { currency, amount: write } = useFormat();
   const providers = useProviders();
   const state = useObserved(till.state);
@@ -62,8 +73,22 @@ export function usePayment(till: Till, onSold: (saleId: string) => void) {
   const editParts = (change: (parts: readonly Part[]) => readonly Part[]) =>
     till.edit((cart) => ({ ...cart, parts: change(cart.parts) }));
 
-  return {
-    ...judged,
+  /** Judges afresh, since Enter can come before the last digit has been rendered. */
+  function confirm() {
+    const { obstacle, tenders } = judge(till.state.get());
+    if (obstacle === undefined) void sell(tenders);
+  }
+
+  /** A scanner types its code and Enter into whichever field has the focus. That must not pay for the sale. */
+  async function enterAmount(key: number) {
+    const typed = till.state.get().cart.parts.find((part) => part.key === key)?.typed ?? '';
+    const scanned = BARCODE.test(typed) && (await findProductsByCode(shop, typed, till.branchId)).length > 0;
+    if (!scanned) return confirm();
+    editParts((parts) => withPart(parts, key, { typed: parts.at(-1)?.key === key ? undefined : '' }));
+    onScan(typed);
+  }
+
+  return { ...judged,
     total,
     customer,
     onAccount,
@@ -80,11 +105,8 @@ export function usePayment(till: Till, onSold: (saleId: string) => void) {
     editPart: (key: number, change: Partial<Part>) => editParts((parts) => withPart(parts, key, change)),
     removePart: (key: number) => editParts((parts) => withoutPart(parts, key)),
     spendCredit: () => editParts((parts) => withCreditUsed(parts, credit, total)),
-    /** Judges afresh, since Enter can come before the last digit has been rendered. */
-    confirm() {
-      const { obstacle, tenders } = judge(till.state.get());
-      if (obstacle === undefined) void sell(tenders);
-    },
+    confirm,
+ enterAmount,
   };
 }
 

@@ -11,6 +11,7 @@ import { hasKeyboard } from '@/services/device/keys';
 import { tillWords as words } from '@/utils/wording/till';
 import { useCartEdits } from './use-cart-edits';
 import { useLivePages } from './use-live-query';
+import { useObserved } from './use-observed';
 
 /** A scanner that ends a code with both CR and LF presses Enter twice. */
 const SCANNER_ECHO_MS = 250;
@@ -19,6 +20,7 @@ const SCANNER_ECHO_MS = 250;
 export interface Miss {
   text: string;
   partOfCode: boolean;
+ cartId: string;
 }
 
 /** The till's search box and shelf, and what typing, Enter and scans do with them. */
@@ -27,6 +29,7 @@ export function useProductEntry(till: Till, onScanned: () => void) {
   const format = useFormat();
   const { add } = useCartEdits(till);
   const { branchId } = till;
+ const cartId = useObserved(till.state).cart.id;
   const [text, setText] = useState('');
   const [arrowedTo, setArrowedTo] = useState<number>();
   const [miss, setMiss] = useState<Miss>();
@@ -66,27 +69,31 @@ export function useProductEntry(till: Till, onScanned: () => void) {
     return sharing.find((product) => product.id === id);
   }
 
-  async function resolve(entered: string, typed: boolean) {
+  function report(entered: string, partOfCode: boolean) {
+ haptics.warning();
+ setMiss({ text: entered, partOfCode, cartId: till.state.get().cart.id });
+}
+
+async function resolve(entered: string, typed: boolean) {
     const found = await lookUp(shop, branchId, entered);
     if (found.by === 'code') {
       const product = await chooseAmong(entered, found.products);
       if (!product) return;
-      onScanned();
-      return add(product);
+      await add(product);
+ return onScanned();
     }
     if (found.by === 'name' && typed) {
       // Only a keyboard's shelf marks which of several matches Enter takes.
       return found.only || hasKeyboard() ? add(found.best) : setText((since) => since || entered);
     }
-    haptics.warning();
-    setMiss({ text: entered, partOfCode: found.by === 'part' });
+    report(entered, found.by === 'part');
   }
 
   /** One after another, so that a scan waits while the cashier chooses between products with one code. */
   function enter(entered: string, typed: boolean) {
     lookups.current = lookups.current
       .then(() => resolve(entered.trim(), typed))
-      .catch(() => setMiss({ text: entered, partOfCode: false }));
+      .catch(() => report(entered, false));
   }
 
   return {
@@ -96,8 +103,8 @@ export function useProductEntry(till: Till, onScanned: () => void) {
     shelf,
     /** The product that Enter would take. */
     marked: arrowedTo ?? (hasKeyboard() && searched.trim() !== '' ? 0 : undefined),
-    miss,
-    dismissMiss: () => setMiss(undefined),
+    miss: miss?.cartId === cartId ? miss : undefined,
+ dismissMiss: () => setMiss(undefined),
     /** Resolves once everything scanned so far is in the cart. */
     settled: () => lookups.current,
     scan: (code: string) => enter(code, false),

@@ -1,6 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, type RefObject } from 'react';
 import type { TextInput } from 'react-native';
+import { useQuestionOpen } from '@/contexts/overlays';
 import { looksLikeCode } from '@/services/business/shelf';
 import { hasKeyboard } from '@/services/device/keys';
 import { useKeys, useScanner } from './use-keys';
@@ -16,12 +17,13 @@ interface TillKeys {
 
 /** Whatever is typed or scanned at the till goes to the search box, wherever the last click left the focus. */
 export function useTillKeys({ box, entry, shortcuts, covered }: TillKeys): void {
-  const active = useIsFocused() && !covered;
+  const asking = useQuestionOpen();
+ const active = useIsFocused() && !covered && !asking;
   useEffect(() => {
     if (active && hasKeyboard()) box.current?.focus();
   }, [active, box]);
 
-  useScanner(entry.scan, active);
+  useScanner(entry.scan, !covered);
   useKeys(({ key, modified, repeat, inField }) => {
     if (modified) return false;
     if (key === 'ArrowDown' || key === 'ArrowUp') {

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { Button, Card, EmptyState, Page, Row, Text } from '@/components/base';
+import { Button, Card, EmptyState, Page, Text } from '@/components/base';
 import { ContactChoice } from '@/components/contacts/contact-choice';
 import { Labelled, MethodChips } from '@/components/form';
 import { AtTill } from '@/components/till/at-till';
@@ -37,7 +37,7 @@ function Payment({ till }: { till: Till }) {
   const { cart } = useObserved(till.state);
   const [cartId] = useState(cart.id);
   const { set } = useCartEdits(till);
-  const payment = usePayment(till, (id) => nav.replace('Receipt', { id }));
+  const payment = usePayment(till, { onSold: (id) => nav.replace('Receipt', { id }), onScan: (scan) => nav.openTill({ scan }) });
   const [pickingCustomer, setPickingCustomer] = useState(false);
   const { parts, left, customer, onAccount, creditOffered } = payment;
 
@@ -73,7 +73,7 @@ function Payment({ till }: { till: Till }) {
     <Page
       title={words.title}
       width="narrow"
-      footer={<ConfirmBar payment={payment} onChooseCustomer={() => setPickingCustomer(true)} />}
+      footer={<ConfirmBar payment={payment} onChooseCustomer={() => setPickingCustomer(true)}><RoundingChip till={till} /></ConfirmBar>}
     >
       <Card style={styles.card}>
         <Labelled label={choiceLabel}>
@@ -111,16 +111,14 @@ function Payment({ till }: { till: Till }) {
         />
         {customer && onAccount > 0 && (
           <Text variant="detail">
-            {(owedAfter > 0 ? words.willOwe : words.creditLeft)(
+            {(owedAfter > 0 ? words.willOwe : owedAfter < 0 ? words.creditLeft : words.willOweNothing)(
               customer.name,
               format.amount(Math.abs(owedAfter)),
             )}
           </Text>
         )}
       </Card>
-      <Row>
-        <RoundingChip till={till} />
-      </Row>
+      
       <Shortcuts keys={words.shortcuts} />
       {pickingCustomer && <CustomerDialog till={till} onClose={() => setPickingCustomer(false)} />}
     </Page>

@@ -18,7 +18,7 @@ import { useScreenWidth } from '@/hooks/use-screen-width';
 import { useSell } from '@/hooks/use-sell';
 import { useTillKeys } from '@/hooks/use-till-keys';
 import { useSaleEnteredAgain, useSentParam } from '@/hooks/use-till-params';
-import type { Till } from '@/services/business/till';
+import type { Till, TillState } from '@/services/business/till';
 import { tillWords as words } from '@/utils/wording/till';
 
 export function SellScreen() {
@@ -41,7 +41,7 @@ function Counter({ till }: { till: Till }) {
   const cartShown = shownCartId === cart.id && entry.text === '';
 
   /** Waits for scans that are still being looked up, and does nothing for an empty cart. */
-  const withCart = (act: (state: ReturnType<Till['state']['get']>) => void) => async () => {
+  const withCart = (act: (state: TillState) => void) => async () => {
     await entry.settled();
     const state = till.state.get();
     if (state.cart.lines.length > 0) act(state);

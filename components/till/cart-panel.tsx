@@ -7,6 +7,7 @@ import type { CartLine } from '@/domain/cart';
 import { useCartEdits } from '@/hooks/use-cart-edits';
 import type { CartStock } from '@/hooks/use-cart-stock';
 import { useObserved } from '@/hooks/use-observed';
+import { useScreenWidth } from '@/hooks/use-screen-width';
 import type { Till } from '@/services/business/till';
 import { colors, sizes, space } from '@/theme';
 import { tillWords as words } from '@/utils/wording/till';
@@ -28,6 +29,10 @@ export const CartPanel = memo(function CartPanel({ till, levels, onOpen }: CartP
   const latestFirst = useMemo(() => [...cart.lines].reverse(), [cart.lines]);
   const editLine = useCallback((line: CartLine) => onOpen({ kind: 'line', line }), [onOpen]);
   const filled = latestFirst.length > 0;
+  const phone = useScreenWidth() === 'phone';
+  const customer = (
+    <ContactChoice type="customer" contactId={cart.customerId} onPress={() => onOpen({ kind: 'customer' })} onRemove={() => set({ customerId: undefined })} />
+  );
 
   const list = useRef<FlatList<CartLine>>(null);
   const latestKey = latestFirst[0]?.key;
@@ -37,13 +42,13 @@ export const CartPanel = memo(function CartPanel({ till, levels, onOpen }: CartP
     <Card flush style={styles.panel}>
       <Stack gap="xs" style={styles.head}>
         <Row gap="xs" style={styles.title}>
-          <Heading style={styles.fill}>{filled ? words.items(latestFirst.length) : words.cart}</Heading>
+          <Stack grow>{phone ? customer : <Heading style={styles.heading}>{filled ? words.items(latestFirst.length) : words.cart}</Heading>}</Stack>
           {filled && (
             <>
               <Button
                 compact
                 variant="quiet"
-                icon="pause"
+                
                 label={words.hold}
                 spokenLabel={words.holdSpoken}
                 onPress={() => holdCart(till)}
@@ -57,13 +62,7 @@ export const CartPanel = memo(function CartPanel({ till, levels, onOpen }: CartP
               />
             </>
           )}
-        </Row>
-        <ContactChoice
-          type="customer"
-          contactId={cart.customerId}
-          onPress={() => onOpen({ kind: 'customer' })}
-          onRemove={() => set({ customerId: undefined })}
-        />
+        </Row>{!phone && customer}
       </Stack>
       <FlatList
         ref={list}
@@ -130,9 +129,9 @@ export function RoundingChip({ till }: { till: Till }) {
 
 const styles = StyleSheet.create({
   panel: { flex: 1 },
-  fill: { flex: 1 },
-  head: { padding: space.sm, paddingTop: space.xs, borderBottomWidth: 1, borderColor: colors.line },
-  title: { minHeight: sizes.target, paddingLeft: space.xs },
+  heading: { paddingLeft: space.xs },
+  head: { padding: space.sm, borderBottomWidth: 1, borderColor: colors.line },
+  title: { minHeight: sizes.target, gap: 0 },
   foot: {
     paddingHorizontal: space.md,
     paddingVertical: space.sm,

@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button, cardSurface, Notice, Row, Stack, Text } from '@/components/base';
 import { useFormat } from '@/contexts/format';
@@ -10,14 +10,16 @@ import { paymentWords as words } from '@/utils/wording/till';
 /** Confirm appears where Checkout was, so the second half of a double tap would take cash that nobody chose. */
 const DOUBLE_TAP_MS = 300;
 
+interface ConfirmBarProps {
+ payment: PaymentEntry;
+ onChooseCustomer: () => void;
+ /** Stands beside the total while there is no change and nothing left. */
+ children: ReactNode;
+}
+
 /** The total, the change or what is left, and Confirm or the reason why not. */
 export function ConfirmBar({
-  payment,
-  onChooseCustomer,
-}: {
-  payment: PaymentEntry;
-  onChooseCustomer: () => void;
-}) {
+  payment, onChooseCustomer, children }: ConfirmBarProps) {
   const format = useFormat();
   const { total, left, change, obstacle, failure } = payment;
   const [settledIn, setSettledIn] = useState(false);
@@ -34,12 +36,12 @@ export function ConfirmBar({
       <Row spread style={styles.figures}>
         <View testID="payment-total" accessible style={styles.figure}>
           <Text variant="detail">{common.total}</Text>
-          <Text variant={outcome.amount > 0 ? 'figure' : 'display'} style={styles.level}>
+          <Text variant="title" style={styles.level}>
             {format.money(total)}
           </Text>
         </View>
         <View testID="payment-outcome" accessible aria-live="polite" style={styles.figure}>
-          {outcome.amount > 0 && (
+          {outcome.amount === 0 ? children : (
             <>
               <Text variant="label" tone={outcome.tone} align="right">
                 {outcome.label}

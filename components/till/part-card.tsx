@@ -38,7 +38,8 @@ export function PartCard({ part, payment }: { part: PartFigures; payment: Paymen
             value={typed ?? format.amount(amount)}
             invalid={error !== undefined}
             onChangeText={(text) => editPart(key, { typed: text })}
-            onSubmitEditing={confirm}
+            onBlur={() => typed && amount > 0 && editPart(key, { typed: format.amount(amount) })}
+onSubmitEditing={() => payment.enterAmount(key)}
             blurOnSubmit={false}
             inputMode="decimal"
             autoComplete="off"
