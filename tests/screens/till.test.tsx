@@ -1,0 +1,42 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { addContact } from '@/services/business/contacts';
+import { addSoap, unitsInStock } from '../support/everyday';
+import { fill, press, renderApp } from '../support/render-app';
+
+async function checkOutSoap(seed = undefined) {
+  let soap;
+  const { shop } = await renderApp({
+    seed: async (device) => {
+      soap = await addSoap(device);
+      await seed?.(device);
+    },
+  });
+  await press('Sell');
+  await press(/^Soap, 2,000/);
+  await press('Checkout');
+  return () => unitsInStock(shop, soap);
+}
+
+test('Payment says why it cannot confirm, until it can', async () => {
+  const stock = await checkOutSoap();
+  const confirm = () => screen.getByRole('button', { name: 'Confirm payment' });
+  await fill('Cash amount', '1,5');
+  expect(screen.getByText('The cash amount cannot be read.')).toBeOnTheScreen();
+  await fill('Cash amount', '500');
+  expect(screen.getByText('Choose how the other 1,500 is paid.')).toBeOnTheScreen();
+  await press('Card', 'radio');
+  await fill('Card amount', '2500');
+  expect(screen.getByText('That is 500 too much. Only cash can give change.')).toBeOnTheScreen();
+  expect(confirm()).toBeDisabled();
+  await fill('Card amount', '1500');
+  await waitFor(() => expect(confirm()).toBeEnabled());
+  await press('Confirm payment');
+  await waitFor(async () => expect(await stock()).toBe(-1));
+});
+
+test('credit asks for the customer on the spot, and says what they will owe', async () => {
+  await checkOutSoap((shop) => addContact(shop, 'customer', { name: 'Juma', opening: { amount: 500_00 } }));
+  await press('Credit', 'radio');
+  await press(/Juma/);
+  expect(await screen.findByText('Juma will owe 2,500 in all.')).toBeOnTheScreen();
+});
