@@ -71,7 +71,8 @@ export const toast = (message: string, kind: Toast['kind'] = 'done'): void =>
 export const dismissToast = (): void => update({ toast: undefined });
 
 /** For screens with shortcuts, which must not act behind a question. */
-export const useQuestionOpen = (): boolean => useSyncExternalStore(subscribe, () => overlays.question !== undefined);
+export const useQuestionOpen = (): boolean =>
+  useSyncExternalStore(subscribe, () => overlays.question !== undefined);
 
 /** What this host should draw. Only the newest host draws, since iOS shows a modal only from within the top one. */
 export function useHostedOverlays(): Omit<Overlays, 'hosts'> {

@@ -26,14 +26,14 @@ import { useSell } from './use-sell';
 const BARCODE = /^\d{8,}$/;
 
 interface PaymentEvents {
- onSold: (saleId: string) => void;
- /** One more product was scanned, into an amount. */
- onScan: (code: string) => void;
+  onSold: (saleId: string) => void;
+  /** One more product was scanned, into an amount. */
+  onScan: (code: string) => void;
 }
 
 /** The split as entered so far: what it comes to, why it cannot be confirmed yet, and how to change it. */
 export function usePayment(till: Till, { onSold, onScan }: PaymentEvents) {
- const shop = useShop();
+  const shop = useShop();
   const { currency, amount: write } = useFormat();
   const providers = useProviders();
   const state = useObserved(till.state);
@@ -88,7 +88,8 @@ export function usePayment(till: Till, { onSold, onScan }: PaymentEvents) {
     onScan(typed);
   }
 
-  return { ...judged,
+  return {
+    ...judged,
     total,
     customer,
     onAccount,
@@ -106,7 +107,7 @@ export function usePayment(till: Till, { onSold, onScan }: PaymentEvents) {
     removePart: (key: number) => editParts((parts) => withoutPart(parts, key)),
     spendCredit: () => editParts((parts) => withCreditUsed(parts, credit, total)),
     confirm,
- enterAmount,
+    enterAmount,
   };
 }
 

@@ -20,7 +20,7 @@ const SCANNER_ECHO_MS = 250;
 export interface Miss {
   text: string;
   partOfCode: boolean;
- cartId: string;
+  cartId: string;
 }
 
 /** The till's search box and shelf, and what typing, Enter and scans do with them. */
@@ -29,7 +29,7 @@ export function useProductEntry(till: Till, onScanned: () => void) {
   const format = useFormat();
   const { add } = useCartEdits(till);
   const { branchId } = till;
- const cartId = useObserved(till.state).cart.id;
+  const cartId = useObserved(till.state).cart.id;
   const [text, setText] = useState('');
   const [arrowedTo, setArrowedTo] = useState<number>();
   const [miss, setMiss] = useState<Miss>();
@@ -70,17 +70,17 @@ export function useProductEntry(till: Till, onScanned: () => void) {
   }
 
   function report(entered: string, partOfCode: boolean) {
- haptics.warning();
- setMiss({ text: entered, partOfCode, cartId: till.state.get().cart.id });
-}
+    haptics.warning();
+    setMiss({ text: entered, partOfCode, cartId: till.state.get().cart.id });
+  }
 
-async function resolve(entered: string, typed: boolean) {
+  async function resolve(entered: string, typed: boolean) {
     const found = await lookUp(shop, branchId, entered);
     if (found.by === 'code') {
       const product = await chooseAmong(entered, found.products);
       if (!product) return;
       await add(product);
- return onScanned();
+      return onScanned();
     }
     if (found.by === 'name' && typed) {
       // Only a keyboard's shelf marks which of several matches Enter takes.
@@ -104,7 +104,7 @@ async function resolve(entered: string, typed: boolean) {
     /** The product that Enter would take. */
     marked: arrowedTo ?? (hasKeyboard() && searched.trim() !== '' ? 0 : undefined),
     miss: miss?.cartId === cartId ? miss : undefined,
- dismissMiss: () => setMiss(undefined),
+    dismissMiss: () => setMiss(undefined),
     /** Resolves once everything scanned so far is in the cart. */
     settled: () => lookups.current,
     scan: (code: string) => enter(code, false),

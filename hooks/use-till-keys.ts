@@ -18,7 +18,7 @@ interface TillKeys {
 /** Whatever is typed or scanned at the till goes to the search box, wherever the last click left the focus. */
 export function useTillKeys({ box, entry, shortcuts, covered }: TillKeys): void {
   const asking = useQuestionOpen();
- const active = useIsFocused() && !covered && !asking;
+  const active = useIsFocused() && !covered && !asking;
   useEffect(() => {
     if (active && hasKeyboard()) box.current?.focus();
   }, [active, box]);

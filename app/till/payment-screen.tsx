@@ -37,7 +37,10 @@ function Payment({ till }: { till: Till }) {
   const { cart } = useObserved(till.state);
   const [cartId] = useState(cart.id);
   const { set } = useCartEdits(till);
-  const payment = usePayment(till, { onSold: (id) => nav.replace('Receipt', { id }), onScan: (scan) => nav.openTill({ scan }) });
+  const payment = usePayment(till, {
+    onSold: (id) => nav.replace('Receipt', { id, justSold: true }),
+    onScan: (scan) => nav.openTill({ scan }),
+  });
   const [pickingCustomer, setPickingCustomer] = useState(false);
   const { parts, left, customer, onAccount, creditOffered } = payment;
 
@@ -73,7 +76,11 @@ function Payment({ till }: { till: Till }) {
     <Page
       title={words.title}
       width="narrow"
-      footer={<ConfirmBar payment={payment} onChooseCustomer={() => setPickingCustomer(true)}><RoundingChip till={till} /></ConfirmBar>}
+      footer={
+        <ConfirmBar payment={payment} onChooseCustomer={() => setPickingCustomer(true)}>
+          <RoundingChip till={till} />
+        </ConfirmBar>
+      }
     >
       <Card style={styles.card}>
         <Labelled label={choiceLabel}>
@@ -118,7 +125,7 @@ function Payment({ till }: { till: Till }) {
           </Text>
         )}
       </Card>
-      
+
       <Shortcuts keys={words.shortcuts} />
       {pickingCustomer && <CustomerDialog till={till} onClose={() => setPickingCustomer(false)} />}
     </Page>

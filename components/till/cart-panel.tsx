@@ -31,7 +31,12 @@ export const CartPanel = memo(function CartPanel({ till, levels, onOpen }: CartP
   const filled = latestFirst.length > 0;
   const phone = useScreenWidth() === 'phone';
   const customer = (
-    <ContactChoice type="customer" contactId={cart.customerId} onPress={() => onOpen({ kind: 'customer' })} onRemove={() => set({ customerId: undefined })} />
+    <ContactChoice
+      type="customer"
+      contactId={cart.customerId}
+      onPress={() => onOpen({ kind: 'customer' })}
+      onRemove={() => set({ customerId: undefined })}
+    />
   );
 
   const list = useRef<FlatList<CartLine>>(null);
@@ -42,13 +47,21 @@ export const CartPanel = memo(function CartPanel({ till, levels, onOpen }: CartP
     <Card flush style={styles.panel}>
       <Stack gap="xs" style={styles.head}>
         <Row gap="xs" style={styles.title}>
-          <Stack grow>{phone ? customer : <Heading style={styles.heading}>{filled ? words.items(latestFirst.length) : words.cart}</Heading>}</Stack>
+          <Stack grow>
+            {phone ? (
+              customer
+            ) : (
+              <Heading style={styles.heading}>
+                {filled ? words.items(latestFirst.length) : words.cart}
+              </Heading>
+            )}
+          </Stack>
           {filled && (
             <>
               <Button
                 compact
                 variant="quiet"
-                
+
                 label={words.hold}
                 spokenLabel={words.holdSpoken}
                 onPress={() => holdCart(till)}
@@ -62,7 +75,8 @@ export const CartPanel = memo(function CartPanel({ till, levels, onOpen }: CartP
               />
             </>
           )}
-        </Row>{!phone && customer}
+        </Row>
+        {!phone && customer}
       </Stack>
       <FlatList
         ref={list}

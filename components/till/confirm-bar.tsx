@@ -11,15 +11,14 @@ import { paymentWords as words } from '@/utils/wording/till';
 const DOUBLE_TAP_MS = 300;
 
 interface ConfirmBarProps {
- payment: PaymentEntry;
- onChooseCustomer: () => void;
- /** Stands beside the total while there is no change and nothing left. */
- children: ReactNode;
+  payment: PaymentEntry;
+  onChooseCustomer: () => void;
+  /** Stands beside the total while there is no change and nothing left. */
+  children: ReactNode;
 }
 
 /** The total, the change or what is left, and Confirm or the reason why not. */
-export function ConfirmBar({
-  payment, onChooseCustomer, children }: ConfirmBarProps) {
+export function ConfirmBar({ payment, onChooseCustomer, children }: ConfirmBarProps) {
   const format = useFormat();
   const { total, left, change, obstacle, failure } = payment;
   const [settledIn, setSettledIn] = useState(false);
@@ -41,7 +40,9 @@ export function ConfirmBar({
           </Text>
         </View>
         <View testID="payment-outcome" accessible aria-live="polite" style={styles.figure}>
-          {outcome.amount === 0 ? children : (
+          {outcome.amount === 0 ? (
+            children
+          ) : (
             <>
               <Text variant="label" tone={outcome.tone} align="right">
                 {outcome.label}

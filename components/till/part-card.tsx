@@ -39,7 +39,7 @@ export function PartCard({ part, payment }: { part: PartFigures; payment: Paymen
             invalid={error !== undefined}
             onChangeText={(text) => editPart(key, { typed: text })}
             onBlur={() => typed && amount > 0 && editPart(key, { typed: format.amount(amount) })}
-onSubmitEditing={() => payment.enterAmount(key)}
+            onSubmitEditing={() => payment.enterAmount(key)}
             blurOnSubmit={false}
             inputMode="decimal"
             autoComplete="off"

@@ -105,7 +105,12 @@ const Tile = memo(function Tile({ product, inCart, marked, columns, onPick }: Ti
           </Text>
           {inCart !== undefined && <Badge solid tone="blue" label={`× ${format.quantity(inCart)}`} />}
         </Row>
-        <Text variant="caption" tone={out || (inCart ?? 0) > (stock ?? Infinity) ? 'orange' : 'grey'} numberOfLines={1} style={styles.stock}>
+        <Text
+          variant="caption"
+          tone={out || (inCart ?? 0) > (stock ?? Infinity) ? 'orange' : 'grey'}
+          numberOfLines={1}
+          style={styles.stock}
+        >
           {onHand}
         </Text>
       </Touchable>

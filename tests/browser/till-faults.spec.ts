@@ -28,7 +28,10 @@ async function soldSoFar(till: TillPage) {
   return SOAP.stock - Number(left);
 }
 
-test('a browser killed in the middle of selling loses no confirmed sale, and doubles none', async ({ office, server }, { outputDir }) => {
+test('a browser killed in the middle of selling loses no confirmed sale, and doubles none', async ({
+  office,
+  server,
+}, { outputDir }) => {
   const soap = await office.addProduct(SOAP);
   let browser = await startBrowser(`${outputDir}/profile`, server.url);
   await signIn(browser.page, OWNER_EMAIL);
@@ -66,11 +69,16 @@ test('a browser killed in the middle of selling loses no confirmed sale, and dou
 
   await server.start();
   await browser.page.reload();
-  await expect.poll(() => office.sync().then(() => unitsInStock(office.shop, soap.id))).toBe(SOAP.stock - confirmed);
+  await expect
+    .poll(() => office.sync().then(() => unitsInStock(office.shop, soap.id)))
+    .toBe(SOAP.stock - confirmed);
   await browser.context.close();
 });
 
-test('when the browser’s storage is full the sale is not shown as saved, and the cart is kept', async ({ office, server }, { outputDir }) => {
+test('when the browser’s storage is full the sale is not shown as saved, and the cart is kept', async ({
+  office,
+  server,
+}, { outputDir }) => {
   const soap = await office.addProduct(SOAP);
   const { context, page, till } = await startBrowser(`${outputDir}/profile`, server.url);
   await signIn(page, OWNER_EMAIL);
@@ -78,7 +86,8 @@ test('when the browser’s storage is full the sale is not shown as saved, and t
   await expect(till.tile('Soap')).toBeVisible();
   await goOffline(page);
   const devTools = await context.newCDPSession(page);
-  const setQuota = (quotaSize?: number) => devTools.send('Storage.overrideQuotaForOrigin', { origin: server.url, quotaSize });
+  const setQuota = (quotaSize?: number) =>
+    devTools.send('Storage.overrideQuotaForOrigin', { origin: server.url, quotaSize });
   await setQuota(1);
 
   // An open file holds some room in advance, which takes a few sales to use up.
@@ -101,6 +110,8 @@ test('when the browser’s storage is full the sale is not shown as saved, and t
   await expect(page.getByTestId('printout')).toContainText(`A-2-${String(confirmed + 1).padStart(6, '0')}`);
   await page.reload();
   await goOnline(page);
-  await expect.poll(() => office.sync().then(() => unitsInStock(office.shop, soap.id))).toBe(SOAP.stock - confirmed - 1);
+  await expect
+    .poll(() => office.sync().then(() => unitsInStock(office.shop, soap.id)))
+    .toBe(SOAP.stock - confirmed - 1);
   await context.close();
 });

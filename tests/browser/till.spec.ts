@@ -64,7 +64,11 @@ test('acceptance check 4: a split payment, and the taps that sales take', async 
   });
 });
 
-test('acceptance check 8: sales made offline outlive a reload, and reach a second device', async ({ office, owner: page, secondDevice }) => {
+test('acceptance check 8: sales made offline outlive a reload, and reach a second device', async ({
+  office,
+  owner: page,
+  secondDevice,
+}) => {
   await office.addProduct(SOAP);
   const till = await openTill(page);
   await goOffline(page);
@@ -87,7 +91,10 @@ test('acceptance check 8: sales made offline outlive a reload, and reach a secon
   for (const receipt of ['A-2-000001', 'A-2-000002']) await expect(other.getByText(receipt)).toBeVisible();
 });
 
-test('a haggled cart is held, reloaded, and paid from credit and on account', async ({ office, owner: page }) => {
+test('a haggled cart is held, reloaded, and paid from credit and on account', async ({
+  office,
+  owner: page,
+}) => {
   await office.addProducts([SOAP, SUGAR, TISSUES]);
   await office.addContact('customer', { name: 'Asha', owes: -5000 });
   const till = await openTill(page);
@@ -171,7 +178,11 @@ test('the camera and a wedge scanner fill the cart with no network', async ({ of
   await expect(till.total).toHaveText('TZS 3,500');
   await till.button('Close the camera').click();
 
-  await scan(...Array(10).fill([SOAP.code, `0${TISSUES.code}`]).flat());
+  await scan(
+    ...Array(10)
+      .fill([SOAP.code, `0${TISSUES.code}`])
+      .flat(),
+  );
   await expect(till.total).toHaveText('TZS 38,500');
 
   await till.search.click();

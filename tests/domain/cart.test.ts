@@ -1,11 +1,30 @@
 import fc from 'fast-check';
-import { billOf, cartLike, emptyCart, grossOf, percentOf, quantityWorth, withoutLine, withProduct, withStep, withTerms } from '@/domain/cart';
+import {
+  billOf,
+  cartLike,
+  emptyCart,
+  grossOf,
+  percentOf,
+  quantityWorth,
+  withoutLine,
+  withProduct,
+  withStep,
+  withTerms,
+} from '@/domain/cart';
 import { likelyCash, roundingDown } from '@/domain/cash';
 import { minorUnit } from '@/domain/currency';
 import { LIMITS } from '@/domain/limits';
 import { TENDER_METHODS } from '@/domain/methods';
 import { sum } from '@/domain/money';
-import { FIRST_PARTS, splitOf, tendersOf, withCreditUsed, withMethod, withoutPart, withPart } from '@/domain/payment-parts';
+import {
+  FIRST_PARTS,
+  splitOf,
+  tendersOf,
+  withCreditUsed,
+  withMethod,
+  withoutPart,
+  withPart,
+} from '@/domain/payment-parts';
 import { checkedSaleTotals } from '@/domain/sale-totals';
 import { checkedSettlement } from '@/domain/split';
 
@@ -19,7 +38,10 @@ const currencies = fc.constantFrom('TZS', 'UGX', 'GBP');
 describe('the cart', () => {
   test('a product tapped again joins its line, which becomes the latest', () => {
     const { lines } = cartOf(soap, sugar, soap);
-    expect(lines.map(({ name, qty }) => [name, qty])).toEqual([['Sugar', 1000], ['Soap', 2000]]);
+    expect(lines.map(({ name, qty }) => [name, qty])).toEqual([
+      ['Sugar', 1000],
+      ['Soap', 2000],
+    ]);
   });
 
   test('a product whose price has changed starts a new line', () => {
@@ -27,13 +49,21 @@ describe('the cart', () => {
   });
 
   test('a lower price is a discount that follows the quantity', () => {
-    const cart = withProduct(withStep(withTerms(cartOf(soap), 1, { qty: 1000, charged: 1800_00 }), 1, 1), soap);
-    expect(billOf(cart, 'TZS')).toMatchObject({ lines: [{ qty: 3000, price: 2000_00, discount: 600_00 }], total: 5400_00 });
+    const cart = withProduct(
+      withStep(withTerms(cartOf(soap), 1, { qty: 1000, charged: 1800_00 }), 1, 1),
+      soap,
+    );
+    expect(billOf(cart, 'TZS')).toMatchObject({
+      lines: [{ qty: 3000, price: 2000_00, discount: 600_00 }],
+      total: 5400_00,
+    });
   });
 
   test('a higher price is the price', () => {
     const cart = withTerms(cartOf(soap), 1, { qty: 2000, charged: 2100_00 });
-    expect(billOf(cart, 'TZS').lines).toEqual([{ productId: 'Soap', name: 'Soap', qty: 2000, price: 2100_00 }]);
+    expect(billOf(cart, 'TZS').lines).toEqual([
+      { productId: 'Soap', name: 'Soap', qty: 2000, price: 2100_00 },
+    ]);
   });
 
   test('sugar for 1,000 is 313 grams for exactly 1,000, and more sugar is a line of its own', () => {
@@ -48,7 +78,10 @@ describe('the cart', () => {
     fc.assert(
       fc.property(currencies, units, fc.integer({ min: 1, max: 5_000_000 }), (currency, wanted, each) => {
         const [worth, price] = [wanted * minorUnit(currency), each * minorUnit(currency)];
-        const cart = withTerms(cartOf(product('Rice', price)), 1, { qty: quantityWorth(worth, price), worth });
+        const cart = withTerms(cartOf(product('Rice', price)), 1, {
+          qty: quantityWorth(worth, price),
+          worth,
+        });
         expect(billOf(cart, currency).total).toBe(worth);
       }),
       seeded,
@@ -70,7 +103,11 @@ describe('the cart', () => {
   });
 
   test('the next customer does not inherit the discount or payment of an emptied cart', () => {
-    const cart = { ...cartOf(soap), discount: 500_00, parts: [{ key: 1, method: 'card' as const, typed: '9' }] };
+    const cart = {
+      ...cartOf(soap),
+      discount: 500_00,
+      parts: [{ key: 1, method: 'card' as const, typed: '9' }],
+    };
     expect(withStep(cart, 1, -1)).toEqual(emptyCart('cart'));
   });
 
@@ -82,7 +119,13 @@ describe('the cart', () => {
 
   test('whatever is done to a cart, it is a valid sale whose lines add up to the total shown', () => {
     const amount = fc.option(fc.integer({ min: 0, max: 60_000 }), { nil: undefined });
-    const edit = fc.record({ kind: fc.nat(4), which: fc.nat(5), qty: fc.integer({ min: 1, max: 9999 }), a: amount, b: amount });
+    const edit = fc.record({
+      kind: fc.nat(4),
+      which: fc.nat(5),
+      qty: fc.integer({ min: 1, max: 9999 }),
+      a: amount,
+      b: amount,
+    });
     fc.assert(
       fc.property(currencies, fc.array(edit, { maxLength: 30 }), (currency, edits) => {
         const money = (units) => (units === undefined ? undefined : units * minorUnit(currency));
@@ -128,7 +171,8 @@ describe('the split', () => {
   const TOTAL = 6000_00;
   const choose = (parts, method) => withMethod(parts, { method }, TOTAL, 'TZS');
   const type = (parts, key, typed) => withPart(parts, key, { typed });
-  const shown = (parts, total = TOTAL) => splitOf(parts, total, 'TZS').parts.map(({ method, amount }) => `${method} ${amount / 100}`);
+  const shown = (parts, total = TOTAL) =>
+    splitOf(parts, total, 'TZS').parts.map(({ method, amount }) => `${method} ${amount / 100}`);
 
   test('another method replaces a part that covers the total', () => {
     expect(shown(choose(FIRST_PARTS, 'mobile'))).toEqual(['mobile 6000']);

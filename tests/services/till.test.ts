@@ -48,7 +48,10 @@ describe('carts', () => {
     await till.add(soap);
     oneMore();
     till.hold(till.state.get().held[0]);
-    expect(await afterACrash()).toMatchObject({ bill: { total: 2000_00 }, held: [{ lines: [{ qty: 2000 }] }] });
+    expect(await afterACrash()).toMatchObject({
+      bill: { total: 2000_00 },
+      held: [{ lines: [{ qty: 2000 }] }],
+    });
     till.discardHeld(till.state.get().held[0].id);
     expect(await afterACrash()).toMatchObject({ bill: { total: 2000_00 }, held: [] });
   });
@@ -74,7 +77,9 @@ describe('carts', () => {
 
   test('a refused sale keeps its cart', async () => {
     await till.add(soap);
-    await expect(till.sell([{ method: 'credit', amount: 2000_00 }])).rejects.toMatchObject({ code: 'customer_required' });
+    await expect(till.sell([{ method: 'credit', amount: 2000_00 }])).rejects.toMatchObject({
+      code: 'customer_required',
+    });
     expect(till.state.get()).toMatchObject({ selling: false, bill: { total: 2000_00 } });
     expect((await sellForCash()).payload.receiptNo).toBe('A-1-000001');
   });
@@ -106,7 +111,8 @@ describe('carts', () => {
 });
 
 describe('the shelf', () => {
-  const names = async (text) => (await browseShelf(shop, { branchId: 'A', text, limit: 50, offset: 0 })).map(({ name }) => name);
+  const names = async (text) =>
+    (await browseShelf(shop, { branchId: 'A', text, limit: 50, offset: 0 })).map(({ name }) => name);
 
   test('opens on the best sellers, and leaves out deleted products', async () => {
     await addSoap(shop, { name: 'Apples' });
@@ -125,8 +131,12 @@ describe('the shelf', () => {
 
   test('a code must be whole, in its 12 or 13 digits, and gives every product that has it', async () => {
     const by = async (text) => (await lookUp(shop, 'A', text)).by;
-    expect(await Promise.all(['036000291452', '0036000291452', '36000291', 'soa', '5449000000996'].map(by))).toEqual(['code', 'code', 'part', 'name', 'nothing']);
+    expect(
+      await Promise.all(['036000291452', '0036000291452', '36000291', 'soa', '5449000000996'].map(by)),
+    ).toEqual(['code', 'code', 'part', 'name', 'nothing']);
     await record(shop, 'product', { set: { name: 'Twin', price: 1_00, code: '036000291452' } });
-    expect(await lookUp(shop, 'A', '036000291452')).toMatchObject({ products: [{ name: 'Soap' }, { name: 'Twin' }] });
+    expect(await lookUp(shop, 'A', '036000291452')).toMatchObject({
+      products: [{ name: 'Soap' }, { name: 'Twin' }],
+    });
   });
 });
