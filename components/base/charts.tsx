@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { BarChart, LineChart } from 'react-native-gifted-charts';
 import { MONEY_SCALE, type Money } from '@/domain/money';
+import { useScreenWidth } from '@/hooks/use-screen-width';
 import { colors, space, tones, typography, type Tone } from '@/theme';
 import { formatAmount, formatRoughAmount } from '@/utils/format';
 import { Text } from './text';
@@ -18,14 +19,15 @@ interface ChartProps {
   tone?: Tone;
 }
 
-const PLOT_HEIGHT = 150;
+const usePlotHeight = () => (useScreenWidth() === 'desktop' ? 260 : 150);
+const LABELS_HEIGHT = 40;
 const AXIS_WIDTH = 44;
 const LABEL_WIDTH = 56;
 const SECTIONS = 4;
 const SPOKEN_POINTS = 31;
 
 /** Round steps that hold every value, above and below zero. */
-function axesFor(points: readonly ChartPoint[]) {
+function axesFor(points: readonly ChartPoint[], height: number) {
   const values = points.map((point) => point.value);
   const [low, high] = [Math.min(0, ...values), Math.max(0, ...values)];
   const rough = Math.max((high - low) / SECTIONS, MONEY_SCALE);
@@ -35,7 +37,7 @@ function axesFor(points: readonly ChartPoint[]) {
   const above = high === low ? SECTIONS : Math.max(1, Math.ceil(high / step));
   return {
     stepValue: step,
-    stepHeight: PLOT_HEIGHT / (above + below),
+    stepHeight: height / (above + below),
     maxValue: step * above,
     noOfSections: above,
     noOfSectionsBelowXAxis: below,
@@ -54,8 +56,13 @@ function axesFor(points: readonly ChartPoint[]) {
 }
 
 /** Measures the width, gives each point an equal slot, and labels as many slots as fit. */
-function Plot({ label, points, draw }: ChartProps & { draw: (width: number, slot: number) => ReactNode }) {
+function Plot({
+  label,
+  points,
+  draw,
+}: ChartProps & { draw: (width: number, slot: number, height: number) => ReactNode }) {
   const [outerWidth, setOuterWidth] = useState(0);
+  const height = usePlotHeight();
   const width = outerWidth - AXIS_WIDTH;
   const slot = width / points.length;
   const longest = Math.max(...points.map((point) => point.label.length));
@@ -68,11 +75,11 @@ function Plot({ label, points, draw }: ChartProps & { draw: (width: number, slot
       role="img"
       aria-label={`${label}: ${spoken.join('; ')}`}
       onLayout={(event) => setOuterWidth(event.nativeEvent.layout.width)}
-      style={styles.frame}
+      style={[styles.frame, { height: height + LABELS_HEIGHT }]}
     >
       {width > 0 && points.length > 0 && (
         <View aria-hidden style={styles.plot}>
-          {draw(width, slot)}
+          {draw(width, slot, height)}
           {points.map(
             (point, index) =>
               index % every === Math.floor((every - 1) / 2) && (
@@ -99,9 +106,9 @@ function Plot({ label, points, draw }: ChartProps & { draw: (width: number, slot
 /** Amounts over time. */
 export function LineGraph(props: ChartProps) {
   const { accent } = tones[props.tone ?? 'blue'];
-  const draw = (width: number, slot: number) => (
+  const draw = (width: number, slot: number, height: number) => (
     <LineChart
-      {...axesFor(props.points)}
+      {...axesFor(props.points, height)}
       data={props.points.map(({ value }) => ({ value }))}
       width={width}
       spacing={slot}
@@ -124,11 +131,11 @@ export function LineGraph(props: ChartProps) {
 /** Amounts side by side. Those below zero are red. */
 export function BarGraph(props: ChartProps) {
   const { accent } = tones[props.tone ?? 'blue'];
-  const draw = (width: number, slot: number) => {
+  const draw = (width: number, slot: number, height: number) => {
     const barWidth = Math.min(slot * 0.62, 48);
     return (
       <BarChart
-        {...axesFor(props.points)}
+        {...axesFor(props.points, height)}
         data={props.points.map(({ value }) => ({ value, frontColor: value < 0 ? tones.red.accent : accent }))}
         width={width}
         barWidth={barWidth}
@@ -144,7 +151,7 @@ export function BarGraph(props: ChartProps) {
 }
 
 const styles = StyleSheet.create({
-  frame: { height: PLOT_HEIGHT + 40, overflow: 'hidden' },
+  frame: { overflow: 'hidden' },
   plot: { ...StyleSheet.absoluteFill, pointerEvents: 'none' },
   tick: { ...typography.caption, fontWeight: '400', color: colors.muted },
   slotLabel: { position: 'absolute', bottom: 0 },

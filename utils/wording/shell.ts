@@ -23,7 +23,7 @@ export const shellWords = {
 
 export const menuWords = {
   Sales: { title: 'Sales', detail: 'Receipts, voids and returns' },
-  Products: { title: 'Products', detail: 'Prices and stock on hand' },
+  Products: { title: 'Products', detail: 'Prices and stock' },
   Contacts: { title: 'Contacts', detail: 'Customers, suppliers and debts' },
   Purchases: { title: 'Purchases', detail: 'Stock bought from suppliers' },
   Expenses: { title: 'Expenses', detail: 'Rent, wages and other costs' },

@@ -1,0 +1,48 @@
+import { QueryObserver } from '@tanstack/react-query';
+import { createQueryClient, queryRefresher } from '@/hooks/query-refresh';
+
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
+/** Watches a stock figure whose read sees the value at its start, and answers 20 ms later. */
+function watchStock() {
+  const client = createQueryClient();
+  const stock = { qty: 1, reads: 0 };
+  const observer = new QueryObserver(client, {
+    queryKey: ['stock'],
+    meta: { topics: ['stock'] },
+    queryFn() {
+      stock.reads++;
+      return new Promise((resolve) => setTimeout(resolve, 20, stock.qty));
+    },
+  });
+  observer.subscribe(() => {});
+  return { stock, shown: () => observer.getCurrentResult().data, ...queryRefresher(client) };
+}
+
+test('a change during the first read is not missed', async () => {
+  const { stock, shown, announce } = watchStock();
+  stock.qty = 2;
+  announce(['stock']);
+  await jest.advanceTimersByTimeAsync(50);
+  expect(shown()).toBe(2);
+});
+
+test('a burst costs a few reads and ends on the last value', async () => {
+  const { stock, shown, announce } = watchStock();
+  for (let qty = 1; qty <= 100; qty++) {
+    stock.qty = qty;
+    announce(['stock']);
+    await jest.advanceTimersByTimeAsync(5);
+  }
+  await jest.advanceTimersByTimeAsync(500);
+  expect(shown()).toBe(100);
+  expect(stock.reads).toBeLessThanOrEqual(5);
+});
+
+test('another topic causes no read', async () => {
+  const { stock, announce } = watchStock();
+  announce(['money']);
+  await jest.advanceTimersByTimeAsync(500);
+  expect(stock.reads).toBe(1);
+});
