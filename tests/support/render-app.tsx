@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { notifyManager } from '@tanstack/react-query';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Root } from '@/app/root';
@@ -10,6 +11,9 @@ const phone = {
   frame: { x: 0, y: 0, width: 360, height: 740 },
   insets: { top: 24, left: 0, right: 0, bottom: 16 },
 };
+
+// Live queries answer on a timer, outside whatever the test is doing.
+notifyManager.setNotifyFunction((notify) => act(notify));
 
 const opened = [];
 afterEach(async () => {
