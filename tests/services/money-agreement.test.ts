@@ -1,0 +1,145 @@
+import { addDays, spanOf } from '@/domain/calendar';
+import { METHODS } from '@/domain/methods';
+import { sum } from '@/domain/money';
+import { netOf } from '@/domain/money-flow';
+import { familyOf } from '@/domain/operations/registry';
+import { postFamily } from '@/domain/posting';
+import { cashFlow } from '@/services/business/cash-flow';
+import { cashUpFindings, expectedAt, listCashUps } from '@/services/business/cash-ups';
+import { ledgerLines, ledgerSummary } from '@/services/business/method-ledger';
+import { moneyOnDay } from '@/services/business/money-day';
+import { moneyBalances } from '@/services/business/money-figures';
+import { record } from '@/services/business/recording';
+import { branchesIn, timeZoneOf, today } from '@/services/business/shop';
+import { Dice } from '../support/dice';
+import { FakeServer } from '../support/fake-server';
+import { HeadlessDevice } from '../support/headless-device';
+import { randomTrade } from '../support/random-trade';
+
+const SEEDS = Array.from({ length: 15 }, (_, index) => 500 + index);
+const ZONES = ['Africa/Dar_es_Salaam', 'America/New_York', 'Asia/Kathmandu'];
+
+/** Every money entry of a log, oldest first, worked out without the database. */
+function replay(log) {
+  const balances = {};
+  return [...new Set(log.map(familyOf))]
+    .flatMap((family) =>
+      postFamily(
+        log.filter((operation) => familyOf(operation) === family),
+        'TZS',
+      ),
+    )
+    .sort((a, b) => a.at - b.at || a.operation.seq - b.operation.seq)
+    .flatMap(({ operation, source, at, status, effects }) =>
+      (effects.money ?? []).map(({ branchId, method, counted, change: moved }) => {
+        const before = balances[branchId + method] ?? 0;
+        const after = status === 'cancelled' ? before : (counted ?? before + moved);
+        balances[branchId + method] = after;
+        return { recordId: operation.id, source, at, branchId, method, change: after - before };
+      }),
+    );
+}
+
+/** About three weeks of trade in two branches, across a change of the clocks, with late entries before them. */
+async function history(dice) {
+  let time = Date.parse('2027-03-01T08:00:00Z');
+  const server = new FakeServer(() => time);
+  server.profile.branches.push({ id: 'B', name: 'Town', archived: false });
+  const device = await (await HeadlessDevice.open({ server: server.transport, now: () => time })).found();
+  for (let step = 0; step < 200; step++) {
+    time += dice.chance(0.2) ? 0 : dice.between(1, 6 * 3_600_000);
+    await randomTrade(device.shop, dice);
+    if (dice.chance(0.1)) await device.sync();
+  }
+  await record(device.shop, 'settings', { set: { timeZone: dice.pick(ZONES) } });
+  await device.sync();
+  return { shop: device.shop, replayed: replay(server.log) };
+}
+
+async function allLines(shop, query, limit) {
+  const lines = [];
+  for (let page; !page || page.length === limit; lines.push(...page)) {
+    page = await ledgerLines(shop, query, { limit, after: lines.at(-1) });
+  }
+  return lines.reverse();
+}
+
+test.each(SEEDS)(
+  'Money, the ledger and the report agree with a replay of the log (seed %i)',
+  async (seed) => {
+    const dice = new Dice(seed);
+    const { shop, replayed } = await history(dice);
+    expect(replayed.length).toBeGreaterThan(50);
+
+    for (const scope of ['A', 'B', 'all']) {
+      for (let round = 0; round < 3; round++) {
+        const to = addDays(today(shop), round === 0 ? 0 : -dice.between(0, 22));
+        const range = { from: addDays(to, -dice.between(0, 25)), to };
+        const { start, end } = spanOf(range, timeZoneOf(shop));
+        const report = await cashFlow(shop, { scope, ...range });
+        const someDay = dice.pick(report.days);
+        const [first, last, some] = await Promise.all(
+          [range.from, to, someDay.day].map((day) => moneyOnDay(shop, scope, day)),
+        );
+
+        for (const method of METHODS) {
+          const own = replayed.filter(
+            (entry) => entry.method === method && branchesIn(shop, scope).includes(entry.branchId),
+          );
+          const balanceAt = (at) => sum(own, (entry) => (entry.at < at ? entry.change : 0));
+          const during = own.filter(({ at }) => at >= start && at < end);
+          const total = (wanted) => sum(during.filter(wanted), (entry) => entry.change);
+          const isTrade = ({ source }) => source !== 'move' && source !== 'cash_up';
+          const flow = {
+            in: total((entry) => isTrade(entry) && entry.change > 0),
+            out: 0 - total((entry) => isTrade(entry) && entry.change < 0),
+            reversed: 0 - total(({ source }) => source === 'void'),
+            moves: total(({ source }) => source === 'move'),
+            overShort: total(({ source }) => source === 'cash_up'),
+          };
+
+          const query = { scope, method, ...range };
+          const ledger = await ledgerSummary(shop, query);
+          expect(ledger).toMatchObject({ opening: balanceAt(start), flow, closing: balanceAt(end) });
+          expect(report.methods[method]).toEqual(flow);
+          expect(sum(report.days, (day) => netOf(day.methods[method]))).toBe(netOf(flow));
+          expect(some.methods[method]).toMatchObject(someDay.methods[method]);
+          const [{ opening }, { closing }] = [first.methods[method], last.methods[method]];
+          expect([opening, closing]).toEqual([ledger.opening, ledger.closing]);
+          expect(opening + netOf(report.methods[method]) + ledger.flow.moves + ledger.flow.overShort).toBe(
+            closing,
+          );
+          if (round === 0) expect((await moneyBalances(shop, scope))[method]).toBe(closing);
+
+          let running = opening;
+          const lines = await allLines(shop, query, dice.between(1, 9));
+          expect(lines.map(({ recordId, change, balance }) => [recordId, change, balance])).toEqual(
+            during.map(({ recordId, change }) => [recordId, change, (running += change)]),
+          );
+
+          // The providers' own ledgers share out the lines, each with the balance that it had.
+          for (const provider of ['M-Pesa', 'HaloPesa', null]) {
+            const filtered = lines.filter((line) => line.provider === provider);
+            expect(await allLines(shop, { ...query, provider }, 4)).toEqual(filtered);
+            expect(netOf((await ledgerSummary(shop, { ...query, provider })).filtered)).toBe(
+              sum(filtered, (line) => line.change),
+            );
+          }
+        }
+      }
+    }
+
+    for (const cashUp of await listCashUps(shop, 'all', {})) {
+      for (const { recordId, method, previous, since, expected, counted } of await cashUpFindings(
+        shop,
+        cashUp,
+      )) {
+        expect((previous?.counted ?? 0) + netOf(since)).toBe(expected);
+        expect(replayed).toContainEqual(
+          expect.objectContaining({ recordId, method, change: counted - expected }),
+        );
+      }
+    }
+    expect(await expectedAt(shop, 'A', null)).toEqual(await moneyBalances(shop, 'A'));
+  },
+);
