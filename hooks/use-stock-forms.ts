@@ -33,7 +33,7 @@ export function useAdjustmentForm(start: FormStart<'adjustment'>) {
     save(values) {
       const { direction, reason } = values;
       if (reason === 'damage' && direction === 'in')
-        throw new Refusal('invalid_input', adjustWords.damageGoesOut, 'reason');
+        throw new Refusal('invalid_input', adjustWords.damageGoesOut);
       const entry = linedEntry(values, ({ qty }) => ({
         qty: directed(DIRECTIONS[direction], typed.quantity(qty)),
       }));

@@ -22,6 +22,8 @@ function ProductDetail({ product }: { product: ProductInFull }) {
   const movements = useLivePages<Movement>(['movements', id, scope], ['stock', 'contacts'], (shop, page) =>
     listMovements(shop, id, scope, page),
   );
+  const manages = mayOpen('ProductForm');
+  const adjusts = kind === 'goods' && mayOpen('StockAdjust');
   const summary = (
     <Stack>
       {archived && <ArchivedNotice product={product} />}
@@ -30,7 +32,6 @@ function ProductDetail({ product }: { product: ProductInFull }) {
         <StockTools productId={id} tools={['PurchaseForm', 'StockCount', 'StockTransfer']} />
       )}
       <ProductFacts product={product} />
-      {mayOpen('ProductForm') && <EditAndDelete product={product} />}
     </Stack>
   );
   const history = (
@@ -54,9 +55,17 @@ function ProductDetail({ product }: { product: ProductInFull }) {
       scroll={false}
       width={beside ? 'wide' : 'regular'}
       footer={
-        kind === 'goods' &&
-        mayOpen('StockAdjust') && (
-          <Button label={words.adjust} onPress={() => nav.navigate('StockAdjust', { productId: id })} />
+        (manages || adjusts) && (
+          <Row>
+            {manages && <EditAndDelete product={product} />}
+            {adjusts && (
+              <Button
+                grow
+                label={words.adjust}
+                onPress={() => nav.navigate('StockAdjust', { productId: id })}
+              />
+            )}
+          </Row>
         )
       }
     >

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { space, type Tone } from '@/theme';
+import { Badge } from './badge';
 import { cardSurface } from './card';
 import { IconDisc, type IconName } from './icon';
 import { Row } from './layout';
@@ -10,6 +11,8 @@ interface FigureTileProps {
   label: string;
   value: string;
   detail?: string;
+  /** News that nobody has looked at, in a badge beside the detail. */
+  news?: string;
   icon?: IconName;
   /** Colours the icon. */
   tone?: Tone;
@@ -30,6 +33,7 @@ export function FigureTile({
   label,
   value,
   detail,
+  news,
   icon,
   tone,
   valueTone,
@@ -47,12 +51,19 @@ export function FigureTile({
       <Text variant={variantFor(value)} tone={valueTone} style={styles.value}>
         {value}
       </Text>
-      {detail ? <Text variant="detail">{detail}</Text> : null}
+      <Row spread>
+        {detail ? <Text variant="detail">{detail}</Text> : null}
+        {news ? <Badge solid tone="red" label={news} /> : null}
+      </Row>
     </>
   );
   const shared = { testID, style: [cardSurface, styles.tile] };
   return onPress ? (
-    <Touchable {...shared} aria-label={[`${label}: ${value}`, detail].join(' ').trim()} onPress={onPress}>
+    <Touchable
+      {...shared}
+      aria-label={[`${label}: ${value}`, detail, news].join(' ').trim()}
+      onPress={onPress}
+    >
       {content}
     </Touchable>
   ) : (

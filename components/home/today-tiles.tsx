@@ -34,6 +34,7 @@ export function TodayTiles({ figures }: { figures: HomeFigures }) {
         value={format.count(figures.lowStock)}
         valueTone={figures.lowStock > 0 ? 'orange' : undefined}
         detail={homeWords.products(figures.lowStock)}
+        news={figures.unseenAlerts > 0 ? homeWords.newAlerts(figures.unseenAlerts) : undefined}
         onPress={mayOpen('Products') ? () => nav.navigate('Products', { low: true }) : undefined}
       />
       <FigureTile

@@ -1,4 +1,4 @@
-import { Button, Notice, Row } from '@/components/base';
+import { Button, IconButton, Notice } from '@/components/base';
 import { useFormat } from '@/contexts/format';
 import { confirm, toast } from '@/contexts/overlays';
 import { useSession } from '@/contexts/session';
@@ -36,18 +36,17 @@ export function EditAndDelete({ product }: ActionProps) {
     nav.back();
   });
   return (
-    <Row>
+    <>
+      {!archived && (
+        <IconButton tinted tone="red" icon="trash-outline" label={common.delete} onPress={remove.run} />
+      )}
       <Button
         grow
         variant="secondary"
-        icon="create-outline"
         label={common.edit}
         onPress={() => nav.navigate('ProductForm', { id })}
       />
-      {!archived && (
-        <Button grow variant="quietDanger" icon="trash-outline" label={common.delete} onPress={remove.run} />
-      )}
-    </Row>
+    </>
   );
 }
 

@@ -1,5 +1,6 @@
 import { Badge, EmptyState, ListRow } from '@/components/base';
 import { useFormat } from '@/contexts/format';
+import { isLow } from '@/domain/low-stock';
 import type { StockedProduct } from '@/services/database/repositories/products';
 import { dotted } from '@/utils/printout/model';
 import { productWords } from '@/utils/wording/products';
@@ -10,6 +11,10 @@ interface ProductRowProps {
   /** Leaves out the icon, where width is short. */
   plain?: boolean;
 }
+
+/** The sum of several branches can be above the level while one of them is low. */
+export const lowWord = (product: StockedProduct): string =>
+  isLow(product, product.qty) ? productWords.low : productWords.lowSomewhere;
 
 export function ProductRow({ product, onPress, plain }: ProductRowProps) {
   const format = useFormat();
@@ -26,7 +31,7 @@ export function ProductRow({ product, onPress, plain }: ProductRowProps) {
       title={name}
       detail={facts}
       value={format.amount(price)}
-      badge={low && <Badge label={productWords.low} tone="orange" />}
+      badge={low && <Badge label={lowWord(product)} tone="orange" />}
       onPress={onPress}
     />
   );

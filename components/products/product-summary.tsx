@@ -1,4 +1,5 @@
-import { Badge, Card, Divided, FigureTile, Grid, KeyValue, ListRow, Notice } from '@/components/base';
+import { useState } from 'react';
+import { Button, Card, Divided, FigureTile, Grid, KeyValue, ListRow, Notice } from '@/components/base';
 import { useBranch } from '@/contexts/branch';
 import { useFormat } from '@/contexts/format';
 import { useSession } from '@/contexts/session';
@@ -12,6 +13,7 @@ import {
   productWords,
 } from '@/utils/wording/products';
 import { kindWords } from '@/utils/wording/record-kinds';
+import { lowWord } from './product-row';
 
 interface SummaryProps {
   product: ProductInFull;
@@ -31,7 +33,7 @@ export function ProductFigures({ product }: SummaryProps) {
             value={format.quantity(qty, unit ?? '')}
             valueTone={qty < 0 ? 'red' : low ? 'orange' : undefined}
             detail={dotted(
-              low && productWords.low,
+              low && lowWord(product),
               reorderLevel !== null && productWords.reorderAt(format.quantity(reorderLevel)),
             )}
           />
@@ -52,6 +54,7 @@ export function ProductFacts({ product }: SummaryProps) {
   const { can, branchName, personName } = useSession();
   const openRecord = useOpenRecord();
   const { kind, code, cost, qty, unit, branches, costs } = product;
+  const [showsCosts, setShowsCosts] = useState(false);
   const costText = (amount: Money | null) => (amount === null ? words.unknown : format.amount(amount));
   return (
     <>
@@ -62,23 +65,16 @@ export function ProductFacts({ product }: SummaryProps) {
         {cost !== null && qty > 0 && (
           <KeyValue label={words.stockValue} value={format.amount(extend(qty, cost, format.currency))} />
         )}
+        {costs.length > 1 && (
+          <Button
+            compact
+            variant="quiet"
+            label={showsCosts ? words.hideCosts : words.showCosts}
+            onPress={() => setShowsCosts(!showsCosts)}
+          />
+        )}
       </Card>
-      {kind === 'goods' && branches.length > 1 && (
-        <Card flush title={words.byBranch}>
-          <Divided>
-            {branches.map((stock) => (
-              <ListRow
-                key={stock.branchId}
-                testID="branch-stock"
-                title={branchName(stock.branchId)}
-                value={format.quantity(stock.qty, unit ?? '')}
-                badge={stock.low && <Badge label={productWords.low} tone="orange" />}
-              />
-            ))}
-          </Divided>
-        </Card>
-      )}
-      {costs.length > 1 && (
+      {showsCosts && (
         <Card flush title={words.costs}>
           <Divided>
             {costs.map(({ at, cost, source, author, opens, recordId }) => (
@@ -91,6 +87,19 @@ export function ProductFacts({ product }: SummaryProps) {
               />
             ))}
           </Divided>
+        </Card>
+      )}
+      {kind === 'goods' && branches.length > 1 && (
+        <Card title={words.byBranch}>
+          {branches.map(({ branchId, qty, low }) => (
+            <KeyValue
+              key={branchId}
+              testID="branch-stock"
+              label={branchName(branchId)}
+              value={dotted(low && productWords.low, format.quantity(qty, unit ?? ''))}
+              tone={low ? 'orange' : undefined}
+            />
+          ))}
         </Card>
       )}
     </>

@@ -1,4 +1,4 @@
-import { Chip, Row, type IconName } from '@/components/base';
+import { Button, Row, type IconName } from '@/components/base';
 import { useMayOpen } from '@/contexts/may-open';
 import { useSession } from '@/contexts/session';
 import { useNav } from '@/hooks/use-nav';
@@ -24,11 +24,14 @@ export function StockTools({ tools, productId }: { tools: readonly StockTool[]; 
   const usable = tools.filter((tool) => mayOpen(tool) && (tool !== 'StockTransfer' || hasOtherBranches));
   if (usable.length === 0) return null;
   return (
-    <Row wrap gap={phone ? 'xs' : 'sm'}>
+    <Row wrap>
       {usable.map((tool) => (
-        <Chip
+        <Button
+          compact
+          grow
+          variant="secondary"
           key={tool}
-          icon={phone && usable.length > 3 ? undefined : icons[tool]}
+          icon={phone && usable.length > 2 ? undefined : icons[tool]}
           label={productWords.tools[tool]}
           onPress={() => (tool === 'ProductImport' ? nav.navigate(tool) : nav.navigate(tool, { productId }))}
         />

@@ -8,7 +8,6 @@ import type { ListedPurchase } from '@/services/business/purchases';
 import { dotted } from '@/utils/printout/model';
 import { common } from '@/utils/wording/common';
 import { purchaseWords as words } from '@/utils/wording/purchases';
-import { kindWords } from '@/utils/wording/record-kinds';
 
 export function PurchaseRow({ purchase, namesBranch }: { purchase: ListedPurchase; namesBranch: boolean }) {
   const format = useFormat();
@@ -27,9 +26,8 @@ export function PurchaseRow({ purchase, namesBranch }: { purchase: ListedPurchas
     <ListRow
       testID="purchase"
       {...(!phone && recordLooks[path])}
-      title={goods}
+      title={isReturn ? words.returned(goods) : goods}
       detail={dotted(
-        isReturn && kindWords[path],
         purchase.contactName,
         format.when(purchase.at),
         namesBranch && branchName(purchase.branchId),

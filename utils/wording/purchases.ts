@@ -10,6 +10,7 @@ export const purchaseWords = {
   onAccount: (amount: string) => `${amount} on credit`,
   offDebt: (amount: string) => `${amount} off debt`,
   andMore: (name: string, more: number) => `${name} and ${more.toLocaleString('en-US')} more`,
+  returned: (goods: string) => `Returned: ${goods}`,
   supplier: 'Supplier',
   unitCost: 'Unit cost',
   unitCostOf: (name: string) => `Unit cost of ${name}`,

@@ -1,0 +1,89 @@
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { getProductInFull } from '@/services/business/product-history';
+import { getProduct, saveProduct } from '@/services/business/products';
+import { askToNotify, notify } from '@/services/device/notifications';
+import { fill, press, renderApp } from '../support/render-app';
+
+jest.mock('@/services/device/notifications', () => ({
+  notificationPermission: async () => 'unasked',
+  askToNotify: jest.fn(async () => 'granted'),
+  notify: jest.fn(async () => true),
+}));
+
+let soap;
+async function seed(shop) {
+  const stock = { branchId: 'A', qty: 7000 };
+  soap = await saveProduct(shop, undefined, {
+    name: 'Soap',
+    price: 2000_00,
+    cost: 1500_00,
+    reorderLevel: 5000,
+    stock,
+  });
+}
+
+async function openSoap() {
+  await press('Products');
+  await press(/^Soap/);
+}
+
+test('an edit saves only what was changed in the form, so that a colleague’s edit survives', async () => {
+  const { shop } = await renderApp({ seed });
+  await openSoap();
+  await press('Edit');
+  await fill('Name', 'Bar soap');
+  await act(() => saveProduct(shop, soap, { price: 2500_00, cost: 1800_00 }));
+  await press('Save');
+  await screen.findByText('Bar soap saved');
+  expect(await getProduct(shop, soap, 'A')).toMatchObject({
+    name: 'Bar soap',
+    price: 2500_00,
+    cost: 1800_00,
+  });
+});
+
+test('a buying price can apply from the product’s creation', async () => {
+  const { shop } = await renderApp({ seed });
+  await openSoap();
+  await press('Edit');
+  await fill('Buying price', '1,400');
+  await press('The beginning', 'radio');
+  await press('Save');
+  await screen.findByText('Soap saved');
+  const { costs, createdAt } = await getProductInFull(shop, soap, 'A');
+  expect(costs).toMatchObject([{ cost: 1400_00, at: createdAt }]);
+});
+
+test('a code in use is refused beside its field, and a first reorder level asks for notifications', async () => {
+  await renderApp({
+    seed: async (shop) => void (await saveProduct(shop, undefined, { name: 'Salt', price: 0, code: '007' })),
+  });
+  jest.mocked(askToNotify).mockClear();
+  await press('Products');
+  await press('Add product');
+  await fill('Name', 'Sugar');
+  await fill('SKU or barcode', '007');
+  await fill('Selling price', '3000');
+  await fill('Reorder level', '5');
+  await press('Save');
+  await screen.findByText('Salt already has this code.');
+  expect(askToNotify).not.toHaveBeenCalled();
+  await fill('SKU or barcode', '7');
+  await press('Save');
+  await screen.findByText('Sugar saved');
+  expect(askToNotify).toHaveBeenCalledTimes(1);
+});
+
+test('a minus typed before a quantity takes stock out', async () => {
+  const { shop } = await renderApp({ seed });
+  await openSoap();
+  await press('Adjust stock');
+  await press('+ Put in', 'radio');
+  await fill('Quantity of Soap', '-2');
+  await press('Save adjustment');
+  await screen.findByText('Choose one.');
+  await press('Other', 'radio');
+  await press('Save adjustment');
+  await waitFor(() => expect(notify).toHaveBeenCalledWith('Soap is running low', '5 left at Main'));
+  expect((await getProduct(shop, soap, 'A')).qty).toBe(5000);
+});
