@@ -40,7 +40,7 @@ export function usePrintActions(source: PrintoutSource, paper?: Paper) {
       shareAndTell(async () => {
         const page = await printable();
         if ((await printDocument(page)) === 'opened') return undefined;
-        const { notPrinted: title, offerPdf: message, sharePdf: confirmLabel } = printWords;
+        const { notPrinted: title, offerPdf: message, takePdf: confirmLabel } = printWords;
         return (await confirm({ title, message, confirmLabel })) ? sharePdf(page) : undefined;
       }),
     shareText: () => shareAndTell(async () => shareText(printoutText(await source()))),

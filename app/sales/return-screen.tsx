@@ -37,7 +37,7 @@ function ReturnForm({ sale, details }: { sale: OperationOf<'sale'>; details: Rec
   const format = useFormat();
   const [text, setText] = useState('');
   const { form, lines, settle, chosen, value, paidBack } = useReturnForm(sale, details, () => {
-    nav.popTo('Receipt', { id: sale.id });
+    nav.back();
     toast(words.done);
   });
   const { customerId, receiptNo } = sale.payload;
@@ -59,7 +59,7 @@ function ReturnForm({ sale, details }: { sale: OperationOf<'sale'>; details: Rec
   const outcome = (
     <Card>
       <KeyValue label={words.value(chosen.length)} value={format.amount(value)} />
-      {value > paidBack && <KeyValue label={factWords.toAccount} value={format.amount(value - paidBack)} />}
+      {value > paidBack && <KeyValue label={factWords.credited} value={format.amount(value - paidBack)} />}
       <KeyValue strong label={words.payBack} value={format.money(paidBack)} testID="pay-back" />
     </Card>
   );

@@ -9,6 +9,7 @@ import type { ReturnableLine, ReturnValues } from '@/hooks/use-return-form';
 import { useTypedValues } from '@/hooks/use-typed-values';
 import { space } from '@/theme';
 import { dotted } from '@/utils/printout/model';
+import { factWords } from '@/utils/wording/records';
 import { returnWords } from '@/utils/wording/sales';
 
 export function ReturnLine({ form, item }: { form: RecordForm<ReturnValues>; item: ReturnableLine }) {
@@ -32,7 +33,7 @@ export function ReturnLine({ form, item }: { form: RecordForm<ReturnValues>; ite
           <Text variant="detail">
             {dotted(
               returnWords.sold(format.quantity(sold, unit), format.amount(net)),
-              returned > 0 && returnWords.alreadyBack(format.quantity(returned, unit)),
+              returned > 0 && factWords.returned(format.quantity(returned, unit)),
             )}
           </Text>
         </View>

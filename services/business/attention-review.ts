@@ -5,6 +5,7 @@ import { attempt, isRefusalCode } from '@/domain/refusal';
 import { checkedSaleTotals } from '@/domain/sale-totals';
 import { checkedSettlement } from '@/domain/split';
 import type { Names } from '@/utils/describe/description';
+import { attentionWords } from '@/utils/wording/attention';
 import { failedItems, type FailedItem } from '../database/repositories/queue';
 import { ServerError } from '../sync/server-calls';
 import { decideHeld, heldItems } from './attention';
@@ -56,7 +57,7 @@ export async function acceptHeld(shop: Shop, ids: readonly string[]): Promise<Ma
       await decideHeld(shop, id, 'accept');
     } catch (error) {
       if (!(error instanceof ServerError && error.code && isRefusalCode(error.code))) throw error;
-      refused.set(id, error.message);
+      refused.set(id, error.code === 'unknown_record' ? attentionWords.needsAnother : error.message);
     }
   }
   return refused;

@@ -100,7 +100,7 @@ export const describeSale: Describer<'sale'> = (sale, naming) => {
       { table: soldItems(sale, amounts, naming) },
       { lines: [...discountLines, totalLine(naming, total)] },
       { lines: settlementLines(sale, settlement, naming) },
-      settlement.balance > 0 ? accountSection(naming) : {},
+      settlement.balance > 0 && settlement.balance !== naming.balanceAfter ? accountSection(naming) : {},
     ],
   };
 };
@@ -136,7 +136,8 @@ export const describeReturn: Describer<'return'> = ({ saleId, lines, payments, n
   const value = derived && sum(derived.lines, (line) => line.value);
   const items: PrintLine[] =
     derived?.lines.map(({ productId, name, qty, value }) => ({
-      label: `${quantityOf(naming, productId, qty)} × ${name}`,
+      label: name,
+      detail: factWords.returned(quantityOf(naming, productId, qty)),
       value: format.amount(-value),
     })) ?? lines.map(({ line, qty }) => ({ label: factWords.line(line), value: format.quantity(qty) }));
   const kept = value && value - sum(payments, ({ amount }) => amount);
@@ -149,7 +150,7 @@ export const describeReturn: Describer<'return'> = ({ saleId, lines, payments, n
         lines: [
           ...items,
           ...paidBackLines(naming, payments),
-          ...amountLines(naming, factWords.toAccount, kept),
+          ...amountLines(naming, factWords.credited, kept),
         ],
       },
       noteSection(note),

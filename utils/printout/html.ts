@@ -4,7 +4,7 @@ import { filledSections, tableAsLines, type PrintLine, type Printout, type Print
 const STYLE = `
 h1, h2, h3, p { margin: 0; font-size: 1em }
 p { white-space: pre-line }
-header, footer { text-align: center }
+header, footer { text-align: center; break-inside: avoid }
 h1 { font-size: 1.4em }
 h2 { margin-top: .6em; font-size: 1.1em }
 h3 { margin-bottom: .2em; break-after: avoid }
@@ -12,7 +12,8 @@ section, footer { margin-top: .6em; padding-top: .6em; border-top: 1px dashed }
 .stamp { margin-top: .5em; padding: .2em; border: 2px solid; font-weight: bold; text-transform: uppercase }
 .line { margin: .15em 0; break-inside: avoid }
 .pair { display: flex; justify-content: space-between; gap: .8em }
-.value { flex: none; max-width: 68%; text-align: right }
+.value { flex: none; text-align: right }
+.value.long { max-width: 58% }
 .detail { font-size: .9em }
 .strong .pair { font-size: 1.2em; font-weight: bold }
 .struck .pair { text-decoration: line-through }
@@ -28,13 +29,16 @@ td.numeric { white-space: nowrap }
 const LAYOUTS = {
   narrowRoll: { points: 8.5, tables: false },
   roll: { points: 9.5, tables: false },
-  sheet: { points: 11, tables: true },
+  sheet: { points: 10, tables: true },
 };
 
 export type PrintLayout = keyof typeof LAYOUTS;
 
 /** A cell with a longer word than this may break it, so that it cannot push its table off the page. */
 const LONG_WORD = /\S{20}/;
+
+/** A value longer than this is text, and wraps. A figure never does. */
+const LONGEST_FIGURE = 22;
 
 const escaped = (text: string) => text.replace(/[&<>]/g, (mark) => `&#${mark.charCodeAt(0)};`);
 
@@ -48,7 +52,11 @@ const words = (tag: string, text: string | undefined, className?: string) =>
 const lineHtml = ({ label, value, detail, strong, struck }: PrintLine) =>
   element(
     'div',
-    element('div', words('p', label) + words('p', value, 'value'), 'pair') + words('p', detail, 'detail'),
+    element(
+      'div',
+      words('p', label) + words('p', value, (value?.length ?? 0) > LONGEST_FIGURE ? 'value long' : 'value'),
+      'pair',
+    ) + words('p', detail, 'detail'),
     `line${strong ? ' strong' : ''}${struck ? ' struck' : ''}`,
   );
 

@@ -25,7 +25,9 @@ export const attentionWords = {
   } as Record<string, string | undefined>,
   handedInBy: (name: string) => `It was handed in by ${name}, so the author is not proven.`,
   unreadable: 'Unreadable record',
-  cannotAccept: (reason: string) => `This cannot be accepted: ${reason}`,
+  cannotAccept: (reason: string) => `This cannot be accepted. ${reason}`,
+  needsAnother:
+    'It names a customer, product or sale that is not recorded. If that waits here too, accept it first.',
   accept: 'Accept',
   accepted: (count: number) => `${counted(count, 'record')} accepted`,
   acceptAll: 'Accept all',

@@ -42,7 +42,6 @@ export const returnWords = {
   everything: 'Return all',
   search: 'Find an item',
   sold: (qty: string, amount: string) => `Sold ${qty} for ${amount}`,
-  alreadyBack: (qty: string) => `${qty} returned`,
   quantityOf: (name: string) => `Quantity of ${name} to return`,
   more: (name: string) => `One more ${name}`,
   fewer: (name: string) => `One fewer ${name}`,

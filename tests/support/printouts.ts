@@ -1,0 +1,21 @@
+import { openOperation, type RecordDetails } from '@/services/business/record-details';
+import { today, workplaceOf } from '@/services/business/shop';
+import { recordPrintout } from '@/utils/describe/record-printout';
+import { formatterFor } from '@/utils/format';
+
+/** What `useNaming` gives a screen. */
+export function namingOf(shop, names) {
+  const { profile, settings } = workplaceOf(shop);
+  return {
+    names,
+    format: formatterFor(profile.business.currency, settings.timeZone, today(shop), Date.now),
+    branchName: (id) => profile.branches.find((branch) => branch.id === id).name,
+    personName: (uid) => profile.people.find((person) => person.uid === uid).displayName,
+  };
+}
+
+/** The receipt or slip that opening this operation leads to. */
+export async function printoutOf(shop, id) {
+  const details = (await openOperation(shop, id)) as RecordDetails;
+  return recordPrintout(details, namingOf(shop, details.names), workplaceOf(shop).settings);
+}
