@@ -22,7 +22,12 @@ export function RefusedItems({ items, names }: { items: FailedItem[]; names: Nam
   });
   const dismiss = useAction(async ({ operation, held }: FailedItem, title: string) => {
     const message = held ? words.dismissHeldEffect : words.dismissEffect;
-    const question = { title: words.dismissTitle(title), message, confirmLabel: words.dismiss, danger: true };
+    const question = {
+      title: words.dismissTitle(title),
+      message,
+      confirmLabel: words.dismissIt,
+      danger: true,
+    };
     if (await confirm(question)) await dismissRefused(shop, [operation.id]);
   });
 

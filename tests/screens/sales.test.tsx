@@ -48,7 +48,7 @@ test('a refused record shows why and what was entered, and can be retried or dis
   expect(await screen.findAllByText(/Your role does not allow this/)).toHaveLength(2);
 
   await press('Dismiss: Expense');
-  await press('Dismiss');
+  await press('Dismiss it');
   await waitFor(() => expect(screen.queryByText('Rent')).toBeNull());
   await press('What was entered');
   expect(screen.getByText('3 × 2,000')).toBeTruthy();

@@ -12,6 +12,7 @@ export const attentionWords = {
   retryAll: 'Try all again',
   retrying: 'It will be sent again.',
   dismiss: 'Dismiss',
+  dismissIt: 'Dismiss it',
   dismissTitle: (what: string) => `Dismiss ${what}?`,
   dismissEffect:
     'It will not be recorded, and leaves this device for good. Note down what you need to enter again.',
