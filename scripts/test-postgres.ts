@@ -5,7 +5,7 @@ import { chownSync, mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { dirname, join } from 'node:path';
 import { globSync } from 'tinyglobby';
-import { freePort } from '../tests/support/server-process';
+import { freePort } from './free-port';
 
 const DEFAULT_TESTS = ['tests/server', 'tests/system/scenarios'];
 
