@@ -8,6 +8,7 @@ import { METHODS } from '@/domain/methods';
 import { ledgerCsv } from '@/services/business/ledger-export';
 import {
   ledgerLines,
+  ledgerSubtotal,
   ledgerSummary,
   type LedgerLine,
   type LedgerQuery,
@@ -19,6 +20,7 @@ import { ledgerWords } from '@/utils/wording/money';
 import { useAction } from './use-action';
 import { useLivePages, useLiveQuery } from './use-live-query';
 import { useParams } from './use-nav';
+import { useSettled } from './use-settled';
 
 /** One method's ledger: what is asked for, what is found, and its export. */
 export function useMethodLedger() {
@@ -34,15 +36,19 @@ export function useMethodLedger() {
       isDay(from) && isDay(to) && from <= to ? { from, to } : { from: today, to: today };
     return { ...range, search, method: METHODS.find((method) => method === params.method) ?? 'cash' };
   });
-  const query = { ...asked, scope: params.branch ?? chosen.scope };
+  const days = { scope: params.branch ?? chosen.scope, method: asked.method, from: asked.from, to: asked.to };
+  // A search through a year is too slow to run for every letter.
+  const query = { ...asked, ...days, search: useSettled(asked.search) };
   const branchLabel = params.branch ? session.branchName(params.branch) : chosen.label;
   const topics = ['money', 'documents'] as const;
   return {
     query,
+    typedSearch: asked.search ?? '',
     /** Set where the ledger was opened for one branch, whatever the header says. */
     fixedBranch: params.branch && branchLabel,
     ask: (change: Partial<typeof asked>) => setAsked((before) => ({ ...before, ...change })),
-    summary: useLiveQuery(['ledger-summary', query], topics, () => ledgerSummary(shop, query)),
+    summary: useLiveQuery(['ledger-summary', days], topics, () => ledgerSummary(shop, days)),
+    subtotal: useLiveQuery(['ledger-subtotal', query], topics, () => ledgerSubtotal(shop, query)),
     lines: useLivePages<LedgerLine>(['ledger', query], topics, (_, page) => ledgerLines(shop, query, page)),
     exportCsv: useAction(async () =>
       shareTextFile({

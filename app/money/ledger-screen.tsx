@@ -30,7 +30,7 @@ const SIDE_WIDTH = 380;
 export function LedgerScreen() {
   const { today } = useFormat();
   const beside = useScreenWidth() === 'desktop';
-  const { query, fixedBranch, ask, summary, lines, exportCsv } = useMethodLedger();
+  const { query, typedSearch, fixedBranch, ask, summary, subtotal, lines, exportCsv } = useMethodLedger();
   const lastYear = { from: addDays(today, -365), to: today };
 
   const figures = (
@@ -48,7 +48,9 @@ export function LedgerScreen() {
         value={query}
         onChange={({ member, provider }) => ask({ member, provider })}
       />
-      <Loaded query={summary}>{(data) => <LedgerTotals summary={data} />}</Loaded>
+      <Loaded query={subtotal.error ? { ...subtotal, data: undefined } : summary}>
+        {(data) => <LedgerTotals summary={data} filtered={subtotal.data} />}
+      </Loaded>
     </>
   );
   const list = (
@@ -58,7 +60,7 @@ export function LedgerScreen() {
       keyOf={({ recordId, n }) => `${recordId} ${n}`}
       renderRow={(line) => <LedgerRow line={line} withBranch={query.scope === ALL_BRANCHES} />}
       empty={
-        summary.data?.filtered ? (
+        subtotal.data ? (
           <EmptyState
             icon="search"
             title={words.noMatch}
@@ -91,11 +93,7 @@ export function LedgerScreen() {
         />
       }
       toolbar={
-        <SearchBox
-          label={words.search}
-          value={query.search ?? ''}
-          onChangeText={(search) => ask({ search })}
-        />
+        <SearchBox label={words.search} value={typedSearch} onChangeText={(search) => ask({ search })} />
       }
     >
       {beside ? (

@@ -16,16 +16,30 @@ interface TextFieldProps<Values extends FieldValues>
   check?: Check<string>;
   /** Shown when a required field is left blank. */
   blankMessage?: string;
+  /** Like `optional`, without saying so: for one of several rows, of which some must be filled. */
+  mayBeBlank?: boolean;
   /** What a screen reader calls it, where several fields share a label. */
   spokenLabel?: string;
 }
 
 /** Required unless `optional`. Its value is exactly what was typed, and Enter submits the form. */
 export function TextField<Values extends FieldValues>(props: TextFieldProps<Values>) {
-  const { form, name, label, hint, optional, schema, check, blankMessage, spokenLabel, ...input } = props;
+  const {
+    form,
+    name,
+    label,
+    hint,
+    optional,
+    schema,
+    check,
+    blankMessage,
+    mayBeBlank,
+    spokenLabel,
+    ...input
+  } = props;
   const { value, onChange, onBlur, focusTarget, error } = useField({ form, name }, (text: string = '') => {
     const blank = text.trim() === '';
-    if (blank && optional) return;
+    if (blank && (optional || mayBeBlank)) return;
     if (schema) parseFields(schema, text);
     return blank ? (blankMessage ?? formWords.required) : check?.(text);
   });

@@ -102,7 +102,7 @@ export function CountRowFields({ form, name, row, isCash }: CountRowFieldsProps)
         name={`${name}.amount`}
         label={hasPieces ? words.loose : label}
         spokenLabel={hasPieces ? words.looseIn(label) : undefined}
-        optional
+        mayBeBlank
         // Enter must not save a count that is half done.
         onSubmitEditing={undefined}
       />

@@ -22,7 +22,6 @@ export function LedgerRow({ line, withBranch }: { line: LedgerLine; withBranch: 
   const { icon, tone } = recordLooks[source];
   const isCashUp = source === 'cash_up';
   const details = dotted(
-    line.contactName,
     line.provider,
     line.reference,
     line.move?.note,
@@ -35,6 +34,7 @@ export function LedgerRow({ line, withBranch }: { line: LedgerLine; withBranch: 
         <Text variant="strong" struck={struck !== null}>
           {entryTitle(line, branchName)}
         </Text>
+        {line.contactName && <Text variant="detail">{line.contactName}</Text>}
         {details !== '' && <Text variant="detail">{details}</Text>}
         <Text variant="detail">
           {dotted(format.when(line.at), personName(line.member), withBranch && branchName(line.branchId))}

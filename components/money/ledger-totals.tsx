@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { Button, Card, KeyValue, Stack } from '@/components/base';
 import { SectionsView } from '@/components/printout/printout-view';
 import { useFormat } from '@/contexts/format';
-import { netOf } from '@/domain/money-flow';
+import { netOf, type Breakdown } from '@/domain/money-flow';
 import { useNaming } from '@/hooks/use-naming';
 import { useScreenWidth } from '@/hooks/use-screen-width';
 import type { LedgerSummary } from '@/services/business/method-ledger';
@@ -16,18 +16,19 @@ function Change({ label, change }: { label: string; change: number }) {
   return <KeyValue label={label} value={format.signedAmount(change)} tone={toneOfChange(change)} />;
 }
 
-/** From opening to closing balance; or, under a filter, what the entries found add up to. */
-export function LedgerTotals({
-  summary: { opening, flow, closing, all, filtered },
-}: {
+interface LedgerTotalsProps {
   summary: LedgerSummary;
-}) {
+  filtered?: Breakdown | null;
+}
+
+/** From opening to closing balance; or, under a filter, what the entries found add up to. */
+export function LedgerTotals({ summary: { opening, flow, closing, all }, filtered }: LedgerTotalsProps) {
   const format = useFormat();
   const [asked, setAsked] = useState(false);
   const subtotals = breakdownSections(filtered ?? all, useNaming({}));
   const hasRoom = useScreenWidth() === 'desktop';
   return (
-    <Card title={filtered && words.matching(filtered.entries)}>
+    <Card title={filtered ? words.matching(filtered.entries) : undefined}>
       {filtered ? (
         <Stack gap="xs" testID="ledger-totals">
           <Change label={moneyWords.in} change={filtered.in} />

@@ -27,7 +27,9 @@ function readQuery(shop: Shop, query: LedgerQuery) {
   const { method, member, provider, search: typed = '' } = query;
   const key = referenceKey(typed);
   const amount = attempt(() => parseAmount(typed.replace(/^\s*[+−-]/, ''), currencyOf(shop)));
-  const search = key === '' ? undefined : { key, amount: amount.ok ? amount.value : undefined };
+  // Digits that begin with a zero are the end of a receipt number.
+  const isAmount = amount.ok && !/^0\d/.test(key);
+  const search = key === '' ? undefined : { key, amount: isAmount ? amount.value : undefined };
   return {
     account: { branchIds: branchesIn(shop, query.scope), method },
     stretch: stretchOf(spanOfDays(shop, query)),
@@ -64,24 +66,22 @@ export interface LedgerSummary {
   opening: Money;
   flow: Flow;
   closing: Money;
-  /** Every entry of the days. */
   all: Breakdown;
-  /** Those that the filter lets through, if there is a filter. */
-  filtered?: Breakdown;
 }
 
+/** Every entry of the days counts here, whatever the query's filter. */
 export function ledgerSummary(shop: Shop, query: LedgerQuery): Promise<LedgerSummary> {
-  const { account, stretch, filter } = readQuery(shop, query);
-  const isFiltered = Object.values(filter).some((part) => part !== undefined);
+  const { account, stretch } = readQuery(shop, query);
   return shop.db.read(async (sql) => {
     const [closing = 0, opening = 0] = await balancesAt(sql, account, [stretch.before, stretch.after]);
     const groups = await entryGroups(sql, account, stretch);
-    return {
-      opening,
-      flow: flowOf(groups),
-      closing,
-      all: breakdownOf(groups),
-      filtered: isFiltered ? breakdownOf(await entryGroups(sql, account, stretch, filter)) : undefined,
-    };
+    return { opening, flow: flowOf(groups), closing, all: breakdownOf(groups) };
   });
+}
+
+/** What the entries that a filter finds add up to. Null where the query has no filter. */
+export async function ledgerSubtotal(shop: Shop, query: LedgerQuery): Promise<Breakdown | null> {
+  const { account, stretch, filter } = readQuery(shop, query);
+  if (Object.values(filter).every((part) => part === undefined)) return null;
+  return breakdownOf(await shop.db.read((sql) => entryGroups(sql, account, stretch, filter)));
 }

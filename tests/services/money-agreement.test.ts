@@ -6,7 +6,7 @@ import { familyOf } from '@/domain/operations/registry';
 import { postFamily } from '@/domain/posting';
 import { cashFlow } from '@/services/business/cash-flow';
 import { cashUpFindings, expectedAt, listCashUps } from '@/services/business/cash-ups';
-import { ledgerLines, ledgerSummary } from '@/services/business/method-ledger';
+import { ledgerLines, ledgerSubtotal, ledgerSummary } from '@/services/business/method-ledger';
 import { moneyOnDay } from '@/services/business/money-day';
 import { moneyBalances } from '@/services/business/money-figures';
 import { record } from '@/services/business/recording';
@@ -121,7 +121,7 @@ test.each(SEEDS)(
           for (const provider of ['M-Pesa', 'HaloPesa', null]) {
             const filtered = lines.filter((line) => line.provider === provider);
             expect(await allLines(shop, { ...query, provider }, 4)).toEqual(filtered);
-            expect(netOf((await ledgerSummary(shop, { ...query, provider })).filtered)).toBe(
+            expect(netOf(await ledgerSubtotal(shop, { ...query, provider }))).toBe(
               sum(filtered, (line) => line.change),
             );
           }

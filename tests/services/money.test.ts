@@ -11,7 +11,7 @@ import { listDocuments } from '@/services/business/document-lists';
 import { recordExpense, spentByCategory } from '@/services/business/expenses';
 import { countingsOn } from '@/services/business/late-entries';
 import { ledgerCsv } from '@/services/business/ledger-export';
-import { ledgerLines, ledgerSummary } from '@/services/business/method-ledger';
+import { ledgerLines, ledgerSubtotal, ledgerSummary } from '@/services/business/method-ledger';
 import { moneyOnDay } from '@/services/business/money-day';
 import { moneyBalances } from '@/services/business/money-figures';
 import { recordOpeningBalances } from '@/services/business/moves';
@@ -64,6 +64,7 @@ describe('a ledger', () => {
       (await lines({ method: 'mobile', search })).map(({ change }) => change / 100);
     expect(await found('71AB')).toEqual([2000]);
     expect(await found('a-1-000002')).toEqual([6000]);
+    expect(await found('000001')).toEqual([2000]);
     expect(await found('TSh 6,000')).toEqual([-6000, 6000]);
     expect(await found('−6000')).toEqual([-6000, 6000]);
     expect(await found('900')).toEqual([6000]);
@@ -83,8 +84,12 @@ describe('a ledger', () => {
     });
     await device.sync();
     expect(await lines({ member: 'neema' })).toMatchObject([{ change: 4000_00, balance: 10_000_00 }]);
-    const { all, filtered } = await ledgerSummary(shop, ledger({ member: 'neema' }));
-    expect(filtered).toMatchObject({ entries: 1, in: 4000_00, out: 0 });
+    const { all } = await ledgerSummary(shop, ledger());
+    expect(await ledgerSubtotal(shop, ledger({ member: 'neema' }))).toMatchObject({
+      entries: 1,
+      in: 4000_00,
+      out: 0,
+    });
     expect(all.byMember).toEqual([
       { key: 'owner', in: 6000_00, out: 0 },
       { key: 'neema', in: 4000_00, out: 0 },

@@ -115,7 +115,7 @@ export const moveWords = {
     out: 'Owner’s drawing',
     bank: 'Cash to bank',
     withdraw: 'Mobile money to cash',
-    between: 'Between other methods',
+    between: 'Other methods',
     branch: 'To another branch',
   } satisfies Record<MoveKind, string>,
   notTrade: 'A move changes balances. It is neither a sale nor an expense.',

@@ -1,7 +1,7 @@
 export const paymentFieldWords = {
   provider: 'Provider',
   reference: 'Reference',
-  referenceHint: 'The code in the confirmation message, or on the slip.',
+  referenceHint: 'The code in the message or on the slip.',
   seenBefore: (record: string, when: string) => `This reference was used before: ${record}, ${when}.`,
   receipt: (receiptNo: string) => `receipt ${receiptNo}`,
   open: 'Open',

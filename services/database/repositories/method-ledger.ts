@@ -1,5 +1,5 @@
 import type { TimeSpan } from '@/domain/calendar';
-import type { MoneyEntry, Place } from '@/domain/ledger';
+import { byPlace, type MoneyEntry, type Place } from '@/domain/ledger';
 import type { Method } from '@/domain/methods';
 import type { Money } from '@/domain/money';
 import type { EntryGroup } from '@/domain/money-flow';
@@ -43,13 +43,17 @@ const folded = (column: string) => `upper(replace(${column}, ' ', ''))`;
 const ENTRIES = `money_entries AS entry
   CROSS JOIN documents ON (path, documents.at, documents.seq) = (source, entry.at, entry.seq)`;
 
-function matching(account: Account, stretch: Stretch, { member, provider, search }: EntryFilter) {
+function matching(
+  account: { branchId: string; method: Method },
+  stretch: Stretch,
+  { member, provider, search }: EntryFilter,
+) {
   const conditions = [
-    `entry.branch_id IN ${LIST} AND method = ?`,
+    'entry.branch_id = ? AND method = ?',
     '(entry.at, entry.seq, n) > (?, ?, ?) AND (entry.at, entry.seq, n) < (?, ?, ?)',
   ];
   const params: SqlValue[] = [
-    JSON.stringify(account.branchIds),
+    account.branchId,
     account.method,
     ...keyOf(stretch.after),
     ...keyOf(stretch.before),
@@ -72,6 +76,12 @@ function matching(account: Account, stretch: Stretch, { member, provider, search
   return { where: conditions.join(' AND '), params };
 }
 
+type Condition = ReturnType<typeof matching>;
+
+// One branch is read along its key and stops after a page. Several at once would have all their entries sorted.
+const byBranch = ({ branchIds, method }: Account, stretch: Stretch, filter: EntryFilter): Condition[] =>
+  branchIds.map((branchId) => matching({ branchId, method }, stretch, filter));
+
 export interface DescribedEntry extends MoneyEntry {
   recordId: string;
   member: string;
@@ -84,15 +94,7 @@ export interface DescribedEntry extends MoneyEntry {
   move?: StoredOf<'move'>;
 }
 
-/** Newest first. */
-export async function entriesIn(
-  sql: Sql,
-  account: Account,
-  stretch: Stretch,
-  filter: EntryFilter,
-  limit: number,
-): Promise<DescribedEntry[]> {
-  const { where, params } = matching(account, stretch, filter);
+async function newestOf(sql: Sql, { where, params }: Condition, limit: number): Promise<DescribedEntry[]> {
   const rows = await sql.all<
     Omit<DescribedEntry, 'corrected' | 'move'> & { corrected: number; move: string | null }
   >(
@@ -105,8 +107,7 @@ export async function entriesIn(
        SELECT entry.branch_id AS branchId, method, entry.at, entry.seq, n, change, counted, struck, source,
          provider, reference, author AS member, status, label, contact_id
        FROM ${ENTRIES} WHERE ${where} ORDER BY entry.at DESC, entry.seq DESC, n DESC LIMIT ?
-     ) AS page CROSS JOIN operations AS record ON record.seq = page.seq
-     ORDER BY page.at DESC, page.seq DESC, n DESC`,
+     ) AS page CROSS JOIN operations AS record ON record.seq = page.seq`,
     [...params, limit],
   );
   return rows.map((row) => ({
@@ -116,18 +117,40 @@ export async function entriesIn(
   }));
 }
 
-export function entryGroups(
+/** Newest first. */
+export async function entriesIn(
+  sql: Sql,
+  account: Account,
+  stretch: Stretch,
+  filter: EntryFilter,
+  limit: number,
+): Promise<DescribedEntry[]> {
+  const pages: DescribedEntry[][] = [];
+  for (const condition of byBranch(account, stretch, filter))
+    pages.push(await newestOf(sql, condition, limit));
+  return pages
+    .flat()
+    .sort((a, b) => byPlace(b, a))
+    .slice(0, limit);
+}
+
+export async function entryGroups(
   sql: Sql,
   account: Account,
   stretch: Stretch,
   filter: EntryFilter = {},
 ): Promise<EntryGroup[]> {
-  const { where, params } = matching(account, stretch, filter);
-  return sql.all<EntryGroup>(
-    `SELECT source, author AS member, provider, COUNT(*) AS entries, ${IN_AND_OUT}
-     FROM ${ENTRIES} WHERE ${where} GROUP BY source, author, provider`,
-    params,
-  );
+  const groups: EntryGroup[] = [];
+  for (const { where, params } of byBranch(account, stretch, filter)) {
+    groups.push(
+      ...(await sql.all<EntryGroup>(
+        `SELECT source, author AS member, provider, COUNT(*) AS entries, ${IN_AND_OUT}
+       FROM ${ENTRIES} WHERE ${where} GROUP BY source, author, provider`,
+        params,
+      )),
+    );
+  }
+  return groups;
 }
 
 /** The balance just after each of the places, which go newest first: today's balance less all that came later. */
