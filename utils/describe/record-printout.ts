@@ -2,7 +2,7 @@ import type { Money } from '@/domain/money';
 import type { Stamped } from '@/domain/operations/kind';
 import type { BusinessSettings } from '@/domain/operations/settings';
 import type { Posting } from '@/domain/posting';
-import { letterheadOf, lineIf, type Printout, type PrintSection } from '../printout/model';
+import { letterheadOf, lineIf, type PrintLine, type Printout, type PrintSection } from '../printout/model';
 import { contactTypeWords, statusWords } from '../wording/record-kinds';
 import { factWords } from '../wording/records';
 import { receiptWords } from '../wording/sales';
@@ -19,31 +19,26 @@ interface Printed {
 const describe = ({ operation, effects }: Posting, naming: Naming) =>
   describeOperation(operation, { ...naming, routes: effects.money });
 
-function whoAndWhen({ operation, at }: Posting, naming: Naming): PrintSection {
+function whoAndWhen({ operation, at }: Posting, naming: Naming): PrintLine[] {
   const { format } = naming;
   const customerId = operation.path === 'sale' && operation.payload.customerId;
   const late = at !== operation.payload.at;
-  return {
-    lines: [
-      ...lineIf(factWords.date, format.dateTime(at)),
-      ...lineIf(factWords.enteredOn, late && format.dateTime(operation.payload.at)),
-      ...lineIf(
-        operation.path === 'sale' ? factWords.cashier : factWords.enteredBy,
-        naming.personName(operation.by),
-      ),
-      ...lineIf(contactTypeWords.customer, customerId && nameOf(naming, customerId)),
-    ],
-  };
+  return [
+    ...lineIf(factWords.date, format.dateTime(at)),
+    ...lineIf(factWords.enteredOn, late && format.dateTime(operation.payload.at)),
+    ...lineIf(
+      operation.path === 'sale' ? factWords.cashier : factWords.enteredBy,
+      naming.personName(operation.by),
+    ),
+    ...lineIf(contactTypeWords.customer, customerId && nameOf(naming, customerId)),
+  ];
 }
 
-/** A void or a return, as one section under its sale. */
-function reversalSection(posting: Posting, naming: Naming): PrintSection {
+/** A void or a return, under its sale. */
+function reversalSections(posting: Posting, naming: Naming): PrintSection[] {
   const { title, sections } = describe(posting, naming);
-  return {
-    heading: title,
-    lines: [whoAndWhen(posting, naming), ...sections].flatMap(({ lines = [] }) => lines),
-    note: sections.find(({ note }) => note)?.note,
-  };
+  const [first, ...rest] = sections;
+  return [{ heading: title, lines: [...whoAndWhen(posting, naming), ...(first?.lines ?? [])] }, ...rest];
 }
 
 /** A sale's receipt, or any other record's slip. */
@@ -63,14 +58,14 @@ export function recordPrintout(
     title,
     letterhead: letterheadOf(settings, branchId && naming.branchName(branchId)),
     stamp: statusWords[status],
-    sections: [whoAndWhen(record, naming), ...sections],
+    sections: [{ lines: whoAndWhen(record, naming) }, ...sections],
   };
   if (operation.path !== 'sale') return slip;
   const reversals = postings.filter(({ source }) => source === 'void' || source === 'return');
   return {
     ...slip,
     title: receiptWords.numbered(operation.payload.receiptNo),
-    sections: [...slip.sections, ...reversals.map((posting) => reversalSection(posting, naming))],
+    sections: [...slip.sections, ...reversals.flatMap((posting) => reversalSections(posting, naming))],
     footer: [settings.receiptFooter, receiptWords.notFiscal].filter(Boolean),
   };
 }

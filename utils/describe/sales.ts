@@ -146,13 +146,8 @@ export const describeReturn: Describer<'return'> = ({ saleId, lines, payments, n
     summary: dotted(nameOf(naming, saleId), itemsSummary(items.map(({ label }) => label))),
     amount: value,
     sections: [
-      {
-        lines: [
-          ...items,
-          ...paidBackLines(naming, payments),
-          ...amountLines(naming, factWords.credited, kept),
-        ],
-      },
+      { lines: items },
+      { lines: [...paidBackLines(naming, payments), ...amountLines(naming, factWords.credited, kept)] },
       noteSection(note),
     ],
   };
