@@ -1,6 +1,7 @@
 import { useSession } from '@/contexts/session';
 import { useShop } from '@/contexts/shop';
 import { endsOf, kindOfMove, type MoveKind } from '@/domain/move-kinds';
+import { refuse } from '@/domain/refusal';
 import { plainAmount } from '@/domain/typed-numbers';
 import { record } from '@/services/business/recording';
 import type { FormStart } from './form-start';
@@ -26,8 +27,10 @@ export function useMoveForm({ branchId, again }: FormStart<'move'>, onSaved: () 
       when: again?.at ?? null,
       note: earlier?.note ?? '',
     },
-    save: ({ kind, amount, from, to, toBranchId, when, note }) =>
-      record(shop, 'move', {
+    async save({ kind, amount, from, to, toBranchId, when, note }) {
+      // The header's branch may have been changed to the receiving one.
+      if (kind === 'branch' && toBranchId === branchId) refuse('same_place', 'toBranchId');
+      await record(shop, 'move', {
         branchId,
         amount: typed.amount(amount),
         from: endsOf(kind).from && routeFrom(from),
@@ -35,7 +38,8 @@ export function useMoveForm({ branchId, again }: FormStart<'move'>, onSaved: () 
         toBranchId: kind === 'branch' ? toBranchId : undefined,
         when: when ?? undefined,
         note: typed.optionalText(note),
-      }),
+      });
+    },
     fieldFor: (path) => (path === 'to' ? 'to.method' : undefined),
     onSaved,
   });

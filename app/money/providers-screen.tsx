@@ -6,6 +6,7 @@ import * as fields from '@/domain/fields';
 import type { ProviderMethod } from '@/domain/methods';
 import { searchKey } from '@/domain/search';
 import { useAction } from '@/hooks/use-action';
+import { useLeaveGuard } from '@/hooks/use-leave-guard';
 import { useProviders } from '@/hooks/use-providers';
 import { useRecordForm } from '@/hooks/use-record-form';
 import { record } from '@/services/business/recording';
@@ -22,6 +23,7 @@ function ProviderList({ method }: { method: ProviderMethod }) {
     fieldFor: () => 'name',
     onSaved: (): void => form.reset({ name: '' }),
   });
+  useLeaveGuard(form);
   const remove = useAction(async (name: string) => {
     await saveList(names.filter((other) => other !== name));
     toast(words.removed(name));
