@@ -2,10 +2,11 @@ import { useSession } from '@/contexts/session';
 import type { Path } from '@/domain/operations/registry';
 import type { Posting } from '@/domain/posting';
 import { cashUpFindings } from '@/services/business/cash-ups';
-import type { RecordDetails } from '@/services/business/record-details';
+import { countDifferences, type RecordDetails } from '@/services/business/record-details';
 import type { Shop } from '@/services/business/shop';
 import { findingSections } from '@/utils/describe/balances';
 import type { Naming } from '@/utils/describe/description';
+import { differencesSection } from '@/utils/describe/goods';
 import { recordPrintout } from '@/utils/describe/record-printout';
 import type { Printout, PrintSection } from '@/utils/printout/model';
 import { useLiveQuery } from './use-live-query';
@@ -18,6 +19,8 @@ const findingsOf: Partial<Record<Path, Findings>> = {
   async cash_up(shop, { at, operation: { seq } }, naming) {
     return (await cashUpFindings(shop, { at, seq })).flatMap((finding) => findingSections(finding, naming));
   },
+  count: async (shop, record, naming) =>
+    record.status === 'cancelled' ? [] : [differencesSection(await countDifferences(shop, record), naming)],
 };
 
 export function useRecordPrintout(details: RecordDetails): { printout: Printout; error: Error | null } {

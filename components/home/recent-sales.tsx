@@ -1,18 +1,21 @@
 import { Button, Card, Divided, EmptyState, Loaded } from '@/components/base';
 import { SaleRow } from '@/components/sales/sale-row';
+import { addDays } from '@/domain/calendar';
 import { useLiveQuery } from '@/hooks/use-live-query';
 import { useNav } from '@/hooks/use-nav';
 import { listSales } from '@/services/business/sales-list';
-import type { BranchScope } from '@/services/business/shop';
+import { today, type BranchScope } from '@/services/business/shop';
 import { common } from '@/utils/wording/common';
 import { homeWords } from '@/utils/wording/home';
 
 const ROWS = 5;
+/** Without a bound, a branch with few sales would read through every other branch's history. */
+const RECENT_DAYS = 90;
 
 export function RecentSales({ scope }: { scope: BranchScope }) {
   const nav = useNav();
   const sales = useLiveQuery(['recent-sales', scope], ['documents', 'contacts'], (shop) =>
-    listSales(shop, { scope }, { limit: ROWS }),
+    listSales(shop, { scope, from: addDays(today(shop), -RECENT_DAYS) }, { limit: ROWS }),
   );
   const seeAll = (
     <Button

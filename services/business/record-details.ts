@@ -6,7 +6,12 @@ import type { Describable } from '@/utils/describe/operation';
 import { kindWords } from '@/utils/wording/record-kinds';
 import type { Sql } from '../database/database';
 import { recordsWithFamilies } from '../database/repositories/operations';
-import { balancesAround, recordTitles, subjectNames } from '../database/repositories/record-details';
+import {
+  balancesAround,
+  recordTitles,
+  stockChangesOf,
+  subjectNames,
+} from '../database/repositories/record-details';
 import { currencyOf, type Shop } from './shop';
 
 type Identified = Describable & { id: string };
@@ -73,4 +78,10 @@ export function openOperation(shop: Shop, id: string): Promise<Opened | null> {
     const names = await readNames(sql, [record.operation]);
     return { record, family, postings, names, balance: balances?.now, balanceAfter: balances?.after };
   });
+}
+
+/** Where a count differed from the records. That changes when an earlier movement arrives late. */
+export function countDifferences(shop: Shop, { operation, effects, at }: Posting) {
+  const entries = (effects.stock ?? []).map((entry) => ({ ...entry, at: Math.min(entry.at ?? at, at) }));
+  return shop.db.read((sql) => stockChangesOf(sql, operation.seq, entries));
 }

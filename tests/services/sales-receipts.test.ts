@@ -6,7 +6,12 @@ import { viewOf } from '@/domain/operations/visibility';
 import { cancelRecord, correctPayment, returnGoods, voidSale } from '@/services/business/amendments';
 import { reviewHeld } from '@/services/business/attention-review';
 import { addContact } from '@/services/business/contacts';
-import { openOperation, readNames, type RecordDetails } from '@/services/business/record-details';
+import {
+  countDifferences,
+  openOperation,
+  readNames,
+  type RecordDetails,
+} from '@/services/business/record-details';
 import { record } from '@/services/business/recording';
 import { makeSale } from '@/services/business/selling';
 import { describeHistory } from '@/utils/describe/history';
@@ -144,6 +149,19 @@ test('a screen offers only what the rules would allow', async () => {
   expect(await offered(sale.id)).toEqual([3]);
   await cancelRecord(shop, cancelled.id);
   expect(await offered(cancelled.id)).toEqual([0]);
+});
+
+test("a count's differences follow a purchase that is entered late", async () => {
+  const lines = [
+    { productId: soap, qty: 0 },
+    { productId: sugar, qty: 7000, at: NOW - 60_000 },
+  ];
+  const count = (await detailsOf((await record(shop, 'count', { branchId: 'A', lines })).id)).record;
+  expect(await countDifferences(shop, count)).toEqual([{ productId: sugar, qty: 7000 }]);
+
+  const bought = [{ productId: sugar, qty: 10_000, unitCost: 0 }];
+  await record(shop, 'purchase', { branchId: 'A', lines: bought, when: NOW - 120_000 });
+  expect(await countDifferences(shop, count)).toEqual([{ productId: sugar, qty: -3000 }]);
 });
 
 test('a return is proposed off the debt first', () => {

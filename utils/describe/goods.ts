@@ -1,9 +1,10 @@
 import { extend, type Quantity } from '@/domain/money';
 import { purchaseTotal } from '@/domain/operations/purchase';
-import { dotted, lineIf, type PrintLine } from '../printout/model';
+import { dotted, lineIf, type PrintLine, type PrintSection } from '../printout/model';
 import { common } from '../wording/common';
 import { adjustmentReasonWords, contactTypeWords, kindWords } from '../wording/record-kinds';
 import { factWords } from '../wording/records';
+import { countWords } from '../wording/stock';
 import {
   amountLines,
   itemsSummary,
@@ -72,6 +73,12 @@ export const describeCount: Describer<'count'> = ({ lines, note }, naming) => ({
   title: kindWords.count,
   summary: summaryOf(naming, lines),
   sections: [{ heading: factWords.counted, lines: quantityLines(naming, lines) }, noteSection(note)],
+});
+
+export const differencesSection = (differences: Lines, naming: Naming): PrintSection => ({
+  heading: countWords.differences,
+  lines: quantityLines(naming, differences, { signed: true }),
+  note: differences.length === 0 ? factWords.allMatched : undefined,
 });
 
 export const describeTransfer: Describer<'transfer'> = ({ branchId, toBranchId, lines, note }, naming) => {

@@ -1,8 +1,9 @@
 import type { Instant } from '@/domain/calendar';
-import type { Money } from '@/domain/money';
+import type { Money, Quantity } from '@/domain/money';
 import type { Path } from '@/domain/operations/registry';
 import type { Sql } from '../database';
-import { LIST } from './bulk';
+import { LIST, rowList } from './bulk';
+import { periodOf } from './stock-ledger';
 
 export function subjectNames(
   sql: Sql,
@@ -38,5 +39,19 @@ export function balancesAround(
                                        WHERE contact_id = ?1 AND (at, seq) > (?2, ?3)) AS after
      FROM contact_balances WHERE contact_id = ?1 AND entries > 0`,
     [contactId, at, seq],
+  );
+}
+
+/** A record's stock entries that changed something, found by their keys. */
+export function stockChangesOf(
+  sql: Sql,
+  seq: number,
+  entries: readonly { productId: string; branchId: string; at: Instant }[],
+): Promise<{ productId: string; qty: Quantity }[]> {
+  const keys = entries.map(({ productId, branchId, at }) => [periodOf(at), productId, branchId, at]);
+  return sql.all(
+    `SELECT product_id AS productId, change AS qty FROM stock_entries
+     WHERE (period, product_id, branch_id, at) IN ${rowList(4)} AND seq = ? AND change <> 0 ORDER BY n`,
+    [JSON.stringify(keys), seq],
   );
 }
