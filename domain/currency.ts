@@ -1,5 +1,7 @@
 export const DEFAULT_CURRENCY = 'TZS';
 
+export const currencyCode = (typed: string): string => typed.trim().toUpperCase();
+
 // ISO 4217 currencies with no minor unit. Intl is not used: its figures follow CLDR and vary by device.
 const WHOLE_UNIT_CURRENCIES = new Set(
   'BIF CLP DJF GNF ISK JPY KMF KRW PYG RWF UGX UYI VND VUV XAF XOF XPF'.split(' '),

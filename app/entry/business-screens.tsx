@@ -3,8 +3,9 @@ import type { ReactNode } from 'react';
 import { Divided, ListRow, LoadingState } from '@/components/base';
 import { EntryPage } from '@/components/entry/entry-page';
 import { SaveBar, TextField } from '@/components/form';
+import { CurrencyField } from '@/components/settings/currency-field';
 import { useShop } from '@/contexts/shop';
-import { DEFAULT_CURRENCY } from '@/domain/currency';
+import { currencyCode, DEFAULT_CURRENCY } from '@/domain/currency';
 import * as fields from '@/domain/fields';
 import { requests, type Membership, type SessionReply } from '@/domain/protocol';
 import { useAction } from '@/hooks/use-action';
@@ -77,8 +78,6 @@ export function JoinScreen({
   );
 }
 
-const currencyCode = (typed: string) => typed.trim().toUpperCase();
-
 export function CreateBusinessScreen({ account, links }: StepProps) {
   const shop = useShop();
   const form = useRecordForm({
@@ -100,15 +99,7 @@ export function CreateBusinessScreen({ account, links }: StepProps) {
         autoCapitalize="words"
         autoFocus
       />
-      <TextField
-        form={form}
-        name="currency"
-        label={entryWords.currency}
-        hint={entryWords.currencyHint}
-        check={(typed) => void fields.parseFields(fields.currency, currencyCode(typed))}
-        autoCapitalize="characters"
-        autoCorrect={false}
-      />
+      <CurrencyField form={form} name="currency" />
       <TextField
         form={form}
         name="branchName"

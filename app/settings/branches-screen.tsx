@@ -1,0 +1,38 @@
+import { useState } from 'react';
+import { Badge, Button, Card, Divided, ListRow, Page } from '@/components/base';
+import { BranchDialog } from '@/components/settings/branch-dialog';
+import { useSession } from '@/contexts/session';
+import { inBranch } from '@/domain/access';
+import type { Branch } from '@/domain/protocol';
+import { branchWords as words } from '@/utils/wording/settings';
+
+export function BranchesScreen() {
+  const { access, branches } = useSession();
+  const [editing, setEditing] = useState<{ branch?: Branch }>();
+  return (
+    <Page
+      title={words.title}
+      width="narrow"
+      footer={<Button icon="add" label={words.add} onPress={() => setEditing({})} />}
+    >
+      <Card flush>
+        <Divided>
+          {branches
+            .filter(({ id }) => inBranch(access, id))
+            .map((branch) => (
+              <ListRow
+                key={branch.id}
+                icon="storefront-outline"
+                tone={branch.archived ? 'grey' : 'green'}
+                title={branch.name}
+                detail={words.receipts(branch.id)}
+                badge={branch.archived && <Badge label={words.archived} />}
+                onPress={() => setEditing({ branch })}
+              />
+            ))}
+        </Divided>
+      </Card>
+      {editing && <BranchDialog branch={editing.branch} onClose={() => setEditing(undefined)} />}
+    </Page>
+  );
+}

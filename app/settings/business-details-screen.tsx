@@ -1,0 +1,66 @@
+import { DateTime } from 'luxon';
+import { Card, Chip, KeyValue, Row, Text } from '@/components/base';
+import { FormPage, TextField } from '@/components/form';
+import { CurrencyField } from '@/components/settings/currency-field';
+import { parseFields } from '@/domain/fields';
+import { settingsFields } from '@/domain/operations/settings';
+import { useBusinessForm } from '@/hooks/use-business-form';
+import { useLiveQuery } from '@/hooks/use-live-query';
+import { useNav } from '@/hooks/use-nav';
+import { isCurrencyFixed } from '@/services/business/business-details';
+import { businessWords as words, settingsWords } from '@/utils/wording/settings';
+
+const NEARBY_ZONES = ['Africa/Dar_es_Salaam', 'Africa/Nairobi', 'Africa/Kampala', 'Africa/Kigali'];
+const rules = settingsFields.shape;
+
+export function BusinessDetailsScreen() {
+  const form = useBusinessForm(useNav().back);
+  const { data: currencyFixed = true } = useLiveQuery(['currency-fixed'], ['documents'], isCurrencyFixed);
+  const zones = [...new Set([DateTime.local().zoneName, ...NEARBY_ZONES])];
+  const text = (name: 'name' | 'phone' | 'address' | 'receiptFooter') => ({
+    form,
+    name,
+    label: words[name],
+    schema: rules[name],
+  });
+  return (
+    <FormPage form={form} title={settingsWords.links.BusinessDetails.title}>
+      <Card>
+        <TextField {...text('name')} autoCapitalize="words" />
+        <TextField {...text('phone')} optional inputMode="tel" />
+        <TextField {...text('address')} optional multiline />
+        <TextField {...text('receiptFooter')} optional multiline hint={words.receiptFooterHint} />
+      </Card>
+      <Card>
+        <TextField
+          form={form}
+          name="timeZone"
+          label={words.timeZone}
+          hint={words.timeZoneHint}
+          check={(typed) => void parseFields(rules.timeZone, typed.trim())}
+          autoCapitalize="none"
+          autoCorrect={false}
+        />
+        <Row wrap>
+          {zones.map((zone) => (
+            <Chip
+              key={zone}
+              label={zone.replace(/.*\//, '').replaceAll('_', ' ')}
+              onPress={() => form.setValue('timeZone', zone, { shouldDirty: true, shouldValidate: true })}
+            />
+          ))}
+        </Row>
+      </Card>
+      <Card>
+        {currencyFixed ? (
+          <>
+            <KeyValue label={words.currency} value={form.getValues('currency')} />
+            <Text variant="detail">{words.currencyFixed}</Text>
+          </>
+        ) : (
+          <CurrencyField form={form} name="currency" />
+        )}
+      </Card>
+    </FormPage>
+  );
+}

@@ -1,0 +1,37 @@
+import { Columns, MenuRow, Page, Stack, type IconName } from '@/components/base';
+import { AccountCard } from '@/components/settings/account-card';
+import { DeviceCard } from '@/components/settings/device-card';
+import { useMayOpen } from '@/contexts/may-open';
+import { useNav } from '@/hooks/use-nav';
+import type { Tone } from '@/theme';
+import { settingsWords as words } from '@/utils/wording/settings';
+
+const LINKS: { screen: keyof typeof words.links; icon: IconName; tone: Tone }[] = [
+  { screen: 'BusinessDetails', icon: 'storefront', tone: 'blue' },
+  { screen: 'Branches', icon: 'git-branch', tone: 'green' },
+  { screen: 'Roles', icon: 'key', tone: 'violet' },
+  { screen: 'Providers', icon: 'phone-portrait', tone: 'orange' },
+];
+
+export function SettingsScreen() {
+  const nav = useNav();
+  const mayOpen = useMayOpen();
+  const links = LINKS.filter(({ screen }) => mayOpen(screen));
+  return (
+    <Page title={words.title} width={links.length === 0 ? 'narrow' : undefined}>
+      <Columns>
+        {links.length > 0 && (
+          <Stack>
+            {links.map(({ screen, ...look }) => (
+              <MenuRow key={screen} {...look} {...words.links[screen]} onPress={() => nav.navigate(screen)} />
+            ))}
+          </Stack>
+        )}
+        <Stack>
+          <DeviceCard />
+          <AccountCard />
+        </Stack>
+      </Columns>
+    </Page>
+  );
+}

@@ -1,0 +1,46 @@
+import { EmptyState, ListRow, Page, PagedList } from '@/components/base';
+import { recordLooks } from '@/components/records/record-looks';
+import { useSession } from '@/contexts/session';
+import type { Stamped } from '@/domain/operations/kind';
+import { sourceOf } from '@/domain/operations/registry';
+import { useLivePages } from '@/hooks/use-live-query';
+import { useNaming } from '@/hooks/use-naming';
+import { useParams } from '@/hooks/use-nav';
+import { useOpenRecord } from '@/hooks/use-open-record';
+import { activityOf, type Activity } from '@/services/business/activity';
+import { describeOperation } from '@/utils/describe/operation';
+import { dotted } from '@/utils/printout/model';
+import { staffWords as words } from '@/utils/wording/staff';
+
+function ActivityRow({ operation, names }: Activity) {
+  const openRecord = useOpenRecord();
+  const naming = useNaming(names);
+  const { title, summary, amount } = describeOperation(operation, naming);
+  const { at, branchId }: Stamped = operation.payload;
+  return (
+    <ListRow
+      {...recordLooks[sourceOf(operation)]}
+      title={title}
+      detail={dotted(naming.format.when(at), branchId && naming.branchName(branchId), summary)}
+      value={amount === undefined ? undefined : naming.format.amount(amount)}
+      onPress={() => openRecord(operation.id, operation.path)}
+    />
+  );
+}
+
+export function ActivityScreen() {
+  const { uid } = useParams<'Activity'>();
+  const activity = useLivePages<Activity>(['activity', uid], ['documents'], (shop, page) =>
+    activityOf(shop, uid, page),
+  );
+  return (
+    <Page title={words.activityOf(useSession().personName(uid))} width="narrow" scroll={false}>
+      <PagedList
+        query={activity}
+        keyOf={({ operation }) => operation.id}
+        renderRow={(row) => <ActivityRow {...row} />}
+        empty={<EmptyState icon="time-outline" title={words.noActivity} message={words.noActivityHelp} />}
+      />
+    </Page>
+  );
+}

@@ -1,0 +1,85 @@
+import { Button, Card, EmptyState, KeyValue, MenuRow, Notice, Page } from '@/components/base';
+import { FormPage, TextField } from '@/components/form';
+import { CodeDialog } from '@/components/staff/code-dialog';
+import { PostFields } from '@/components/staff/post-fields';
+import { WithStaff } from '@/components/staff/with-staff';
+import { useSession } from '@/contexts/session';
+import { covers } from '@/domain/access';
+import * as fields from '@/domain/fields';
+import type { Member, Role } from '@/domain/protocol';
+import { useNav, useParams } from '@/hooks/use-nav';
+import { useMemberActions, useMemberForm } from '@/hooks/use-staff';
+import { staffWords as words } from '@/utils/wording/staff';
+
+function MemberActions({ member }: { member: Member }) {
+  const { access } = useSession();
+  const actions = useMemberActions(member);
+  const { status } = member;
+  const button = (label: string, { run, busy }: typeof actions.deactivate, danger = false) => (
+    <Button variant={danger ? 'quietDanger' : 'secondary'} label={label} busy={busy} onPress={() => run()} />
+  );
+  return (
+    <Card>
+      {status === 'invited' && button(words.newInviteCode, actions.inviteAgain)}
+      {status === 'active' && access.owner && button(words.resetCode, actions.resetPassword)}
+      {status === 'deactivated'
+        ? button(words.reactivate, actions.reactivate)
+        : button(words.deactivate, actions.deactivate, true)}
+      {actions.issued && <CodeDialog issued={actions.issued} onClose={actions.closeCode} />}
+    </Card>
+  );
+}
+
+function MemberPage({ member, roles }: { member: Member; roles: Role[] }) {
+  const nav = useNav();
+  const { access, me } = useSession();
+  const { uid, displayName, email, branchIds, status } = member;
+  const role = roles.find(({ id }) => id === member.roleId);
+  const mayChange = role !== undefined && covers(access, { ...role, branchIds });
+  const form = useMemberForm(member, { nameOnly: !mayChange }, nav.back);
+  const activity = (
+    <MenuRow
+      icon="time"
+      title={words.activity}
+      detail={words.activityHelp}
+      onPress={() => nav.navigate('Activity', { uid })}
+    />
+  );
+  if (!mayChange && uid !== me.uid) {
+    return (
+      <Page title={displayName} width="narrow">
+        <Notice message={words.beyondYou} />
+        {activity}
+      </Page>
+    );
+  }
+  return (
+    <FormPage form={form} title={displayName}>
+      {status !== 'active' && <Notice kind="warning" message={words.statusHelp[status]} />}
+      {activity}
+      <Card>
+        <KeyValue label={words.email} value={email} />
+        <TextField form={form} name="displayName" label={words.name} schema={fields.name} />
+        {mayChange && <PostFields form={form} roles={roles} />}
+      </Card>
+      {mayChange && uid !== me.uid && <MemberActions member={member} />}
+    </FormPage>
+  );
+}
+
+export function MemberScreen() {
+  const { uid } = useParams<'Member'>();
+  return (
+    <WithStaff title={words.member}>
+      {({ members, roles }) => {
+        const member = members.find((other) => other.uid === uid);
+        if (member) return <MemberPage member={member} roles={roles} />;
+        return (
+          <Page title={words.member} width="narrow">
+            <EmptyState icon="person-outline" title={words.gone} />
+          </Page>
+        );
+      }}
+    </WithStaff>
+  );
+}

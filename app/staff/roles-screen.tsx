@@ -1,0 +1,46 @@
+import { useState } from 'react';
+import { Button, Card, Divided, ListRow, Page } from '@/components/base';
+import { RoleDialog } from '@/components/staff/role-dialog';
+import { WithStaff } from '@/components/staff/with-staff';
+import type { Role, StaffReply } from '@/domain/protocol';
+import { useGrantable } from '@/hooks/use-staff';
+import { roleWords as words } from '@/utils/wording/staff';
+
+function RolesPage({ roles, members }: StaffReply) {
+  const [editing, setEditing] = useState<{ role?: Role }>();
+  const editable = useGrantable(roles).roles;
+  const holders = (role?: Role) => members.filter(({ roleId }) => roleId === role?.id).length;
+  return (
+    <Page
+      title={words.title}
+      width="narrow"
+      footer={<Button icon="add" label={words.add} onPress={() => setEditing({})} />}
+    >
+      <Card flush>
+        <Divided>
+          {roles.map((role) => (
+            <ListRow
+              key={role.id}
+              icon="key-outline"
+              tone="violet"
+              title={role.name}
+              detail={role.owner ? words.everything : words.summary(role.permissions.length, holders(role))}
+              onPress={editable.includes(role) ? () => setEditing({ role }) : undefined}
+            />
+          ))}
+        </Divided>
+      </Card>
+      {editing && (
+        <RoleDialog
+          role={editing.role}
+          inUse={holders(editing.role) > 0}
+          onClose={() => setEditing(undefined)}
+        />
+      )}
+    </Page>
+  );
+}
+
+export const RolesScreen = () => (
+  <WithStaff title={words.title}>{(staff) => <RolesPage {...staff} />}</WithStaff>
+);

@@ -1,0 +1,87 @@
+import { Badge, Button, Card, Divided, IconButton, ListRow, Loaded, Notice, Page } from '@/components/base';
+import { useSession } from '@/contexts/session';
+import type { StaffReply } from '@/domain/protocol';
+import { useNav } from '@/hooks/use-nav';
+import { useStaff } from '@/hooks/use-staff';
+import { dotted } from '@/utils/printout/model';
+import { common } from '@/utils/wording/common';
+import { staffWords as words } from '@/utils/wording/staff';
+
+function Members({ members, roles }: StaffReply) {
+  const nav = useNav();
+  const { branchName } = useSession();
+  const byName = [...members].sort(
+    (a, b) =>
+      +(a.status === 'deactivated') - +(b.status === 'deactivated') ||
+      a.displayName.localeCompare(b.displayName),
+  );
+  return (
+    <Card flush>
+      <Divided>
+        {byName.map(({ uid, displayName, roleId, branchIds, status }) => {
+          const role = roles.find(({ id }) => id === roleId);
+          const label = words.statuses[status];
+          return (
+            <ListRow
+              key={uid}
+              icon="person-outline"
+              tone={status === 'active' ? 'violet' : 'grey'}
+              title={displayName}
+              detail={dotted(
+                role?.name,
+                role?.owner ? words.allBranches : branchIds.map(branchName).join(', '),
+              )}
+              badge={label && <Badge label={label} tone={status === 'invited' ? 'orange' : 'grey'} />}
+              onPress={() => nav.navigate('Member', { uid })}
+            />
+          );
+        })}
+      </Divided>
+    </Card>
+  );
+}
+
+/** The names are on the device, and so is what each person did. */
+function PeopleOffline({ onRetry }: { onRetry: () => void }) {
+  const nav = useNav();
+  return (
+    <>
+      <Notice kind="warning" message={words.offline} action={{ label: common.tryAgain, onPress: onRetry }} />
+      <Card flush>
+        <Divided>
+          {useSession().people.map(({ uid, displayName }) => (
+            <ListRow
+              key={uid}
+              icon="person-outline"
+              title={displayName}
+              onPress={() => nav.navigate('Activity', { uid })}
+            />
+          ))}
+        </Divided>
+      </Card>
+    </>
+  );
+}
+
+export function StaffScreen() {
+  const nav = useNav();
+  const staff = useStaff();
+  return (
+    <Page
+      title={words.title}
+      width="narrow"
+      actions={<IconButton icon="key-outline" label={words.roles} onPress={() => nav.navigate('Roles')} />}
+      footer={
+        !staff.error && (
+          <Button icon="person-add" label={words.invite} onPress={() => nav.navigate('Invite')} />
+        )
+      }
+    >
+      {staff.error ? (
+        <PeopleOffline onRetry={staff.retry} />
+      ) : (
+        <Loaded query={staff}>{(list) => <Members {...list} />}</Loaded>
+      )}
+    </Page>
+  );
+}

@@ -1,0 +1,72 @@
+import { useState } from 'react';
+import { Button, Card, Row, Text } from '@/components/base';
+import { FormDialog, PasswordField } from '@/components/form';
+import { toast } from '@/contexts/overlays';
+import { useSession } from '@/contexts/session';
+import { useShop } from '@/contexts/shop';
+import { newPassword } from '@/domain/protocol';
+import { useLeaving } from '@/hooks/use-leaving';
+import { useRecordForm } from '@/hooks/use-record-form';
+import { changePassword } from '@/services/business/administration';
+import { dotted } from '@/utils/printout/model';
+import { settingsWords as words } from '@/utils/wording/settings';
+
+function PasswordDialog({ onClose }: { onClose: () => void }) {
+  const shop = useShop();
+  const form = useRecordForm({
+    defaults: { currentPassword: '', newPassword: '' },
+    save: (passwords) => changePassword(shop, passwords),
+    onSaved() {
+      onClose();
+      toast(words.passwordChanged);
+    },
+  });
+  return (
+    <FormDialog form={form} title={words.changePassword} onClose={onClose}>
+      <PasswordField
+        form={form}
+        name="currentPassword"
+        label={words.currentPassword}
+        autoComplete="current-password"
+        autoFocus
+      />
+      <PasswordField
+        form={form}
+        name="newPassword"
+        label={words.newPassword}
+        hint={words.passwordHint}
+        schema={newPassword}
+        autoComplete="new-password"
+      />
+    </FormDialog>
+  );
+}
+
+export function AccountCard() {
+  const { me } = useSession();
+  const { switchUser, signOut } = useLeaving();
+  const [changing, setChanging] = useState(false);
+  return (
+    <Card title={words.account}>
+      <Text tone="grey">{dotted(me.displayName, me.role, me.email)}</Text>
+      <Button variant="secondary" label={words.changePassword} onPress={() => setChanging(true)} />
+      <Row>
+        <Button
+          grow
+          variant="secondary"
+          label={words.switchUser}
+          busy={switchUser.busy}
+          onPress={() => switchUser.run()}
+        />
+        <Button
+          grow
+          variant="quietDanger"
+          label={words.signOut}
+          busy={signOut.busy}
+          onPress={() => signOut.run()}
+        />
+      </Row>
+      {changing && <PasswordDialog onClose={() => setChanging(false)} />}
+    </Card>
+  );
+}

@@ -1,0 +1,51 @@
+import { Button } from '@/components/base';
+import { FormDialog, TextField } from '@/components/form';
+import { confirm } from '@/contexts/overlays';
+import { useShop } from '@/contexts/shop';
+import * as fields from '@/domain/fields';
+import type { Branch } from '@/domain/protocol';
+import { useAction } from '@/hooks/use-action';
+import { useRecordForm } from '@/hooks/use-record-form';
+import { addBranch, editBranch } from '@/services/business/administration';
+import { branchWords as words } from '@/utils/wording/settings';
+
+/** Adds a branch, or renames, archives or restores the one given. */
+export function BranchDialog({ branch, onClose }: { branch?: Branch; onClose: () => void }) {
+  const shop = useShop();
+  const form = useRecordForm({
+    defaults: { name: branch?.name ?? '' },
+    save: async ({ name }) =>
+      void (await (branch ? editBranch(shop, branch.id, { name }) : addBranch(shop, name))),
+    onSaved: onClose,
+  });
+  const toggle = useAction(async ({ id, name, archived }: Branch) => {
+    const question = {
+      title: words.archiveTitle(name),
+      message: words.archiveEffect,
+      confirmLabel: words.archive,
+    };
+    if (!archived && !(await confirm({ ...question, danger: true }))) return;
+    await editBranch(shop, id, { archived: !archived });
+    onClose();
+  });
+  return (
+    <FormDialog form={form} title={branch ? words.rename : words.add} onClose={onClose}>
+      <TextField
+        form={form}
+        name="name"
+        label={words.name}
+        schema={fields.name}
+        autoCapitalize="words"
+        autoFocus
+      />
+      {branch && (
+        <Button
+          variant={branch.archived ? 'secondary' : 'quietDanger'}
+          label={branch.archived ? words.restore : words.archive}
+          busy={toggle.busy}
+          onPress={() => toggle.run(branch)}
+        />
+      )}
+    </FormDialog>
+  );
+}

@@ -1,0 +1,22 @@
+import type { FieldValues, Path } from 'react-hook-form';
+import { TextField } from '@/components/form';
+import { currencyCode } from '@/domain/currency';
+import * as fields from '@/domain/fields';
+import type { RecordForm } from '@/hooks/use-record-form';
+import { entryWords } from '@/utils/wording/entry';
+
+export function CurrencyField<Values extends FieldValues>(props: {
+  form: RecordForm<Values>;
+  name: Path<Values>;
+}) {
+  return (
+    <TextField
+      {...props}
+      label={entryWords.currency}
+      hint={entryWords.currencyHint}
+      check={(typed) => void fields.parseFields(fields.currency, currencyCode(typed))}
+      autoCapitalize="characters"
+      autoCorrect={false}
+    />
+  );
+}

@@ -1,0 +1,56 @@
+import { counted } from './common';
+
+export const settingsWords = {
+  title: 'Settings',
+  links: {
+    BusinessDetails: { title: 'Business details', detail: 'Name, time zone, receipt footer' },
+    Branches: { title: 'Branches', detail: 'Add, rename, archive' },
+    Roles: { title: 'Roles', detail: 'What each role may do' },
+    Providers: { title: 'Providers', detail: 'Mobile money, cards, banks' },
+  },
+  device: 'This device',
+  paper: 'Receipt paper',
+  alerts: 'Low-stock alerts',
+  alertsHint: 'When a product falls to its reorder level',
+  account: 'Your account',
+  changePassword: 'Change password',
+  currentPassword: 'Current password',
+  newPassword: 'New password',
+  passwordHint: 'Your other devices will ask you to sign in again.',
+  passwordChanged: 'Your password is changed.',
+  switchUser: 'Switch user',
+  signOut: 'Sign out',
+  signOutTitle: 'Sign out of this device?',
+  signOutEffect: 'The business’s data and any unfinished carts are cleared from it.',
+  switchTitle: 'Switch user while offline?',
+  offlineWarning: 'You are offline, and nobody can sign in until the connection is back.',
+  unsent: (count: number) => `${counted(count, 'unsent record')} will be sent first, under your name.`,
+  refused: (count: number) => `${counted(count, 'refused record')} will go to the owner to review.`,
+};
+
+export const businessWords = {
+  name: 'Business name',
+  phone: 'Phone',
+  address: 'Address',
+  receiptFooter: 'Receipt footer',
+  receiptFooterHint: 'Printed at the bottom of every receipt.',
+  timeZone: 'Time zone',
+  timeZoneHint: 'Decides where each day begins, also in past reports.',
+  currency: 'Currency',
+  currencyFixed: 'The currency is fixed, because the business has records.',
+  saved: 'Saved.',
+};
+
+export const branchWords = {
+  title: 'Branches',
+  add: 'Add a branch',
+  rename: 'Rename branch',
+  name: 'Branch name',
+  receipts: (code: string) => `Receipts start with ${code}`,
+  archived: 'Archived',
+  archive: 'Archive',
+  restore: 'Restore',
+  archiveTitle: (name: string) => `Archive ${name}?`,
+  archiveEffect:
+    'No new records can be made there. Its records, stock and money stay in “All branches”, and you can restore it.',
+};

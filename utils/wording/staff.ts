@@ -1,0 +1,87 @@
+import type { Permission } from '@/domain/access';
+import type { Member } from '@/domain/protocol';
+import { counted } from './common';
+
+export const staffWords = {
+  title: 'Staff',
+  invite: 'Invite someone',
+  roles: 'Roles',
+  offline: 'Changing staff needs a connection. You can still see what each person did.',
+  statuses: { invited: 'Invited', active: undefined, deactivated: 'Deactivated' } satisfies Record<
+    Member['status'],
+    string | undefined
+  >,
+  statusHelp: {
+    invited: 'They have not entered their invite code yet.',
+    deactivated: 'Deactivated: they have no access.',
+  },
+  activityHelp: 'Their sales and other records',
+  allBranches: 'All branches',
+  email: 'E-mail',
+  emailHint: 'They sign in with this address and a password of their own.',
+  name: 'Name',
+  role: 'Role',
+  branches: 'Branches',
+  chooseBranch: 'Choose at least one branch.',
+  makeInvite: 'Make the invite',
+  member: 'Staff member',
+  gone: 'This person is not on the staff list.',
+  saved: 'Saved. It applies when their device next syncs.',
+  beyondYou: 'This person has a permission or a branch that you lack, so you cannot change them.',
+  activity: 'Activity',
+  activityOf: (name: string) => `Activity of ${name}`,
+  noActivity: 'Nothing yet',
+  noActivityHelp: 'Sales and other records appear here once their device has synced.',
+  deactivate: 'Deactivate',
+  deactivateTitle: (name: string) => `Deactivate ${name}?`,
+  deactivateEffect:
+    'At their next sync they lose access and their device is cleared. Sales that they have not sent yet will wait for the owner under Needs attention.',
+  reactivate: 'Reactivate',
+  newInviteCode: 'New invite code',
+  resetCode: 'Password reset code',
+};
+
+export const codeWords = {
+  invite: {
+    title: 'Invite code',
+    help: (email: string) => `They sign in as ${email}, then enter this code.`,
+    message: (business: string, email: string, address: string) =>
+      `You are invited to ${business}. Open ${address}, sign in as ${email} with a password of your choice, and enter this code:`,
+  },
+  reset: {
+    title: 'Password reset code',
+    help: (email: string) => `They tap “I have a reset code” at sign-in, as ${email}.`,
+    message: (business: string, email: string, address: string) =>
+      `To set a new password for ${email} at ${business}, open ${address}, tap “I have a reset code”, and enter:`,
+  },
+  validity: (until: string) => `It works once, until ${until}, and is not shown again.`,
+  share: 'Share the code',
+};
+
+export const roleWords = {
+  title: 'Roles',
+  add: 'Add a role',
+  newRole: 'New role',
+  editRole: 'Edit role',
+  name: 'Name',
+  permissions: 'May, in their own branches',
+  everything: 'Everything, in every branch',
+  summary: (permissions: number, members: number) =>
+    `${counted(permissions, 'permission')} · ${counted(members, 'person', 'people')}`,
+  deleteTitle: (name: string) => `Delete the role ${name}?`,
+};
+
+export const permissionWords: Record<Permission, { label: string; hint: string }> = {
+  sell: { label: 'Sell', hint: 'Sales, customer payments, new customers, counting the drawer' },
+  void_sale: { label: 'Void and return', hint: 'Also correcting a payment method' },
+  manage_products: { label: 'Manage products', hint: 'Products, prices, import' },
+  adjust_stock: { label: 'Adjust stock', hint: 'Adjustments, counts, transfers' },
+  purchase: { label: 'Buy stock', hint: 'Purchases and purchase returns' },
+  manage_contacts: { label: 'Manage contacts', hint: 'Customers and suppliers' },
+  manage_debts: { label: 'Manage debts', hint: 'Supplier payments, refunds, write-offs, opening balances' },
+  expenses: { label: 'Record expenses', hint: 'Also moving money' },
+  view_reports: { label: 'See reports', hint: 'Reports, money balances, over and short' },
+  view_cost: { label: 'See costs', hint: 'Buying prices, stock value, profit' },
+  manage_staff: { label: 'Manage staff', hint: 'Invites, roles, activity' },
+  manage_branches: { label: 'Manage branches', hint: 'Adding, renaming, archiving' },
+};
