@@ -39,7 +39,7 @@ function Section({ heading, lines = [], table, note }: PrintSection) {
   return (
     <Stack gap="sm">
       {heading ? (
-        <Heading level={3} variant="label" tone="grey">
+        <Heading variant="label" tone="grey">
           {heading}
         </Heading>
       ) : null}
