@@ -1,11 +1,21 @@
 import type { Route } from '@/app/navigation/route';
+import { can } from '@/domain/access';
+import type { ReportType } from '@/services/business/reports/catalogue';
+import { ReportsScreen } from './reports-screen';
 
 declare global {
   namespace ReactNavigation {
     interface RootParamList {
-      Reports: { type?: string } | undefined;
+      Reports: { type?: ReportType } | undefined;
     }
   }
 }
 
-export const reportsRoutes: Route[] = [];
+export const reportsRoutes: Route[] = [
+  {
+    name: 'Reports',
+    component: ReportsScreen,
+    path: 'reports',
+    allowed: (access) => can(access, 'view_reports'),
+  },
+];

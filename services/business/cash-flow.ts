@@ -1,10 +1,11 @@
-import { spansByDay, type Day, type DayRange } from '@/domain/calendar';
+import { spansByDay, type Day } from '@/domain/calendar';
 import { perMethod, type Method } from '@/domain/methods';
 import { flowOf, subtotalsBy, type Flow, type Subtotal } from '@/domain/money-flow';
 import { isCashFlow } from '@/domain/operations/record-kinds';
 import type { Path } from '@/domain/operations/registry';
 import { moneyMovedBySpan, type MoneyMoved } from '../database/repositories/money-figures';
-import { branchesIn, timeZoneOf, type BranchScope, type Shop } from './shop';
+import { timeZoneOf, type Shop } from './shop';
+import { readInSlices, type SlicedQuery } from './slices';
 
 interface Flows {
   total: Flow;
@@ -23,14 +24,16 @@ const flowsOf = (moved: readonly MoneyMoved[]): Flows => ({
   methods: perMethod((method) => flowOf(moved.filter((row) => row.method === method))),
 });
 
-export async function cashFlow(shop: Shop, query: DayRange & { scope: BranchScope }): Promise<CashFlow> {
-  const spans = spansByDay(query, timeZoneOf(shop));
-  const moved = await shop.db.read((sql) => moneyMovedBySpan(sql, branchesIn(shop, query.scope), spans));
-  const byDay = spans.map((): MoneyMoved[] => []);
-  for (const row of moved) byDay[row.span]?.push(row);
+export async function cashFlow(shop: Shop, query: SlicedQuery): Promise<CashFlow> {
+  const days = await readInSlices(shop, query, async (sql, branchIds, slice) => {
+    const spans = spansByDay(slice, timeZoneOf(shop));
+    const rows = await moneyMovedBySpan(sql, branchIds, spans);
+    return spans.map(({ day }, index) => ({ day, moved: rows.filter(({ span }) => span === index) }));
+  });
+  const moved = days.flatMap((day) => day.moved);
   return {
     ...flowsOf(moved),
-    days: spans.map(({ day }, index) => ({ day, ...flowsOf(byDay[index] ?? []) })),
+    days: days.map((day) => ({ day: day.day, ...flowsOf(day.moved) })),
     sources: subtotalsBy(
       moved.filter((row) => isCashFlow(row.source) && row.in + row.out > 0),
       (row) => row.source,

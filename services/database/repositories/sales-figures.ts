@@ -14,6 +14,9 @@ export interface DocumentTotals {
   balance: Money;
 }
 
+export const DOCUMENT_TOTALS = `COUNT(seq) AS count, COALESCE(SUM(total), 0) AS total,
+  COALESCE(SUM(discount), 0) AS discount, COALESCE(SUM(balance), 0) AS balance`;
+
 /** The totals of one kind of record, for each of the spans. Voided and cancelled records are left out. */
 export function documentTotals(
   sql: Sql,
@@ -22,8 +25,7 @@ export function documentTotals(
   spans: readonly TimeSpan[],
 ): Promise<DocumentTotals[]> {
   return sql.all<DocumentTotals>(
-    `SELECT COUNT(seq) AS count, COALESCE(SUM(total), 0) AS total, COALESCE(SUM(discount), 0) AS discount,
-       COALESCE(SUM(balance), 0) AS balance
+    `SELECT ${DOCUMENT_TOTALS}
      FROM json_each(?) AS span
      LEFT JOIN documents ON documents.path = ? AND at >= span.value ->> 0 AND at < span.value ->> 1
        AND ${COUNTS} AND branch_id IN ${LIST}

@@ -1,0 +1,54 @@
+import { useState } from 'react';
+import { Columns, EmptyState, Loaded, Notice, Page, RangePicker } from '@/components/base';
+import { ReportChoice } from '@/components/reports/report-choice';
+import { ReportExports } from '@/components/reports/report-exports';
+import { ReportView } from '@/components/reports/report-view';
+import { useFormat } from '@/contexts/format';
+import { useSession } from '@/contexts/session';
+import { Refusal } from '@/domain/refusal';
+import { useNav, useParams } from '@/hooks/use-nav';
+import { useReport } from '@/hooks/use-report';
+import { hasBranches, reportTypesFor } from '@/services/business/reports/catalogue';
+import { presetRange } from '@/utils/day-ranges';
+import { isEmpty } from '@/utils/report/model';
+import { reportWords as words } from '@/utils/wording/reports';
+
+export function ReportsScreen() {
+  const nav = useNav();
+  const { today } = useFormat();
+  const types = reportTypesFor(useSession().access);
+  const asked = useParams<'Reports'>()?.type;
+  const type = types.find((allowed) => allowed === asked) ?? 'sales';
+  const [range, setRange] = useState(() => presetRange('week', today));
+  const { query, heading, behind, refresh } = useReport(type, range);
+  const report = query.data && !query.error && !isEmpty(query.data) ? query.data : undefined;
+  return (
+    <Page
+      title={words.title}
+      width="wide"
+      branch={hasBranches(type) ? 'report' : undefined}
+      toolbar={
+        behind && <Notice message={words.behind} action={{ label: words.refresh, onPress: refresh }} />
+      }
+      footer={report && <ReportExports report={report} heading={heading} />}
+    >
+      <Columns weights={[2, 1]}>
+        <ReportChoice types={types} value={type} onChange={(next) => nav.setParams({ type: next })} />
+        <RangePicker range={range} onChange={setRange} />
+      </Columns>
+      {query.error instanceof Refusal ? (
+        <Notice kind="failed" message={query.error.message} />
+      ) : (
+        <Loaded query={query}>
+          {() =>
+            report ? (
+              <ReportView report={report} currency={heading.currency} />
+            ) : (
+              <EmptyState icon="bar-chart-outline" title={words.none} message={words.noneHelp} />
+            )
+          }
+        </Loaded>
+      )}
+    </Page>
+  );
+}

@@ -1,0 +1,36 @@
+import { Chips, Segments, Stack } from '@/components/base';
+import { REPORTS, type ReportType } from '@/services/business/reports/catalogue';
+import { reportWords as words } from '@/utils/wording/reports';
+
+interface ReportChoiceProps {
+  types: readonly ReportType[];
+  value: ReportType;
+  onChange: (type: ReportType) => void;
+}
+
+/** A chip for each family of reports, and segments for the chosen family's members. */
+export function ReportChoice({ types, value, onChange }: ReportChoiceProps) {
+  const familyOf = (type: ReportType) =>
+    types.filter((other) => REPORTS[other].family === REPORTS[type].family);
+  const siblings = familyOf(value);
+  return (
+    <Stack gap="sm">
+      <Chips
+        label={words.type}
+        options={types
+          .filter((type) => familyOf(type)[0] === type)
+          .map((type) => ({ value: type, label: words.families[REPORTS[type].family] }))}
+        value={siblings[0]}
+        onChange={onChange}
+      />
+      {siblings.length > 1 && (
+        <Segments
+          label={words.view}
+          options={siblings.map((type) => ({ value: type, label: words.types[type].view }))}
+          value={value}
+          onChange={onChange}
+        />
+      )}
+    </Stack>
+  );
+}

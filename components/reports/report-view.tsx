@@ -1,0 +1,94 @@
+import { BarGraph, Card, Columns, FigureTile, Grid, KeyValue, Table, Text } from '@/components/base';
+import { useScreenWidth } from '@/hooks/use-screen-width';
+import { shownCell, totalCells } from '@/utils/report/cells';
+import {
+  isNumeric,
+  type Cell,
+  type Report,
+  type ReportChart,
+  type ReportTable,
+  type Unit,
+} from '@/utils/report/model';
+import { reportWords as words } from '@/utils/wording/reports';
+
+/** As many as have room for their names. */
+const RANKED_ON_PHONE = 4;
+
+function toneOf(cell: Cell | undefined, unit: Unit) {
+  if (typeof cell !== 'number' || cell === 0) return undefined;
+  if (cell < 0) return 'red';
+  return unit === 'change' ? 'green' : undefined;
+}
+
+function ChartCard({ title, points, ranked }: ReportChart) {
+  const narrow = useScreenWidth() === 'phone';
+  return (
+    <Card title={title}>
+      <BarGraph label={title} points={ranked && narrow ? points.slice(0, RANKED_ON_PHONE) : points} />
+    </Card>
+  );
+}
+
+function TableCard({ table }: { table: ReportTable }) {
+  const totals = totalCells(table, shownCell);
+  return (
+    <Card flush title={table.title}>
+      <Table
+        label={table.title}
+        rows={table.rows}
+        columns={table.columns.map(({ title, unit }, index) => ({
+          title,
+          numeric: isNumeric(unit),
+          cell: (row: Cell[]) => shownCell(row[index] ?? null, unit),
+          tone: (row: Cell[]) => toneOf(row[index], unit),
+          total: totals[index],
+        }))}
+      />
+    </Card>
+  );
+}
+
+export function ReportView({ report, currency }: { report: Report; currency: string }) {
+  const { headline, groups, chart, tables, note } = report;
+  return (
+    <>
+      <Grid>
+        {headline.map(({ label, value, unit }) => (
+          <FigureTile
+            key={label}
+            testID={`figure: ${label}`}
+            label={label}
+            value={shownCell(value, unit)}
+            valueTone={toneOf(value, unit)}
+            detail={unit === 'count' ? undefined : currency}
+          />
+        ))}
+      </Grid>
+      <Columns weights={[3, 2]}>
+        {chart.points.length > 0 && <ChartCard {...chart} />}
+        {groups.length > 0 && (
+          <>
+            {groups.map((group) => (
+              <Card key={group.title} title={group.title}>
+                {group.figures.map(({ label, value, unit, strong }) => (
+                  <KeyValue
+                    key={label}
+                    testID={`line: ${label}`}
+                    label={label}
+                    value={shownCell(value, unit)}
+                    strong={strong}
+                  />
+                ))}
+                {group.note && <Text variant="detail">{group.note}</Text>}
+              </Card>
+            ))}
+          </>
+        )}
+      </Columns>
+      {tables.map((table) => table.rows.length > 0 && <TableCard key={table.title} table={table} />)}
+      <Text variant="detail">
+        {note} {words.amountsIn(currency)}
+      </Text>
+    </>
+  );
+}

@@ -1,0 +1,55 @@
+import { sum } from '@/domain/money';
+import type { ContactType } from '@/domain/operations/facts';
+import { formatDay } from '@/utils/format';
+import { rankedChart } from '@/utils/report/charts';
+import { figure, tableOf, type Report } from '@/utils/report/model';
+import { contactTypeWords } from '@/utils/wording/record-kinds';
+import { debtReportWords as words } from '@/utils/wording/reports';
+import { accountsOverSpan, type AccountOverSpan } from '../../database/repositories/report-figures';
+import { spanOfDays, type Shop } from '../shop';
+import { readInPages, type SlicedQuery } from '../slices';
+import { largestFirst } from './rows';
+
+const opening = (account: AccountOverSpan) => account.closing - account.raised + account.lowered;
+const closing = (account: AccountOverSpan) => account.closing;
+const raised = (account: AccountOverSpan) => account.raised;
+const lowered = (account: AccountOverSpan) => account.lowered;
+const owed = (account: AccountOverSpan) => Math.max(0, account.closing);
+
+export async function debtsReport(shop: Shop, query: SlicedQuery, type: ContactType): Promise<Report> {
+  const span = spanOfDays(shop, query);
+  const accounts = await readInPages(shop, query, (sql, afterId) =>
+    accountsOverSpan(sql, type, span, afterId),
+  );
+  const rows = accounts.filter((account) => account.closing || account.raised || account.lowered);
+  const own = words[type];
+  return {
+    headline: [
+      figure.money(own.owed, sum(rows, owed)),
+      figure.count(own.owing, rows.filter(owed).length),
+      figure.money(own.credit, sum(rows, owed) - sum(rows, closing)),
+    ],
+    groups: [
+      {
+        title: words.movement,
+        figures: [
+          figure.money(words.opening, sum(rows, opening)),
+          figure.money(words.raised, sum(rows, raised)),
+          figure.money(words.lowered, 0 - sum(rows, lowered)),
+          figure.money(words.closing, sum(rows, closing), true),
+        ],
+      },
+    ],
+    chart: rankedChart(words.chart, rows, owed),
+    tables: [
+      tableOf(words.table(formatDay(query.to)), largestFirst(rows, closing), [
+        [contactTypeWords[type], 'text', (account) => account.name],
+        [words.closing, 'money', closing],
+        [words.opening, 'money', opening],
+        [words.raised, 'money', raised],
+        [words.lowered, 'money', lowered],
+      ]),
+    ],
+    note: `${words.note} ${own.belowZero}`,
+  };
+}

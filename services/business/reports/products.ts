@@ -1,0 +1,132 @@
+import { can } from '@/domain/access';
+import { extend, sum, type Money, type Quantity } from '@/domain/money';
+import { marginOf } from '@/domain/profit';
+import { rankedChart } from '@/utils/report/charts';
+import { figure, tableOf, type ColumnOf, type Report } from '@/utils/report/model';
+import { productReportWords as words, reportWords } from '@/utils/wording/reports';
+import { productStocks, type ProductStock } from '../../database/repositories/report-figures';
+import { soldLines } from '../../database/repositories/sales-figures';
+import { branchesIn, currencyOf, spanOfDays, type Shop } from '../shop';
+import { eachSlice, readInPages, type SlicedQuery } from '../slices';
+import { groupedBy, largestFirst } from './rows';
+
+interface Sold {
+  sold: Quantity;
+  revenue: Money;
+  /** Null while no line had a cost. */
+  margin: Money | null;
+  costUnknown: number;
+}
+
+const UNSOLD: Sold = { sold: 0, revenue: 0, margin: null, costUnknown: 0 };
+
+/** Adds up slice by slice, since a year's lines would not fit in a phone's memory. */
+async function soldByProduct(shop: Shop, query: SlicedQuery): Promise<Map<string, Sold>> {
+  const branchIds = branchesIn(shop, query.scope);
+  const products = new Map<string, Sold>();
+  await eachSlice(query, async (slice) => {
+    const rows = await shop.db.read((sql) => soldLines(sql, branchIds, spanOfDays(shop, slice)));
+    for (const [id, lines] of groupedBy(rows, (row) => row.productId)) {
+      const before = products.get(id) ?? UNSOLD;
+      const { revenue, cost, costUnknown } = marginOf(lines, currencyOf(shop));
+      products.set(id, {
+        sold: before.sold + sum(lines, (like) => like.qty * like.lines),
+        revenue: before.revenue + sum(lines, (like) => like.net),
+        margin: lines.some((like) => like.cost !== null)
+          ? (before.margin ?? 0) + revenue - cost
+          : before.margin,
+        costUnknown: before.costUnknown + costUnknown,
+      });
+    }
+  });
+  return products;
+}
+
+/** Valued branch by branch, so that stock below zero in one takes nothing off another's. */
+function stockOf({ levels, cost }: Pick<ProductStock, 'levels' | 'cost'>, currency: string) {
+  const onShelves = (levels ?? []).filter((qty) => qty > 0);
+  return {
+    stock: levels && sum(levels, (qty) => qty),
+    held: onShelves.length > 0,
+    value: levels && cost !== null ? sum(onShelves, (qty) => extend(qty, cost, currency)) : null,
+  };
+}
+
+export async function productsReport(shop: Shop, query: SlicedQuery): Promise<Report> {
+  const sales = await soldByProduct(shop, query);
+  const branchIds = branchesIn(shop, query.scope);
+  const known = await readInPages(shop, query, (sql, afterId) => productStocks(sql, branchIds, afterId));
+  // A sale stands even if its product was refused or has not arrived yet.
+  const knownIds = new Set(known.map(({ id }) => id));
+  const unknown = [...sales.keys()]
+    .filter((id) => !knownIds.has(id))
+    .map((id) => ({ id, name: words.unknownProduct, unit: null, cost: null, levels: null }));
+  const rows = [...known, ...unknown]
+    .filter(({ id, levels }) => sales.has(id) || levels?.some((qty) => qty !== 0))
+    .map((product: ProductStock) => ({
+      ...product,
+      ...(sales.get(product.id) ?? UNSOLD),
+      ...stockOf(product, currencyOf(shop)),
+    }));
+  type Row = (typeof rows)[number];
+  const total = (valueOf: (row: Row) => number | boolean | null) => sum(rows, (row) => Number(valueOf(row)));
+  const seesCosts = can(shop.author().access, 'view_cost');
+  const costed = <Item>(...items: Item[]) => (seesCosts ? items : []);
+  const revenue = (row: Row) => row.revenue;
+  return {
+    headline: [
+      figure.money(words.revenue, total(revenue)),
+      ...costed(
+        figure.money(
+          words.margin,
+          total((row) => row.margin),
+        ),
+        figure.money(
+          words.value,
+          total((row) => row.value),
+        ),
+      ),
+    ],
+    groups: [
+      {
+        title: words.counts,
+        figures: [
+          figure.count(
+            words.productsSold,
+            total((row) => row.sold > 0),
+          ),
+          figure.count(
+            words.productsHeld,
+            total((row) => row.held),
+          ),
+          ...costed(
+            figure.count(
+              words.heldWithoutCost,
+              total((row) => row.held && row.cost === null),
+            ),
+            figure.count(
+              reportWords.costUnknown,
+              total((row) => row.costUnknown),
+            ),
+          ),
+        ],
+      },
+    ],
+    chart: rankedChart(words.chart, rows, revenue),
+    tables: [
+      tableOf<Row>(words.table, largestFirst(rows, revenue), [
+        [words.product, 'text', (row) => row.name],
+        [words.revenue, 'money', revenue],
+        [words.sold, 'quantity', (row) => row.sold],
+        [words.stock, 'quantity', (row) => row.stock],
+        [words.unit, 'text', (row) => row.unit ?? ''],
+        ...costed<ColumnOf<Row>>(
+          [words.margin, 'money', (row) => row.margin],
+          [reportWords.costUnknown, 'count', (row) => row.costUnknown],
+          [words.value, 'money', (row) => row.value],
+        ),
+      ]),
+    ],
+    note: [words.note, ...costed(words.costNote)].join(' '),
+  };
+}

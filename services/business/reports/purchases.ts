@@ -1,0 +1,54 @@
+import { rankedChart } from '@/utils/report/charts';
+import { figure, tableOf, type Report } from '@/utils/report/model';
+import { purchaseReportWords as words } from '@/utils/wording/reports';
+import { contactNames } from '../../database/repositories/contacts';
+import type { Shop } from '../shop';
+import type { SlicedQuery } from '../slices';
+import { readDocuments, totalsOf, type DayGroup } from './documents';
+import { groupedBy, largestFirst } from './rows';
+
+function purchasesOf(groups: readonly DayGroup[]) {
+  const { count, total, balance } = totalsOf(groups, 'purchase');
+  const returns = totalsOf(groups, 'purchase_return').total;
+  return { count, total, returns, net: total - returns, paid: total - balance, onAccount: balance };
+}
+
+export async function purchasesReport(shop: Shop, query: SlicedQuery): Promise<Report> {
+  const groups = await readDocuments(shop, query, ['purchase', 'purchase_return'], 'contact');
+  const bySupplier = groupedBy(groups, (group) => group.key);
+  const names = await shop.db.read((sql) =>
+    contactNames(
+      sql,
+      bySupplier.map(([id]) => id),
+    ),
+  );
+  const rows = bySupplier.map(([id, own]) => ({ name: names[id] ?? words.noSupplier, ...purchasesOf(own) }));
+  const all = purchasesOf(groups);
+  const net = (row: { net: number }) => row.net;
+  return {
+    headline: [figure.money(words.net, all.net), figure.count(words.count, all.count)],
+    groups: [
+      {
+        title: words.madeUp,
+        figures: [
+          figure.money(words.paid, all.paid),
+          figure.money(words.onAccount, all.onAccount),
+          figure.money(words.returns, 0 - all.returns),
+          figure.money(words.net, all.net, true),
+        ],
+      },
+    ],
+    chart: rankedChart(words.chart, rows, net),
+    tables: [
+      tableOf(words.table, largestFirst(rows, net), [
+        [words.supplier, 'text', (row) => row.name],
+        [words.net, 'money', net],
+        [words.count, 'count', (row) => row.count],
+        [words.paid, 'money', (row) => row.paid],
+        [words.onAccount, 'money', (row) => row.onAccount],
+        [words.returns, 'money', (row) => row.returns],
+      ]),
+    ],
+    note: words.note,
+  };
+}
