@@ -66,8 +66,13 @@ export function withMethod(
   return [...parts.slice(0, -1), { key: last.key, reference: last.reference, ...choice }];
 }
 
-export const withPart = (parts: readonly Part[], key: number, change: Partial<Part>): readonly Part[] =>
-  parts.map((part) => (part.key === key ? { ...part, ...change } : part));
+/** Clearing the last part's amount makes it take what is left again. */
+export function withPart(parts: readonly Part[], key: number, change: Partial<Part>): readonly Part[] {
+  const follows = change.typed === '' && parts.at(-1)?.key === key;
+  return parts.map((part) =>
+    part.key === key ? { ...part, ...change, ...(follows && { typed: undefined }) } : part,
+  );
+}
 
 export function withoutPart(parts: readonly Part[], key: number): readonly Part[] {
   const others = parts.filter((part) => part.key !== key);

@@ -84,7 +84,7 @@ export function usePayment(till: Till, { onSold, onScan }: PaymentEvents) {
     const typed = till.state.get().cart.parts.find((part) => part.key === key)?.typed ?? '';
     const scanned = BARCODE.test(typed) && (await findProductsByCode(shop, typed, till.branchId)).length > 0;
     if (!scanned) return confirm();
-    editParts((parts) => withPart(parts, key, { typed: parts.at(-1)?.key === key ? undefined : '' }));
+    editParts((parts) => withPart(parts, key, { typed: '' }));
     onScan(typed);
   }
 

@@ -1,6 +1,7 @@
 import { useEffect, useEffectEvent } from 'react';
 import { Card, EmptyState, Loaded, LoadingState, Page } from '@/components/base';
 import { RecordPage } from '@/components/records/record-page';
+import { useScanner } from '@/hooks/use-keys';
 import { useNav, useParams } from '@/hooks/use-nav';
 import { useOpenedRecord } from '@/hooks/use-opened-record';
 import { recordWords } from '@/utils/wording/records';
@@ -19,7 +20,10 @@ function ToDetailScreen({ subject, id }: { subject: keyof typeof DETAIL_SCREENS;
 export function RecordScreen() {
   const { id, justSold = false } = useParams<'Receipt'>();
   const query = useOpenedRecord(id);
-  const { data, error, outdated } = query;
+  const { data, error, outdated, loading } = query;
+  const nav = useNav();
+  // The next customer's first scan can come before the receipt has been read.
+  useScanner((scan) => nav.openTill({ scan }), justSold && loading);
   if (data && 'record' in data && !error && !outdated) {
     return <RecordPage key={id} details={data} justSold={justSold} />;
   }
@@ -29,7 +33,7 @@ export function RecordScreen() {
   return (
     <Page title={justSold ? receiptWords.title : recordWords.title}>
       <Card flush>
-        <Loaded query={{ ...query, loading: query.loading || outdated }} empty={missing}>
+        <Loaded query={{ ...query, loading: loading || outdated }} empty={missing}>
           {(opened) => 'subject' in opened && <ToDetailScreen {...opened} />}
         </Loaded>
       </Card>

@@ -36,7 +36,10 @@ function Counter({ till }: { till: Till }) {
   const [shownCartId, setShownCartId] = useState<string>();
   const showCart = useCallback(() => setShownCartId(till.state.get().cart.id), [till]);
   const entry = useProductEntry(till, showCart);
-  const { sell, failure } = useSell(till, (id) => nav.navigate('Receipt', { id, justSold: true }));
+  const { sell, failure } = useSell(till, (id) => {
+    entry.type('');
+    nav.navigate('Receipt', { id, justSold: true });
+  });
   const box = useRef<TextInput>(null);
   const cartShown = shownCartId === cart.id && entry.text === '';
 

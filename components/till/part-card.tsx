@@ -7,7 +7,7 @@ import { likelyCash } from '@/domain/cash';
 import { takesReference, type PartFigures } from '@/domain/payment-parts';
 import type { PaymentEntry } from '@/hooks/use-payment';
 import { hasKeyboard } from '@/services/device/keys';
-import { space, typography } from '@/theme';
+import { colors, space, typography } from '@/theme';
 import { common } from '@/utils/wording/common';
 import { paymentFieldWords } from '@/utils/wording/payment-fields';
 import { paymentWords as words } from '@/utils/wording/till';
@@ -35,7 +35,10 @@ export function PartCard({ part, payment }: { part: PartFigures; payment: Paymen
         <View style={styles.amount}>
           <Input
             label={words.amountOf(name)}
-            value={typed ?? format.amount(amount)}
+            // What is left is not the field's text, so that typing replaces it wherever the caret is.
+            value={typed ?? ''}
+            placeholder={format.amount(amount)}
+            placeholderTextColor={colors.text}
             invalid={error !== undefined}
             onChangeText={(text) => editPart(key, { typed: text })}
             onBlur={() => typed && amount > 0 && editPart(key, { typed: format.amount(amount) })}
@@ -68,7 +71,7 @@ export function PartCard({ part, payment }: { part: PartFigures; payment: Paymen
         <Row wrap>
           <Chip
             label={words.exact}
-            onPress={() => editPart(key, { typed: last ? undefined : format.amount(due) })}
+            onPress={() => editPart(key, { typed: last ? '' : format.amount(due) })}
           />
           {likelyCash(due, format.currency).map((note) => (
             <Chip

@@ -11,7 +11,11 @@ async function startBrowser(profile: string, baseURL: string) {
   const session = await context.browser().newBrowserCDPSession();
   async function readyToKill() {
     const { processInfo } = await session.send('SystemInfo.getProcessInfo');
-    return () => processInfo.forEach(({ id }) => process.kill(id, 'SIGKILL'));
+    return async () => {
+      const gone = context.waitForEvent('close');
+      for (const { id } of processInfo) process.kill(id, 'SIGKILL');
+      await gone;
+    };
   }
   const [page] = context.pages();
   return { context, page, till: new TillPage(page), readyToKill };
@@ -51,8 +55,7 @@ test('a browser killed in the middle of selling loses no confirmed sale, and dou
     await browser.till.cashButton.dispatchEvent('click');
     if (typeof moment === 'number') await new Promise((resolve) => setTimeout(resolve, moment));
     else await browser.till.expectReceipt();
-    kill();
-    await browser.context.close();
+    await kill();
 
     browser = await startBrowser(`${outputDir}/profile`, server.url);
     await browser.page.goto('/sell');

@@ -183,6 +183,7 @@ describe('the split', () => {
     const parts = choose(type(FIRST_PARTS, 1, '4000'), 'mobile');
     expect(shown(parts)).toEqual(['cash 4000', 'mobile 2000']);
     expect(shown(type(parts, 1, '1500'))).toEqual(['cash 1500', 'mobile 4500']);
+    expect(shown(type(type(parts, 2, '7'), 2, ''))).toEqual(['cash 4000', 'mobile 2000']);
     expect(shown(parts, 9000_00)).toEqual(['cash 4000', 'mobile 5000']);
     expect(shown(withoutPart(parts, 1))).toEqual(['mobile 6000']);
   });
