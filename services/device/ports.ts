@@ -1,4 +1,3 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { Ports } from '../ports';
 import { httpTransport } from '../sync/http-transport';
 import { socketNudges } from '../sync/nudges';
@@ -7,6 +6,7 @@ import { watchForeground, watchNetwork } from './connection';
 import { openDeviceDatabase } from './open-database';
 import { secureRandom } from './random';
 import { serverAddress } from './server-address';
+import { sessionStore } from './session-store';
 
 /**
  * All that `openApp` needs from this phone or browser. While another tab has the database it calls
@@ -16,7 +16,7 @@ export async function openDevicePorts(onOtherTab?: () => void): Promise<Ports> {
   await Promise.all([keepAppOffline(), serverAddress.get()]);
   return {
     driver: await openDeviceDatabase(onOtherTab),
-    store: AsyncStorage,
+    store: sessionStore,
     transport: httpTransport(serverAddress.current),
     now: Date.now,
     random: secureRandom,
