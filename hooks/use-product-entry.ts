@@ -1,4 +1,4 @@
-import { useCallback, useDeferredValue, useRef, useState } from 'react';
+import { useCallback, useRef, useState } from 'react';
 import { choose } from '@/contexts/overlays';
 import { useFormat } from '@/contexts/format';
 import { useShop } from '@/contexts/shop';
@@ -12,9 +12,12 @@ import { tillWords as words } from '@/utils/wording/till';
 import { useCartEdits } from './use-cart-edits';
 import { useLivePages } from './use-live-query';
 import { useObserved } from './use-observed';
+import { useSettled } from './use-settled';
 
 /** A scanner that ends a code with both CR and LF presses Enter twice. */
 const SCANNER_ECHO_MS = 250;
+/** Longer than a scanner leaves between keys, so that the shelf is not searched and redrawn for each of them. */
+const TYPING_PAUSE_MS = 90;
 
 /** Something that was scanned or entered, and is not in the cart. */
 export interface Miss {
@@ -33,11 +36,10 @@ export function useProductEntry(till: Till, onScanned: () => void) {
   const [text, setText] = useState('');
   const [arrowedTo, setArrowedTo] = useState<number>();
   const [miss, setMiss] = useState<Miss>();
-  const lookups = useRef(Promise.resolve());
+  const lookups = useRef<Promise<unknown>>(Promise.resolve());
   const codeEnteredAt = useRef(0);
 
-  // A scanner's keys must not wait for the shelf to redraw.
-  const searched = useDeferredValue(text);
+  const searched = useSettled(text, TYPING_PAUSE_MS);
   const shelf = useLivePages<ShelfProduct>(['shelf', branchId, searched], ['products', 'stock'], (_, page) =>
     browseShelf(shop, { branchId, text: searched, ...page }),
   );
@@ -89,11 +91,15 @@ export function useProductEntry(till: Till, onScanned: () => void) {
     report(entered, found.by === 'part');
   }
 
+  /** Reads afresh, since the shelf on show may not have caught up with the typing. */
+  async function takeAt(entered: string, offset: number) {
+    const [product] = await browseShelf(shop, { branchId, text: entered, limit: 1, offset });
+    return product ? add(product) : report(entered, false);
+  }
+
   /** One after another, so that a scan waits while the cashier chooses between products with one code. */
-  function enter(entered: string, typed: boolean) {
-    lookups.current = lookups.current
-      .then(() => resolve(entered.trim(), typed))
-      .catch(() => report(entered, false));
+  function inTurn(entered: string, work: () => Promise<unknown>) {
+    lookups.current = lookups.current.then(work).catch(() => report(entered, false));
   }
 
   return {
@@ -107,17 +113,17 @@ export function useProductEntry(till: Till, onScanned: () => void) {
     dismissMiss: () => setMiss(undefined),
     /** Resolves once everything scanned so far is in the cart. */
     settled: () => lookups.current,
-    scan: (code: string) => enter(code, false),
+    scan: (code: string) => inTurn(code, () => resolve(code.trim(), false)),
     move(step: 1 | -1) {
+      if (products.length === 0) return;
       const from = arrowedTo ?? (text.trim() === '' ? -1 : 0);
       setArrowedTo(Math.max(0, Math.min(from + step, products.length - 1)));
     },
     /** Enter in the search box. False if it stands alone, and so asks for checkout. */
     submit(entered: string): boolean {
-      const marked = arrowedTo === undefined ? undefined : products[arrowedTo];
       type('');
-      if (marked) void add(marked);
-      else if (entered.trim() !== '') enter(entered, true);
+      if (arrowedTo !== undefined) inTurn(entered, () => takeAt(entered, arrowedTo));
+      else if (entered.trim() !== '') inTurn(entered, () => resolve(entered.trim(), true));
       else return Date.now() - codeEnteredAt.current < SCANNER_ECHO_MS;
       codeEnteredAt.current = looksLikeCode(entered) ? Date.now() : 0;
       return true;

@@ -46,7 +46,7 @@ export function PartCard({ part, payment }: { part: PartFigures; payment: Paymen
             blurOnSubmit={false}
             inputMode="decimal"
             autoComplete="off"
-            selectTextOnFocus
+            selectTextOnFocus={typed !== undefined}
             autoFocus={last && hasKeyboard()}
             style={styles.figure}
           />

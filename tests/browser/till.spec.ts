@@ -162,7 +162,7 @@ test('a haggled cart is held, reloaded, and paid from credit and on account', as
 test('the camera and a wedge scanner fill the cart with no network', async ({ office, owner: page }) => {
   await office.addProducts([SOAP, SUGAR, TISSUES]);
   const till = await openTill(page);
-  const scan = (...codes) => page.keyboard.type(codes.map((code) => `${code}\n`).join(''));
+
   await goOffline(page);
   await page.reload();
   await till.button('Scan with the camera').click();
@@ -178,7 +178,7 @@ test('the camera and a wedge scanner fill the cart with no network', async ({ of
   await expect(till.total).toHaveText('TZS 3,500');
   await till.button('Close the camera').click();
 
-  await scan(
+  await till.scan(
     ...Array(10)
       .fill([SOAP.code, `0${TISSUES.code}`])
       .flat(),
@@ -186,7 +186,7 @@ test('the camera and a wedge scanner fill the cart with no network', async ({ of
   await expect(till.total).toHaveText('TZS 38,500');
 
   await till.search.click();
-  await scan('5449000000996');
+  await till.scan('5449000000996');
   await expect(page.getByText('no product has the code 5449000000996')).toBeVisible();
   await till.button('Add product').click();
   await page.getByLabel('Name', { exact: true }).fill('Cola');
@@ -197,13 +197,13 @@ test('the camera and a wedge scanner fill the cart with no network', async ({ of
   await test.step('a scan into the amount adds the product, and pays nothing', async () => {
     await till.button('Checkout').click();
     await till.amount('cash').click();
-    await scan(SUGAR.code);
+    await till.scan(SUGAR.code);
     await expect(till.search).toBeVisible();
     await expect(till.total).toHaveText('TZS 42,700');
   });
 
   await till.takeExactCash();
-  await scan('5449000000996');
+  await till.scan('5449000000996');
   await expect(till.search).toBeVisible();
   await expect(till.total).toHaveText('TZS 1,000');
 });
@@ -218,7 +218,9 @@ test('a whole sale is made from the keyboard', async ({ office, owner: page, isM
 
   await keyboard.type('sug\n');
   await keyboard.press('F2');
-  await expect(page.getByLabel('Quantity', { exact: true }).last()).toBeFocused();
+  const quantity = page.getByRole('textbox', { name: 'Quantity' });
+  await expect(quantity).toHaveJSProperty('selectionStart', 0);
+  await expect(quantity).toHaveJSProperty('selectionEnd', 1);
   await keyboard.type('2.5\n');
   await expect(till.search).toBeFocused();
   await keyboard.press('ArrowDown');

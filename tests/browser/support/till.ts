@@ -62,6 +62,24 @@ export class TillPage {
     for (let tap = 0; tap < times; tap++) await this.tile(name).click();
   }
 
+  /** A wedge scanner's bursts: each key is sent without waiting for the page to take the one before. */
+  async scan(...codes: string[]) {
+    const devTools = await this.page.context().newCDPSession(this.page);
+    const keys = codes.flatMap((code) => [
+      ...[...code].map((key) => ({ key, text: key })),
+      { key: 'Enter', text: '\r', windowsVirtualKeyCode: 13 },
+    ]);
+    const timestamp = Date.now() / 1000;
+    await Promise.all(
+      keys.flatMap((key) =>
+        (['keyDown', 'keyUp'] as const).map((type) =>
+          devTools.send('Input.dispatchKeyEvent', { type, timestamp, ...key }),
+        ),
+      ),
+    );
+    await devTools.detach();
+  }
+
   /** On a phone the cart takes the shelf's place. */
   async showCart() {
     await expect(this.total).toBeVisible();
