@@ -7,12 +7,14 @@ import { dotted } from '@/utils/printout/model';
 import { common } from '@/utils/wording/common';
 import { staffWords as words } from '@/utils/wording/staff';
 
+const STATUS_ORDER = ['active', 'invited', 'deactivated'];
+
 function Members({ members, roles }: StaffReply) {
   const nav = useNav();
   const { branchName } = useSession();
   const byName = [...members].sort(
     (a, b) =>
-      +(a.status === 'deactivated') - +(b.status === 'deactivated') ||
+      STATUS_ORDER.indexOf(a.status) - STATUS_ORDER.indexOf(b.status) ||
       a.displayName.localeCompare(b.displayName),
   );
   return (

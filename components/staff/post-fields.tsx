@@ -31,7 +31,7 @@ export function PostFields<Values extends Post>({
         form={form}
         name={roleField}
         label={words.role}
-        hint={role?.permissions.map((permission) => permissionWords[permission].label).join(' · ')}
+        hint={role && words.may(role.permissions.map((permission) => permissionWords[permission].label))}
         options={grantable.roles.map(({ id, name }) => ({ value: id, label: name }))}
       />
       <Labelled label={words.branches} error={error}>

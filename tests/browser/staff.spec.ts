@@ -71,9 +71,7 @@ test('acceptance check 12: a deactivated member loses access, and the owner acce
   await goOnline(cashier);
   await expect(shown(cashier, /Your access to this business has ended/)).toBeVisible();
 
-  await button(owner, /attention/)
-    .first()
-    .click();
+  await button(owner, 'Review').click();
   await button(owner, /^Accept(?! all)/).click();
   await openMember(owner, 'Neema');
   await button(owner, 'Reactivate').click();

@@ -21,6 +21,8 @@ export const staffWords = {
   emailHint: 'They sign in with this address and a password of their own.',
   name: 'Name',
   role: 'Role',
+  may: (labels: string[]) =>
+    labels.length > 0 ? `May: ${labels.join(', ').toLowerCase()}.` : 'May only look.',
   branches: 'Branches',
   chooseBranch: 'Choose at least one branch.',
   makeInvite: 'Make the invite',
