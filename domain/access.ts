@@ -47,6 +47,10 @@ export const covers = (access: Access, other: Access): boolean =>
 export const seesSupplierDebts = (access: Access): boolean =>
   can(access, 'purchase', 'manage_debts', 'view_reports');
 
+/** Every member sees what customers owe. */
+export const seesDebts = (access: Access, type: 'customer' | 'supplier'): boolean =>
+  type === 'customer' || seesSupplierDebts(access);
+
 export const seesSuppliers = (access: Access): boolean =>
   seesSupplierDebts(access) || can(access, 'manage_contacts');
 

@@ -37,3 +37,11 @@ export function ageing(
   }
   return bands;
 }
+
+export type Settlement = 'unpaid' | 'part_paid' | 'paid';
+
+/** How far a sale or purchase on credit is settled. What was `paid` on the spot counts. */
+export function settlementOf({ owed, paid }: { owed: Money; paid: Money }, unpaid: Money): Settlement {
+  if (unpaid === 0) return 'paid';
+  return unpaid === owed && paid === 0 ? 'unpaid' : 'part_paid';
+}

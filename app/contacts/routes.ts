@@ -1,13 +1,51 @@
-import type { Route } from '@/app/navigation/route';
+import { anyMember, flag, type Route } from '@/app/navigation/route';
+import { mayAddContact } from '@/domain/operations/contact';
+import { mayRecordOnAccount, type AccountPath } from '@/domain/operations/contact-money';
+import type { ContactType } from '@/domain/operations/facts';
+import { ContactDetailScreen } from './contact-detail-screen';
+import { ContactFormScreen } from './contact-form-screen';
+import { ContactMoneyScreen } from './contact-money-screen';
+import { ContactsScreen } from './contacts-screen';
+import { StatementScreen } from './statement-screen';
 
 declare global {
   namespace ReactNavigation {
     interface RootParamList {
-      Contacts: { type?: 'customer' | 'supplier'; owing?: boolean } | undefined;
+      Contacts: { type?: ContactType; owing?: boolean } | undefined;
       ContactDetail: { id: string };
-      ContactMoney: { contactId: string; kind: 'payment' | 'refund' | 'write_off'; again?: string };
+      /** `searched` is a name or phone that the list did not find. */
+      ContactForm: { id?: string; type?: ContactType; searched?: string } | undefined;
+      ContactMoney: { contactId: string; kind: AccountPath; again?: string };
+      ContactStatement: { id: string };
     }
   }
 }
 
-export const contactsRoutes: Route[] = [];
+export const contactsRoutes: Route[] = [
+  {
+    name: 'Contacts',
+    component: ContactsScreen,
+    path: 'contacts',
+    parse: { owing: flag },
+    allowed: anyMember,
+  },
+  { name: 'ContactDetail', component: ContactDetailScreen, path: 'contacts/:id', allowed: anyMember },
+  {
+    name: 'ContactForm',
+    component: ContactFormScreen,
+    path: 'contacts/form',
+    allowed: (access) => mayAddContact(access, 'customer'),
+  },
+  {
+    name: 'ContactMoney',
+    component: ContactMoneyScreen,
+    path: 'contacts/:contactId/:kind(payment|refund|write_off)',
+    allowed: (access) => mayRecordOnAccount(access, 'payment', 'customer'),
+  },
+  {
+    name: 'ContactStatement',
+    component: StatementScreen,
+    path: 'contacts/:id/statement',
+    allowed: anyMember,
+  },
+];

@@ -39,6 +39,15 @@ export const NotFoundScreen = () => (
   />
 );
 
+export const NotAllowedScreen = () => (
+  <DeadEnd
+    heading={shellWords.notAllowed}
+    icon="lock-closed-outline"
+    title={shellWords.notAllowedTitle}
+    message={shellWords.notAllowedHelp}
+  />
+);
+
 class CrashBoundary extends Component<{ children: ReactNode }, { error?: unknown }> {
   override state: { error?: unknown } = {};
 
@@ -61,13 +70,5 @@ class CrashBoundary extends Component<{ children: ReactNode }, { error?: unknown
 /** Stands around every screen: it keeps out those who may not open it, and contains a crash. */
 export function ScreenGate({ name, children }: { name: ScreenName | TabName; children: ReactNode }) {
   const mayOpen = useMayOpen();
-  if (mayOpen(name)) return <CrashBoundary>{children}</CrashBoundary>;
-  return (
-    <DeadEnd
-      heading={shellWords.notAllowed}
-      icon="lock-closed-outline"
-      title={shellWords.notAllowedTitle}
-      message={shellWords.notAllowedHelp}
-    />
-  );
+  return mayOpen(name) ? <CrashBoundary>{children}</CrashBoundary> : <NotAllowedScreen />;
 }

@@ -8,6 +8,7 @@ import { useContactBalance } from '@/hooks/use-contact-balance';
 import { colors, radius, sizes, space, tones } from '@/theme';
 import { formWords } from '@/utils/wording/common';
 import { contactPickerWords as words } from '@/utils/wording/contact-picker';
+import { balanceTone } from './balance-tone';
 import { ContactPicker, useBalanceWords } from './contact-picker';
 
 interface ContactChoiceProps {
@@ -40,10 +41,7 @@ export function ContactChoice({ type, contactId, onPress, onRemove }: ContactCho
             {contact?.name ?? words[type].choose}
           </Text>
           {balance && (
-            <Text
-              variant="caption"
-              tone={contact.balance > 0 ? 'orange' : contact.balance < 0 ? 'green' : 'grey'}
-            >
+            <Text variant="caption" tone={balanceTone(contact.balance)}>
               {balance}
             </Text>
           )}

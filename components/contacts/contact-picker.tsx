@@ -4,10 +4,12 @@ import { FormDialog, TextField } from '@/components/form';
 import { useFormat } from '@/contexts/format';
 import { useSession } from '@/contexts/session';
 import { useShop } from '@/contexts/shop';
-import { seesSupplierDebts } from '@/domain/access';
+import { seesDebts } from '@/domain/access';
 import * as fields from '@/domain/fields';
 import type { Money } from '@/domain/money';
+import { mayAddContact } from '@/domain/operations/contact';
 import type { ContactType } from '@/domain/operations/facts';
+import { nameOrPhone } from '@/domain/search';
 import { useLivePages } from '@/hooks/use-live-query';
 import { useRecordForm } from '@/hooks/use-record-form';
 import { addContact, searchContacts } from '@/services/business/contacts';
@@ -26,14 +28,14 @@ interface ContactPickerProps {
 export function useBalanceWords(type: ContactType): (balance: Money) => string | undefined {
   const { access } = useSession();
   const format = useFormat();
-  const seen = type === 'customer' || seesSupplierDebts(access);
+  const seen = seesDebts(access, type);
   return (balance) => (seen ? balanceInWords(type, balance, format.amount) : undefined);
 }
 
 /** A dialog that finds a customer or a supplier, or adds one on the spot. */
 export function ContactPicker({ type, onPick, onClose }: ContactPickerProps) {
   const shop = useShop();
-  const { can } = useSession();
+  const { access } = useSession();
   const inWords = useBalanceWords(type);
   const [text, setText] = useState('');
   const [adding, setAdding] = useState(false);
@@ -43,7 +45,7 @@ export function ContactPicker({ type, onPick, onClose }: ContactPickerProps) {
     (shop, page) => searchContacts(shop, { type, text, ...page }),
   );
   const typed = text.trim();
-  const mayAdd = can('manage_contacts') || (type === 'customer' && can('sell'));
+  const mayAdd = mayAddContact(access, type);
 
   // Asks afresh, since Enter can come before the list has caught up with the typing.
   async function pickTheOnlyMatch() {
@@ -95,9 +97,8 @@ export function ContactPicker({ type, onPick, onClose }: ContactPickerProps) {
 
 function NewContact({ type, typed, onPick, onClose }: ContactPickerProps & { typed: string }) {
   const shop = useShop();
-  const isPhone = /^\+?[\d -]+$/.test(typed);
   const form = useRecordForm({
-    defaults: { name: isPhone ? '' : typed, phone: isPhone ? typed : '' },
+    defaults: nameOrPhone(typed),
     save: ({ name, phone }) => addContact(shop, type, { name, phone: phone.trim() || undefined }),
     onSaved: (id) => onPick(id),
     fieldFor: (path) => path.replace('set.', ''),

@@ -1,11 +1,11 @@
 import { z } from 'zod';
-import { can, inBranch, seesSupplierDebts, type Access } from '../access';
+import { can, inBranch, seesDebts, type Access } from '../access';
 import { debtEffects, IN, moneyEffects, OUT } from '../effects';
 import * as fields from '../fields';
 import { TENDER_METHODS } from '../methods';
 import { checkAmount, type Money } from '../money';
 import { refuse, Refusal } from '../refusal';
-import { requireContact, type Facts } from './facts';
+import { requireContact, type ContactType, type Facts } from './facts';
 import { datedStamp, type OperationKind } from './kind';
 
 const onAccount = z.strictObject({
@@ -18,9 +18,14 @@ const onAccount = z.strictObject({
 
 type OnAccount = z.output<typeof onAccount>;
 
+export type AccountPath = 'payment' | 'refund' | 'write_off';
+
+/** Whoever sells may take a customer's payment. All else on an account needs `manage_debts`. */
+export const mayRecordOnAccount = (access: Access, path: AccountPath, type: ContactType): boolean =>
+  can(access, 'manage_debts') || (path === 'payment' && type === 'customer' && can(access, 'sell'));
+
 const accountRules = {
   enteredLate: true,
-  permits: (_: OnAccount, access: Access) => can(access, 'manage_debts'),
   needs: (input: OnAccount) => ({ subjects: [input.contactId] }),
   complete<Input extends OnAccount>(input: Input, facts: Facts): Input {
     checkAmount(input.amount, facts.currency, 'amount');
@@ -28,9 +33,7 @@ const accountRules = {
     return input;
   },
   shownTo: <Stored extends OnAccount>(stored: Stored, access: Access) =>
-    inBranch(access, stored.branchId) && (stored.contactType === 'customer' || seesSupplierDebts(access))
-      ? stored
-      : undefined,
+    inBranch(access, stored.branchId) && seesDebts(access, stored.contactType) ? stored : undefined,
 };
 
 const summaryOf = ({ amount, contactId, contactType }: OnAccount) => ({
@@ -45,8 +48,7 @@ const paymentSchema = onAccount.extend({ method: fields.method, ...fields.paymen
 export const payment: OperationKind<z.output<typeof paymentSchema>> = {
   ...accountRules,
   schema: paymentSchema,
-  permits: (input, access) =>
-    can(access, 'manage_debts') || (input.contactType === 'customer' && can(access, 'sell')),
+  permits: (input, access) => mayRecordOnAccount(access, 'payment', input.contactType),
   heldWhenForbidden: (input) => input.contactType === 'customer',
   effects: (stored) => ({
     debts: debtEffects(stored.contactId, -stored.amount, stored.amount),
@@ -80,6 +82,7 @@ export function refundBalanceChange(
 export const refund: OperationKind<Refund> = {
   ...accountRules,
   schema: refundSchema,
+  permits: (input, access) => mayRecordOnAccount(access, 'refund', input.contactType),
   complete(input, facts) {
     if (input.contactType === 'customer' && input.method === 'credit') {
       throw new Refusal('invalid_input', 'Choose how the money is paid back.', 'method');
@@ -105,6 +108,7 @@ export const refund: OperationKind<Refund> = {
 export const writeOff: OperationKind<OnAccount> = {
   ...accountRules,
   schema: onAccount,
+  permits: (input, access) => mayRecordOnAccount(access, 'write_off', input.contactType),
   effects: (stored) => ({
     debts: debtEffects(stored.contactId, -stored.amount, 0),
     summary: summaryOf(stored),

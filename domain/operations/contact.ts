@@ -1,11 +1,11 @@
 import { z } from 'zod';
-import { can, seesSupplierDebts, seesSuppliers } from '../access';
+import { can, seesDebts, seesSuppliers, type Access } from '../access';
 import { debtEffects } from '../effects';
 import * as fields from '../fields';
 import { LIMITS } from '../limits';
 import { checkAmount } from '../money';
 import { refuse } from '../refusal';
-import { requireContact } from './facts';
+import { requireContact, type ContactType } from './facts';
 import { stamp, type OperationKind } from './kind';
 
 /** Only the fields that change are given. Null clears one. */
@@ -34,11 +34,17 @@ type Contact = z.output<typeof schema>;
 
 const isNewCustomer = (input: Contact) => input.contactId === undefined && input.type === 'customer';
 
+export const mayAddContact = (access: Access, type: ContactType): boolean =>
+  can(access, 'manage_contacts') || (type === 'customer' && can(access, 'sell'));
+
+export const maySetOpening = (access: Access): boolean =>
+  can(access, 'manage_contacts') && can(access, 'manage_debts');
+
 export const contact: OperationKind<Contact> = {
   schema,
   permits(input, access) {
-    if (input.opening !== undefined) return can(access, 'manage_contacts') && can(access, 'manage_debts');
-    return can(access, 'manage_contacts') || (isNewCustomer(input) && can(access, 'sell'));
+    if (input.opening !== undefined) return maySetOpening(access);
+    return input.contactId === undefined ? mayAddContact(access, input.type) : can(access, 'manage_contacts');
   },
   enteredLate: true,
   heldWhenForbidden: isNewCustomer,
@@ -56,7 +62,7 @@ export const contact: OperationKind<Contact> = {
   effects: ({ opening }, _, familyId) => ({ debts: opening ? debtEffects(familyId, opening, 0) : [] }),
 
   shownTo(stored, access) {
-    if (stored.type === 'customer' || seesSupplierDebts(access)) return stored;
+    if (seesDebts(access, stored.type)) return stored;
     const { v, at, contactId, type, set } = stored;
     return seesSuppliers(access) ? { v, at, contactId, type, set } : undefined;
   },

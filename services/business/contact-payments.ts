@@ -1,4 +1,4 @@
-import { proposedSettlement } from '@/domain/operations/contact-money';
+import { proposedSettlement, type AccountPath } from '@/domain/operations/contact-money';
 import type { OperationOf } from '@/domain/operations/registry';
 import { refuse } from '@/domain/refusal';
 import type { Sql } from '../database/database';
@@ -6,7 +6,7 @@ import { contactById } from '../database/repositories/contacts';
 import { recordIn, type Entered } from './recording';
 import type { Shop } from './shop';
 
-type OnAccount<P extends 'payment' | 'refund' | 'write_off'> = Omit<Entered<P>, 'contactType'>;
+type OnAccount<P extends AccountPath> = Omit<Entered<P>, 'contactType'>;
 
 // A contact that this device was never sent is one that its member may not touch.
 const accountOf = async (sql: Sql, contactId: string) =>

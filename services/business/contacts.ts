@@ -3,29 +3,50 @@ import type { Instant } from '@/domain/calendar';
 import { changedFields, type Contact } from '@/domain/edits';
 import type { Money } from '@/domain/money';
 import type { ContactType } from '@/domain/operations/facts';
-import { refuse } from '@/domain/refusal';
+import { postFamily } from '@/domain/posting';
+import { refuse, Refusal } from '@/domain/refusal';
 import { searchTerms } from '@/domain/search';
+import type { Sql } from '../database/database';
 import {
   chargesCovering,
   contactById,
   contactsMatching,
   type ContactWithBalance,
 } from '../database/repositories/contacts';
-import { record, recordIn } from './recording';
-import { timeZoneOf, today, type Shop } from './shop';
+import { recordsWithFamilies } from '../database/repositories/operations';
+import { record, recordIn, type Entered } from './recording';
+import { currencyOf, timeZoneOf, today, type Shop } from './shop';
 
 export interface ContactChanges extends Partial<Pick<Contact, 'name' | 'phone' | 'note' | 'archived'>> {
   /** Replaces the opening balance. Give it only when it or its date changes. */
   opening?: { amount: Money; since?: Instant };
 }
 
-export async function addContact(
-  shop: Shop,
-  type: ContactType,
-  { opening, ...set }: ContactChanges,
-): Promise<string> {
+function newContact(type: ContactType, { opening, ...set }: ContactChanges): Entered<'contact'> {
   const owed = opening?.amount ? { opening: opening.amount, when: opening.since } : {};
-  return (await record(shop, 'contact', { type, set, ...owed })).id;
+  return { type, set, ...owed };
+}
+
+export async function addContact(shop: Shop, type: ContactType, changes: ContactChanges): Promise<string> {
+  return (await record(shop, 'contact', newContact(type, changes))).id;
+}
+
+/** A type decides whose devices get a contact, so a new contact takes the old one's place. Gives its id. */
+export function changeContactType(
+  shop: Shop,
+  id: string,
+  type: ContactType,
+  changes: ContactChanges,
+): Promise<string> {
+  return shop.db.transaction(async (tx) => {
+    const before = (await contactById(tx, id)) ?? refuse('unknown_record');
+    if (before.entries > 0) {
+      throw new Refusal('invalid_input', 'This cannot change once there are records.', 'type');
+    }
+    await recordIn(shop, tx, 'contact', { contactId: id, type: before.type, set: { archived: true } });
+    const { name, phone, note } = before;
+    return (await recordIn(shop, tx, 'contact', newContact(type, { name, phone, note, ...changes }))).id;
+  });
 }
 
 /** Records only what differs. */
@@ -41,18 +62,24 @@ export function editContact(shop: Shop, id: string, { opening, ...fields }: Cont
 
 export interface ContactAccount extends ContactWithBalance {
   ageing: Ageing;
+  opening: { amount: Money; since: Instant } | null;
   /** The charges on which the balance rests, newest first, by their record's `seq`. */
   unpaid: { seq: number; at: Instant; owed: Money; unpaid: Money }[];
 }
 
-export function getContact(shop: Shop, id: string): Promise<ContactAccount | null> {
-  return shop.db.read(async (sql) => {
-    const contact = await contactById(sql, id);
-    if (!contact) return null;
-    const unpaid = unpaidCharges(contact.balance, await chargesCovering(sql, id, contact.balance));
-    return { ...contact, unpaid, ageing: ageing(unpaid, today(shop), timeZoneOf(shop)) };
-  });
+export async function readContact(shop: Shop, sql: Sql, id: string): Promise<ContactAccount | null> {
+  const contact = await contactById(sql, id);
+  if (!contact) return null;
+  const unpaid = unpaidCharges(contact.balance, await chargesCovering(sql, id, contact.balance));
+  const postings = postFamily(await recordsWithFamilies(sql, [id]), currencyOf(shop));
+  const [opening = null] = postings.flatMap(({ at, effects: { debts = [] } }) =>
+    debts.map(({ change }) => ({ amount: change, since: at })),
+  );
+  return { ...contact, unpaid, opening, ageing: ageing(unpaid, today(shop), timeZoneOf(shop)) };
 }
+
+export const getContact = (shop: Shop, id: string): Promise<ContactAccount | null> =>
+  shop.db.read((sql) => readContact(shop, sql, id));
 
 export function searchContacts(
   shop: Shop,

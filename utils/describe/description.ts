@@ -67,8 +67,11 @@ export const totalLine = ({ format }: Naming, total: Money, label: string = comm
 });
 
 /** A line for an amount, unless it is 0. */
-export const amountLines = ({ format }: Naming, label: string, amount: Money | undefined): PrintLine[] =>
-  amount ? [{ label, value: format.amount(amount) }] : [];
+export const amountLines = (
+  { format }: Pick<Naming, 'format'>,
+  label: string,
+  amount: Money | undefined,
+): PrintLine[] => (amount ? [{ label, value: format.amount(amount) }] : []);
 
 export const noteSection = (note: string | undefined, heading: string = common.note): PrintSection => ({
   heading,

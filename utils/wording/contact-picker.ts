@@ -21,9 +21,14 @@ export const contactPickerWords = {
 };
 
 /** Says who owes whom, since a sign does not. */
-export function balanceInWords(type: ContactType, balance: Money, write: (amount: Money) => string): string {
-  const amount = write(Math.abs(balance));
+export function whoOwes(type: ContactType, balance: Money): string {
   if (balance === 0) return 'Nothing owed';
-  if (type === 'customer') return balance > 0 ? `Owes ${amount}` : `Has ${amount} credit`;
-  return balance > 0 ? `We owe ${amount}` : `Owes us ${amount}`;
+  if (type === 'customer') return balance > 0 ? 'Owes you' : 'In credit';
+  return balance > 0 ? 'You owe' : 'Owes you';
 }
+
+export const balanceInWords = (
+  type: ContactType,
+  balance: Money,
+  write: (amount: Money) => string,
+): string => (balance === 0 ? whoOwes(type, 0) : `${whoOwes(type, balance)} ${write(Math.abs(balance))}`);

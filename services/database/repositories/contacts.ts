@@ -32,10 +32,10 @@ export interface ContactWithBalance extends Contact {
 
 export type ContactRow = Omit<ContactWithBalance, 'archived'> & { archived: number };
 
-export const SELECT_CONTACTS = `
-  SELECT id, type, name, phone, note, archived, created_at AS createdAt,
-    COALESCE(balance, 0) AS balance, COALESCE(paid, 0) AS paid, COALESCE(entries, 0) AS entries
-  FROM contacts LEFT JOIN contact_balances ON contact_id = id`;
+export const CONTACT_COLUMNS = `id, type, name, phone, note, archived, created_at AS createdAt,
+  COALESCE(balance, 0) AS balance, COALESCE(paid, 0) AS paid, COALESCE(entries, 0) AS entries`;
+export const WITH_BALANCES = 'contacts LEFT JOIN contact_balances ON contact_id = id';
+export const SELECT_CONTACTS = `SELECT ${CONTACT_COLUMNS} FROM ${WITH_BALANCES}`;
 
 export const toContact = (row: ContactRow): ContactWithBalance => ({ ...row, archived: row.archived === 1 });
 
@@ -52,6 +52,10 @@ export async function contactNames(sql: Sql, ids: readonly string[]): Promise<Re
   return Object.fromEntries(rows.map(({ id, name }) => [id, name]));
 }
 
+/** Bind the terms to it. */
+export const holdsTerms = (terms: readonly string[]): string =>
+  terms.map(() => 'AND instr(search, ?)').join(' ');
+
 /** The contacts in use whose name or phone holds every term, by name. */
 export async function contactsMatching(
   sql: Sql,
@@ -59,7 +63,7 @@ export async function contactsMatching(
 ): Promise<ContactWithBalance[]> {
   const { type, terms, limit, offset } = query;
   const rows = await sql.all<ContactRow>(
-    `${SELECT_CONTACTS} WHERE type = ? AND NOT archived ${terms.map(() => 'AND instr(search, ?)').join(' ')}
+    `${SELECT_CONTACTS} WHERE type = ? AND NOT archived ${holdsTerms(terms)}
      ORDER BY name_key, id LIMIT ? OFFSET ?`,
     [type, ...terms, limit, offset],
   );

@@ -5,7 +5,7 @@ import { addTo, tableWriter } from './bulk';
 import { countedLedgerSql, type AccountChange, type CountedLedger } from './counted-ledger';
 
 // A period is 2^30 ms, about twelve days. It is part of the stored format.
-const PERIOD_BITS = 30;
+export const PERIOD_BITS = 30;
 export const periodOf = (at: Instant): number => Math.floor(at / 2 ** PERIOD_BITS);
 
 /** The stock entries of a span of time, for all products. Bind `stockSpan(span)` to it. */

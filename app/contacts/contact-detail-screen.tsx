@@ -1,0 +1,112 @@
+import { useState } from 'react';
+import { ScrollView } from 'react-native';
+import {
+  Button,
+  Heading,
+  IconButton,
+  Notice,
+  optionsOf,
+  Page,
+  Row,
+  Segments,
+  Stack,
+  Text,
+} from '@/components/base';
+import {
+  AccountActions,
+  ArchivedContactNotice,
+  ContactFacts,
+  RemoveContact,
+} from '@/components/contacts/account-actions';
+import { AccountList } from '@/components/contacts/account-list';
+import { AccountSummary } from '@/components/contacts/account-summary';
+import { WithContact } from '@/components/contacts/with-contact';
+import { useSession } from '@/contexts/session';
+import { inBranch, seesDebts } from '@/domain/access';
+import { mayRecordOnAccount } from '@/domain/operations/contact-money';
+import { useNav, useParams } from '@/hooks/use-nav';
+import { useScreenWidth } from '@/hooks/use-screen-width';
+import type { ContactAccount } from '@/services/business/contacts';
+import { common } from '@/utils/wording/common';
+import { accountFormWords, accountWords as words } from '@/utils/wording/contacts';
+
+function ContactDetail({ contact }: { contact: ContactAccount }) {
+  const nav = useNav();
+  const { access, branches, can } = useSession();
+  const beside = useScreenWidth() === 'desktop';
+  const [view, setView] = useState<keyof typeof words.views>('ledger');
+  const { id, type, name, archived } = contact;
+  const withBalance = seesDebts(access, type);
+  const manages = can('manage_contacts');
+
+  const summary = (
+    <Stack>
+      {archived && <ArchivedContactNotice contact={contact} />}
+      {withBalance ? (
+        <AccountSummary contact={contact} />
+      ) : (
+        <Notice icon="lock-closed" message={words.hidden} />
+      )}
+      <AccountActions contact={contact} />
+      <ContactFacts contact={contact} />
+    </Stack>
+  );
+  const header = (
+    <>
+      {!beside && summary}
+      {type === 'customer' ? (
+        <Segments label={words.show} options={optionsOf(words.views)} value={view} onChange={setView} />
+      ) : (
+        <Heading>{words.views.ledger}</Heading>
+      )}
+      {branches.some((branch) => !inBranch(access, branch.id)) && (
+        <Text variant="detail">{words.ownBranches[view]}</Text>
+      )}
+    </>
+  );
+  const list = <AccountList contact={contact} view={view} header={header} />;
+  return (
+    <Page
+      title={name}
+      scroll={!withBalance}
+      width={beside && withBalance ? 'wide' : 'regular'}
+      actions={
+        manages && (
+          <>
+            {!archived && <RemoveContact contact={contact} onRemoved={nav.back} />}
+            <IconButton
+              icon="create-outline"
+              label={common.edit}
+              onPress={() => nav.navigate('ContactForm', { id })}
+            />
+          </>
+        )
+      }
+      footer={
+        mayRecordOnAccount(access, 'payment', type) && (
+          <Button
+            icon="cash-outline"
+            label={accountFormWords.titles.payment}
+            onPress={() => nav.navigate('ContactMoney', { contactId: id, kind: 'payment' })}
+          />
+        )
+      }
+    >
+      {!withBalance ? (
+        summary
+      ) : beside ? (
+        <Row grow gap="xl" style={{ alignItems: 'stretch' }}>
+          <ScrollView style={{ flex: 2 }}>{summary}</ScrollView>
+          <Stack style={{ flex: 3 }}>{list}</Stack>
+        </Row>
+      ) : (
+        list
+      )}
+    </Page>
+  );
+}
+
+export function ContactDetailScreen() {
+  const { id } = useParams<'ContactDetail'>();
+  return <WithContact id={id}>{(contact) => <ContactDetail key={id} contact={contact} />}</WithContact>;
+}

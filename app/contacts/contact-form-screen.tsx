@@ -1,0 +1,91 @@
+import { Card, Notice, optionsOf } from '@/components/base';
+import { OpeningFields } from '@/components/contacts/opening-fields';
+import { WithContact } from '@/components/contacts/with-contact';
+import { ChoiceField, FormPage, TextField } from '@/components/form';
+import { toast } from '@/contexts/overlays';
+import { useSession } from '@/contexts/session';
+import { seesDebts } from '@/domain/access';
+import * as fields from '@/domain/fields';
+import { LIMITS } from '@/domain/limits';
+import { mayAddContact, maySetOpening } from '@/domain/operations/contact';
+import { nameOrPhone } from '@/domain/search';
+import { useContactForm } from '@/hooks/use-contact-form';
+import { useLiveQuery } from '@/hooks/use-live-query';
+import { useNav, useParams } from '@/hooks/use-nav';
+import { lookAlikeOf } from '@/services/business/contact-list';
+import type { ContactAccount } from '@/services/business/contacts';
+import { dotted } from '@/utils/printout/model';
+import { common } from '@/utils/wording/common';
+import { contactPickerWords } from '@/utils/wording/contact-picker';
+import { contactFormWords as words, contactWords } from '@/utils/wording/contacts';
+import { contactTypeWords } from '@/utils/wording/record-kinds';
+
+const phoneSchema = fields.text(LIMITS.phone);
+
+function ContactForm({ contact }: { contact?: ContactAccount }) {
+  const nav = useNav();
+  const { access } = useSession();
+  const { type: wanted, searched = '' } = useParams<'ContactForm'>() ?? {};
+  const eitherType = mayAddContact(access, 'supplier');
+  const form = useContactForm({
+    contact,
+    proposed: {
+      type: eitherType && wanted === 'supplier' ? 'supplier' : 'customer',
+      ...nameOrPhone(searched),
+    },
+    onSaved(id, { name }) {
+      toast(words.saved(name.trim()));
+      if (contact) nav.popTo('ContactDetail', { id });
+      else nav.replace('ContactDetail', { id });
+    },
+  });
+  const [type, name, phone] = form.watch(['type', 'name', 'phone']);
+  const typed = { id: contact?.id, type, name, phone };
+  const { data: twin } = useLiveQuery(['look-alike', typed], [], (shop) => lookAlikeOf(shop, typed));
+  const typeOpen = eitherType && (!contact || (contact.entries === 0 && seesDebts(access, contact.type)));
+  return (
+    <FormPage form={form} title={contact ? words.edit[contact.type] : contactPickerWords[type].add}>
+      <Card>
+        {typeOpen && (
+          <ChoiceField
+            form={form}
+            name="type"
+            label={contactWords.type}
+            options={optionsOf(contactTypeWords)}
+            segmented
+          />
+        )}
+        <TextField
+          form={form}
+          name="name"
+          label={contactPickerWords.name}
+          schema={fields.name}
+          autoCapitalize="words"
+          autoFocus={!contact}
+        />
+        <TextField
+          form={form}
+          name="phone"
+          label={contactPickerWords.phone}
+          schema={phoneSchema}
+          inputMode="tel"
+          optional
+        />
+        {twin && <Notice kind="warning" message={words.lookAlike(dotted(twin.name, twin.phone))} />}
+        <TextField form={form} name="note" label={common.note} schema={fields.note} multiline optional />
+      </Card>
+      {maySetOpening(access) && (
+        <Card>
+          <OpeningFields form={form} />
+        </Card>
+      )}
+    </FormPage>
+  );
+}
+
+export function ContactFormScreen() {
+  const id = useParams<'ContactForm'>()?.id;
+  const mayEdit = useSession().can('manage_contacts');
+  if (!id || !mayEdit) return <ContactForm />;
+  return <WithContact id={id}>{(contact) => <ContactForm key={id} contact={contact} />}</WithContact>;
+}

@@ -1,0 +1,145 @@
+import { NotAllowedScreen } from '@/app/navigation/dead-ends';
+import { Card, Chip, KeyValue, Notice, optionsOf, Row, Stack, Text } from '@/components/base';
+import { balanceTone } from '@/components/contacts/balance-tone';
+import { WithContact } from '@/components/contacts/with-contact';
+import {
+  AmountField,
+  ChoiceField,
+  FormPage,
+  LateWhenField,
+  PaymentRouteFields,
+  TextField,
+} from '@/components/form';
+import { FreshOrAgain } from '@/components/records/fresh-or-again';
+import { useFormat } from '@/contexts/format';
+import { useSession } from '@/contexts/session';
+import * as fields from '@/domain/fields';
+import type { Money } from '@/domain/money';
+import { mayRecordOnAccount, proposedSettlement } from '@/domain/operations/contact-money';
+import { plainAmount } from '@/domain/typed-numbers';
+import { useAccountForm, type AccountFormStart } from '@/hooks/use-account-form';
+import { useNav, useParams } from '@/hooks/use-nav';
+import { common } from '@/utils/wording/common';
+import { balanceInWords } from '@/utils/wording/contact-picker';
+import { accountFormWords as words } from '@/utils/wording/contacts';
+
+function AccountForm(start: AccountFormStart) {
+  const nav = useNav();
+  const format = useFormat();
+  const { kind, contact, branchId, again } = start;
+  const { type, balance } = contact;
+  const { form, amount, fromSupplier, movesMoney, newBalance } = useAccountForm(start, (id) =>
+    nav.replace('Record', { id }),
+  );
+  const inWords = (figure: Money) => balanceInWords(type, figure, format.amount);
+  const paysBack = kind === 'refund' && movesMoney;
+  /** The amount that would bring the balance to 0. */
+  const whole = Math.max(0, paysBack ? -balance : balance);
+  const beyond = amount - whole;
+  const warning = paysBack
+    ? type === 'customer' && words.beyondCredit
+    : kind !== 'write_off' && words.beyond[type];
+  const withinDebt = (figure: Money) =>
+    figure > whole && (whole > 0 ? words.moreThanOwed(format.amount(whole)) : words.nothingOwed);
+
+  return (
+    <FormPage
+      form={form}
+      title={words.titles[kind]}
+      branch={again ? undefined : 'one'}
+      submitLabel={words.save[kind]}
+      danger={kind === 'write_off'}
+      footer={
+        amount > 0 && (
+          <KeyValue
+            testID="new-balance"
+            label={words.newBalance}
+            value={inWords(newBalance)}
+            tone={balanceTone(newBalance)}
+          />
+        )
+      }
+    >
+      <Card>
+        <Stack gap="xs" accessible>
+          <Text variant="heading">{contact.name}</Text>
+          <Text variant="strong" tone={balanceTone(balance)}>
+            {inWords(balance)}
+          </Text>
+        </Stack>
+        {kind === 'write_off' && <Text variant="detail">{words.writeOffHelp}</Text>}
+        {fromSupplier && (
+          <ChoiceField
+            form={form}
+            name="refundKind"
+            label={words.refundKind}
+            hint={words.refundKindHints[movesMoney ? 'money' : 'offDebt']}
+            options={optionsOf(words.refundKinds)}
+            segmented
+          />
+        )}
+        <AmountField
+          form={form}
+          name="amount"
+          label={common.amount}
+          positive
+          check={kind === 'write_off' ? withinDebt : undefined}
+        />
+        {whole > 0 && (
+          <Row>
+            <Chip
+              label={words.whole(format.amount(whole))}
+              onPress={() =>
+                form.setValue('amount', plainAmount(whole), { shouldDirty: true, shouldValidate: true })
+              }
+            />
+          </Row>
+        )}
+        {beyond > 0 && warning && (
+          <Notice kind={paysBack ? 'warning' : 'info'} message={warning(format.amount(beyond))} />
+        )}
+        {fromSupplier && movesMoney && (
+          <AmountField
+            form={form}
+            name="settles"
+            label={words.settles}
+            hint={words.settlesHint(format.amount(proposedSettlement(amount, balance)))}
+            optional
+            check={(settles) => settles > amount && words.settlesTooMuch}
+          />
+        )}
+      </Card>
+      <Card>
+        {kind !== 'write_off' && movesMoney && (
+          <PaymentRouteFields form={form} name="route" label={words.method[kind][type]} />
+        )}
+        <LateWhenField
+          form={form}
+          name="when"
+          branchIds={[branchId]}
+          methods={movesMoney ? [form.watch('route.method')] : []}
+        />
+        <TextField form={form} name="note" label={common.note} optional schema={fields.note} />
+      </Card>
+    </FormPage>
+  );
+}
+
+export function ContactMoneyScreen() {
+  const { access } = useSession();
+  const { contactId, kind, again } = useParams<'ContactMoney'>();
+  const title = words.titles[kind];
+  return (
+    <WithContact id={contactId}>
+      {(contact) =>
+        mayRecordOnAccount(access, kind, contact.type) ? (
+          <FreshOrAgain title={title} path={kind} againId={again}>
+            {(start) => <AccountForm key={`${contactId} ${kind}`} {...start} kind={kind} contact={contact} />}
+          </FreshOrAgain>
+        ) : (
+          <NotAllowedScreen />
+        )
+      }
+    </WithContact>
+  );
+}

@@ -1,0 +1,127 @@
+import { useState } from 'react';
+import {
+  Button,
+  Chip,
+  EmptyState,
+  optionsOf,
+  Page,
+  PagedList,
+  Row,
+  SearchBox,
+  Segments,
+} from '@/components/base';
+import { ContactRow, TotalOwed } from '@/components/contacts/contact-row';
+import { choose } from '@/contexts/overlays';
+import { useSession } from '@/contexts/session';
+import { seesDebts, seesSuppliers } from '@/domain/access';
+import { mayAddContact } from '@/domain/operations/contact';
+import { useLivePages, useLiveQuery } from '@/hooks/use-live-query';
+import { useNav, useParams } from '@/hooks/use-nav';
+import {
+  contactTotals,
+  listContacts,
+  type ContactFilter,
+  type ContactOrder,
+  type ListedContact,
+} from '@/services/business/contact-list';
+import { contactPickerWords } from '@/utils/wording/contact-picker';
+import { contactWords as words } from '@/utils/wording/contacts';
+
+const TOPICS = ['contacts', 'debts'] as const;
+
+export function ContactsScreen() {
+  const nav = useNav();
+  const { access } = useSession();
+  const params = useParams<'Contacts'>();
+  const type = params?.type === 'supplier' && seesSuppliers(access) ? 'supplier' : 'customer';
+  const withBalances = seesDebts(access, type);
+  const [text, setText] = useState('');
+  const [showsArchived, setShowsArchived] = useState(false);
+  const [pickedOrder, setOrder] = useState<ContactOrder>();
+  const totalsQuery = useLiveQuery(['contact-totals', type], TOPICS, (shop) => contactTotals(shop, type));
+  const totals = totalsQuery.outdated ? undefined : totalsQuery.data;
+
+  const owing = withBalances && params?.owing;
+  const filter: ContactFilter = owing ? 'owing' : showsArchived ? 'archived' : 'all';
+  const order = withBalances ? (pickedOrder ?? (owing ? 'amount' : 'name')) : 'name';
+  const search = { type, filter, order, text } as const;
+  const contacts = useLivePages<ListedContact>(['contacts', search], TOPICS, (shop, page) =>
+    listContacts(shop, { ...search, ...page }),
+  );
+
+  function toggle(pressed: ContactFilter) {
+    const next = pressed === filter ? 'all' : pressed;
+    nav.setParams({ owing: next === 'owing' || undefined });
+    setShowsArchived(next === 'archived');
+  }
+  async function askOrder() {
+    const picked = await choose({ title: words.sort, options: optionsOf(words.orders), selected: order });
+    if (picked) setOrder(picked);
+  }
+
+  const typed = text.trim();
+  const typeWords = contactPickerWords[type];
+  const add = () =>
+    nav.navigate('ContactForm', { type, searched: (contacts.data?.length === 0 && typed) || undefined });
+  const emptyWords = {
+    all: { title: typeWords.none, message: words.noneHelp[type] },
+    owing: { title: words.noneOwing[type] },
+    archived: { title: words.noneArchived },
+  };
+  const hasAny = Boolean(totals?.counts.all);
+  const header = (
+    <>
+      {withBalances && totals && hasAny && !typed && <TotalOwed type={type} totals={totals} />}
+      <Row wrap>
+        {withBalances && (hasAny || owing) && (
+          <>
+            <Chip
+              label={words.owingOnly[type]}
+              selected={filter === 'owing'}
+              onPress={() => toggle('owing')}
+            />
+            <Chip icon="swap-vertical" label={words.sortedBy(words.orders[order])} onPress={askOrder} />
+          </>
+        )}
+        {(Boolean(totals?.counts.archived) || showsArchived) && (
+          <Chip label={words.archived} selected={filter === 'archived'} onPress={() => toggle('archived')} />
+        )}
+      </Row>
+    </>
+  );
+  return (
+    <Page
+      title={words.title}
+      scroll={false}
+      toolbar={
+        <>
+          {seesSuppliers(access) && (
+            <Segments
+              label={words.type}
+              options={optionsOf(words.types)}
+              value={type}
+              onChange={(next) => nav.setParams({ type: next })}
+            />
+          )}
+          <SearchBox label={contactPickerWords.search} value={text} onChangeText={setText} />
+        </>
+      }
+      footer={mayAddContact(access, type) && <Button icon="add" label={typeWords.add} onPress={add} />}
+    >
+      <PagedList
+        query={contacts}
+        header={header}
+        keyOf={({ id }) => id}
+        renderRow={(contact) => (
+          <ContactRow contact={contact} onPress={() => nav.navigate('ContactDetail', { id: contact.id })} />
+        )}
+        empty={
+          <EmptyState
+            icon="people-outline"
+            {...(typed ? { title: typeWords.noMatch, message: words.noMatchHelp } : emptyWords[filter])}
+          />
+        }
+      />
+    </Page>
+  );
+}

@@ -1,0 +1,127 @@
+import { Linking } from 'react-native';
+import { Button, Card, Divided, IconButton, ListRow, Notice, Row, type ButtonProps } from '@/components/base';
+import { useFormat } from '@/contexts/format';
+import { confirm, toast } from '@/contexts/overlays';
+import { useSession } from '@/contexts/session';
+import { useShop } from '@/contexts/shop';
+import { seesDebts } from '@/domain/access';
+import { mayRecordOnAccount } from '@/domain/operations/contact-money';
+import { useAction } from '@/hooks/use-action';
+import { useNav } from '@/hooks/use-nav';
+import { shareAndTell } from '@/hooks/use-print-actions';
+import { editContact, type ContactAccount } from '@/services/business/contacts';
+import { shareText } from '@/services/device/share';
+import { common } from '@/utils/wording/common';
+import { balanceInWords } from '@/utils/wording/contact-picker';
+import { accountFormWords, accountWords as words, reminderText } from '@/utils/wording/contacts';
+
+interface ActionProps {
+  contact: ContactAccount;
+}
+
+/** All that can be done with an account, but for the payment, which is the page's main button. */
+export function AccountActions({ contact }: ActionProps) {
+  const nav = useNav();
+  const format = useFormat();
+  const { access, settings } = useSession();
+  const { id: contactId, type, name, balance, entries, unpaid } = contact;
+  const owesUs = type === 'customer' && balance > 0;
+
+  function remind() {
+    const oldest = unpaid.at(-1);
+    const text = reminderText({
+      name,
+      business: settings.name,
+      amount: format.money(balance),
+      since: oldest && format.date(oldest.at),
+      phone: settings.phone,
+    });
+    return shareAndTell(() => shareText(text));
+  }
+  const recording = (kind: 'refund' | 'write_off', icon: ButtonProps['icon']) =>
+    mayRecordOnAccount(access, kind, type) && {
+      icon,
+      label: accountFormWords.titles[kind],
+      onPress: () => nav.navigate('ContactMoney', { contactId, kind }),
+    };
+
+  const offered: (ButtonProps | false)[] = [
+    entries > 0 && {
+      icon: 'document-text-outline',
+      label: words.statement,
+      onPress: () => nav.navigate('ContactStatement', { id: contactId }),
+    },
+    owesUs && { icon: 'chatbubble-outline', label: words.remind, onPress: remind },
+    recording('refund', 'arrow-undo-outline'),
+    owesUs && recording('write_off', 'remove-circle-outline'),
+  ];
+  const actions = offered.filter((action) => action !== false);
+  if (actions.length === 0) return null;
+  return (
+    <Row wrap>
+      {actions.map((action) => (
+        <Button
+          key={action.label}
+          compact
+          grow
+          variant="secondary"
+          style={{ flexBasis: '45%' }}
+          {...action}
+        />
+      ))}
+    </Row>
+  );
+}
+
+export function ContactFacts({ contact: { phone, note } }: ActionProps) {
+  const call = useAction((number: string) => Linking.openURL(`tel:${number.replace(/[^\d+]/g, '')}`));
+  if (!phone && !note) return null;
+  return (
+    <Card flush>
+      <Divided>
+        {phone && <ListRow icon="call-outline" title={words.call(phone)} onPress={() => call.run(phone)} />}
+        {note && (
+          <ListRow icon="reader-outline" tone="grey" title={common.note} detail={note} detailLines={0} />
+        )}
+      </Divided>
+    </Card>
+  );
+}
+
+/** Deletes a contact without history, and archives one with it. */
+export function RemoveContact({ contact, onRemoved }: ActionProps & { onRemoved: () => void }) {
+  const shop = useShop();
+  const format = useFormat();
+  const { access } = useSession();
+  const { id, type, name, balance, entries } = contact;
+  const kept = entries > 0 || !seesDebts(access, type);
+  const label = kept ? words.archive : common.delete;
+  const remove = useAction(async () => {
+    const open = balance === 0 ? '' : ` ${words.staysListed(balanceInWords(type, balance, format.amount))}`;
+    const question = kept
+      ? { title: words.archiveTitle(name), message: words.archiveHelp + open }
+      : { title: words.deleteTitle(name), message: words.deleteHelp };
+    if (!(await confirm({ ...question, confirmLabel: label, danger: true }))) return;
+    await editContact(shop, id, { archived: true });
+    toast(kept ? words.archivedNow(name) : words.deleted(name));
+    onRemoved();
+  });
+  return (
+    <IconButton
+      tone="grey"
+      icon={kept ? 'archive-outline' : 'trash-outline'}
+      label={label}
+      onPress={remove.run}
+    />
+  );
+}
+
+export function ArchivedContactNotice({ contact: { id, name } }: ActionProps) {
+  const shop = useShop();
+  const mayRestore = useSession().can('manage_contacts');
+  const restore = useAction(() =>
+    editContact(shop, id, { archived: false }).then(() => toast(words.restored(name))),
+  );
+  const action = mayRestore ? { label: words.restore, onPress: restore.run } : undefined;
+  return <Notice kind="warning" icon="archive-outline" message={words.isArchived} action={action} />;
+}

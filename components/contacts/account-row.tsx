@@ -1,0 +1,59 @@
+import { Badge, ListRow } from '@/components/base';
+import { recordLooks, StatusBadge } from '@/components/records/record-looks';
+import { useFormat } from '@/contexts/format';
+import { settlementOf } from '@/domain/ageing';
+import type { AccountLine } from '@/domain/statement';
+import { useOpenRecord } from '@/hooks/use-open-record';
+import { useScreenWidth } from '@/hooks/use-screen-width';
+import type { ContactAccount } from '@/services/business/contacts';
+import { lineRoute, lineTitle } from '@/utils/describe/statement';
+import type { Formatter } from '@/utils/format';
+import { dotted } from '@/utils/printout/model';
+import { balanceInWords } from '@/utils/wording/contact-picker';
+import { accountWords as words } from '@/utils/wording/contacts';
+import { balanceTone } from './balance-tone';
+
+const SETTLEMENT_TONES = { unpaid: 'red', part_paid: 'orange', paid: 'green' } as const;
+
+/** The money that moved with a record, where its change to the balance does not tell. */
+function paidOnTheSpot({ change, paid }: AccountLine, format: Formatter): string | undefined {
+  if (paid === 0 || paid === -change) return undefined;
+  if (paid < 0) return words.paidBack(format.amount(-paid));
+  const total = format.amount(change + paid);
+  return change === 0 ? words.paidInFull(total) : words.paidOf(format.amount(paid), total);
+}
+
+export function AccountRow({ line, contact }: { line: AccountLine; contact: ContactAccount }) {
+  const format = useFormat();
+  const openRecord = useOpenRecord();
+  const phone = useScreenWidth() === 'phone';
+  const { source, change, struck, owed, status } = line;
+  const unpaid = contact.unpaid.find(({ seq }) => seq === line.seq)?.unpaid ?? 0;
+  const settlement = owed > 0 && settlementOf(line, unpaid);
+  const details = [
+    format.when(line.at),
+    dotted(paidOnTheSpot(line, format), lineRoute(line)),
+    unpaid > 0 && unpaid !== change && words.left(format.amount(unpaid)),
+  ];
+  return (
+    <ListRow
+      testID="account-line"
+      {...(!phone && recordLooks[source])}
+      title={lineTitle(line)}
+      detail={details.filter(Boolean).join(phone ? '\n' : ' · ')}
+      detailLines={0}
+      value={format.signedAmount(struck ?? change)}
+      valueTone={balanceTone(change)}
+      valueDetail={struck === null ? balanceInWords(contact.type, line.balance, format.amount) : undefined}
+      struck={struck !== null}
+      badge={
+        settlement ? (
+          <Badge label={words.settlements[settlement]} tone={SETTLEMENT_TONES[settlement]} />
+        ) : (
+          <StatusBadge status={status} />
+        )
+      }
+      onPress={line.opens ? () => openRecord(line.recordId, source) : undefined}
+    />
+  );
+}

@@ -1,0 +1,44 @@
+import { Card, Divider, KeyValue, Stack, Text } from '@/components/base';
+import { useFormat } from '@/contexts/format';
+import type { ContactAccount } from '@/services/business/contacts';
+import { ageingLines } from '@/utils/describe/statement';
+import { whoOwes } from '@/utils/wording/contact-picker';
+import { accountWords as words } from '@/utils/wording/contacts';
+import { balanceTone } from './balance-tone';
+
+/** The balance, what it is made of, and how old it is. */
+export function AccountSummary({ contact }: { contact: ContactAccount }) {
+  const format = useFormat();
+  const { type, balance, paid, ageing, entries } = contact;
+  return (
+    <Card>
+      <Stack gap="xs" testID="contact-balance" accessible>
+        <Text variant="label" tone="grey">
+          {whoOwes(type, balance)}
+        </Text>
+        <Text variant="display" tone={balanceTone(balance)}>
+          {format.money(Math.abs(balance))}
+        </Text>
+      </Stack>
+      {entries > 0 && (
+        <Stack gap="xs">
+          <KeyValue testID="total-billed" label={words.billed} value={format.amount(balance + paid)} />
+          <KeyValue testID="total-paid" label={words.paid} value={format.amount(paid)} />
+        </Stack>
+      )}
+      {balance > 0 && (
+        <>
+          <Divider />
+          <Stack gap="xs" testID="ageing">
+            <Text variant="label" tone="grey">
+              {words.ageing}
+            </Text>
+            {ageingLines(ageing, format).map(({ label, value = '' }) => (
+              <KeyValue key={label} label={label} value={value} />
+            ))}
+          </Stack>
+        </>
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,44 @@
+import { Badge, Card, ListRow, Stack, Text } from '@/components/base';
+import { useFormat } from '@/contexts/format';
+import { dayOf, daysBetween } from '@/domain/calendar';
+import type { ContactType } from '@/domain/operations/facts';
+import { useScreenWidth } from '@/hooks/use-screen-width';
+import type { ContactTotals, ListedContact } from '@/services/business/contact-list';
+import { whoOwes } from '@/utils/wording/contact-picker';
+import { contactWords as words } from '@/utils/wording/contacts';
+import { balanceTone } from './balance-tone';
+
+export function ContactRow({ contact, onPress }: { contact: ListedContact; onPress: () => void }) {
+  const format = useFormat();
+  const phone = useScreenWidth() === 'phone';
+  const { type, name, balance, owedSince, archived } = contact;
+  const age = owedSince !== null && words.age(daysBetween(dayOf(owedSince, format.timeZone), format.today));
+  return (
+    <ListRow
+      testID="contact"
+      icon={phone ? undefined : type === 'customer' ? 'person-outline' : 'business-outline'}
+      title={name}
+      detail={[contact.phone, age].filter(Boolean).join(phone ? '\n' : ' · ')}
+      {...(balance !== 0 && { value: format.amount(Math.abs(balance)), valueDetail: whoOwes(type, balance) })}
+      valueTone={balanceTone(balance)}
+      badge={archived && <Badge label={words.archived} />}
+      onPress={onPress}
+    />
+  );
+}
+
+export function TotalOwed({ type, totals }: { type: ContactType; totals: ContactTotals }) {
+  const format = useFormat();
+  const { owed, credit, counts } = totals;
+  return (
+    <Card>
+      <Stack gap="xs" testID="total-owed" accessible>
+        <Text variant="label" tone="grey">
+          {counts.owing > 0 ? words.owed[type](counts.owing) : words.nothingOwed[type]}
+        </Text>
+        <Text variant="title">{format.money(owed)}</Text>
+        {credit > 0 && <Text variant="detail">{words.credit[type](format.amount(credit))}</Text>}
+      </Stack>
+    </Card>
+  );
+}

@@ -1,0 +1,31 @@
+import type { Ageing } from './ageing';
+import type { DayRange } from './calendar';
+import type { Contact } from './edits';
+import type { DebtEntry } from './ledger';
+import type { PaymentRoute } from './methods';
+import type { Money } from './money';
+import type { RecordStatus } from './posting';
+
+/** An entry of a contact's ledger, with what its record says. What it billed is `change + paid`. */
+export interface AccountLine extends Omit<DebtEntry, 'contactId'> {
+  recordId: string;
+  /** The contact's balance just after it. */
+  balance: Money;
+  status: RecordStatus;
+  /** False for an opening balance, and for a record that this member may not open. */
+  opens: boolean;
+  receiptNo?: string;
+  /** How its money moved, as corrected. */
+  routes: readonly PaymentRoute[];
+}
+
+export interface Statement {
+  contact: Contact;
+  range: DayRange;
+  opening: Money;
+  /** Oldest first. Cancelled records never happened, and are left out. */
+  lines: AccountLine[];
+  closing: Money;
+  /** Only where the statement runs up to today and something is owed. */
+  ageing?: Ageing;
+}

@@ -1,0 +1,113 @@
+import { ALL_TIME, type DayRange } from '@/domain/calendar';
+import type { Place } from '@/domain/ledger';
+import type { Money } from '@/domain/money';
+import { familyOf, type Operation } from '@/domain/operations/registry';
+import { postFamily, type Posting } from '@/domain/posting';
+import { refuse, Refusal } from '@/domain/refusal';
+import type { AccountLine, Statement } from '@/domain/statement';
+import { statementWords } from '@/utils/wording/contacts';
+import type { Sql } from '../database/database';
+import {
+  accountEntries,
+  changeSince,
+  productsBought,
+  type AccountEntry,
+  type BoughtProduct,
+} from '../database/repositories/contact-history';
+import { contactById } from '../database/repositories/contacts';
+import { recordsWithFamilies } from '../database/repositories/operations';
+import { readContact } from './contacts';
+import { currencyOf, spanOfDays, today, type Shop } from './shop';
+
+export type { BoughtProduct };
+
+const placeAt = (at: number): Place => ({ at, seq: 0, n: 0 });
+
+async function postingsOf(shop: Shop, sql: Sql, ids: readonly string[]): Promise<Map<string, Posting>> {
+  const families = new Map<string, Operation[]>();
+  for (const operation of await recordsWithFamilies(sql, ids)) {
+    families.set(familyOf(operation), [...(families.get(familyOf(operation)) ?? []), operation]);
+  }
+  const postings = [...families.values()].flatMap((family) => postFamily(family, currencyOf(shop)));
+  return new Map(postings.map((posting) => [posting.operation.id, posting]));
+}
+
+/** Gives entries, newest first, their records' details and a balance that runs back from `closing`. */
+async function linesOf(
+  shop: Shop,
+  sql: Sql,
+  entries: readonly AccountEntry[],
+  closing: Money,
+): Promise<AccountLine[]> {
+  const postings = await postingsOf(
+    shop,
+    sql,
+    entries.map(({ recordId }) => recordId),
+  );
+  let balance = closing;
+  return entries.map((entry) => {
+    const { operation, status = 'standing', effects } = postings.get(entry.recordId) ?? {};
+    const concernsSale = ['sale', 'void', 'return'].includes(entry.source);
+    const line: AccountLine = {
+      ...entry,
+      balance,
+      status,
+      opens: operation?.path !== 'extract' && entry.source !== 'contact',
+      receiptNo: concernsSale ? effects?.summary?.label : undefined,
+      routes: effects?.money ?? [],
+    };
+    balance -= entry.change;
+    return line;
+  });
+}
+
+/** A page of a contact's ledger, newest first. */
+export function contactLedger(
+  shop: Shop,
+  contactId: string,
+  { after, limit }: { after?: AccountLine; limit: number },
+): Promise<AccountLine[]> {
+  return shop.db.read(async (sql) => {
+    const before = after ?? placeAt(ALL_TIME.end);
+    const entries = await accountEntries(sql, contactId, { before, start: ALL_TIME.start, limit });
+    const closing = after
+      ? after.balance - after.change
+      : ((await contactById(sql, contactId))?.balance ?? 0);
+    return linesOf(shop, sql, entries, closing);
+  });
+}
+
+export const boughtBy = (
+  shop: Shop,
+  customerId: string,
+  page: { limit: number; offset: number },
+): Promise<BoughtProduct[]> => shop.db.read((sql) => productsBought(sql, customerId, page));
+
+/** Ten records a day for a year and more; about 120 printed pages. */
+export const STATEMENT_LINES = 5000;
+
+export function statementOf(shop: Shop, contactId: string, range: DayRange): Promise<Statement> {
+  const { start, end } = spanOfDays(shop, range);
+  return shop.db.read(async (sql) => {
+    const contact = (await readContact(shop, sql, contactId)) ?? refuse('unknown_record');
+    const entries = await accountEntries(sql, contactId, {
+      before: placeAt(end),
+      start,
+      limit: STATEMENT_LINES + 1,
+    });
+    if (entries.length > STATEMENT_LINES) {
+      throw new Refusal('invalid_input', statementWords.tooLong(STATEMENT_LINES));
+    }
+    const closing = contact.balance - (await changeSince(sql, contactId, end));
+    const counted = entries.filter(({ struck }) => struck === null);
+    const lines = (await linesOf(shop, sql, counted, closing)).reverse();
+    return {
+      contact,
+      range,
+      opening: lines[0] ? lines[0].balance - lines[0].change : closing,
+      lines,
+      closing,
+      ageing: range.to >= today(shop) && closing > 0 ? contact.ageing : undefined,
+    };
+  });
+}

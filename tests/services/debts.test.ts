@@ -1,0 +1,207 @@
+import { settlementOf } from '@/domain/ageing';
+import { dayOf } from '@/domain/calendar';
+import { sum } from '@/domain/money';
+import { cancelRecord, correctPayment, returnGoods, voidSale } from '@/services/business/amendments';
+import { boughtBy, contactLedger, STATEMENT_LINES, statementOf } from '@/services/business/contact-ledger';
+import { contactTotals, listContacts, lookAlikeOf } from '@/services/business/contact-list';
+import { recordPayment } from '@/services/business/contact-payments';
+import { addContact, changeContactType, editContact, getContact } from '@/services/business/contacts';
+import { homeFigures } from '@/services/business/home';
+import { recordAll } from '@/services/business/recording';
+import { ALL_BRANCHES, today, workplaceOf } from '@/services/business/shop';
+import { statementPrintout } from '@/utils/describe/statement';
+import { formatterFor } from '@/utils/format';
+import { printoutText } from '@/utils/printout/text';
+import { Dice } from '../support/dice';
+import { addSoap, sellSoap } from '../support/everyday';
+import { FakeServer } from '../support/fake-server';
+import { HeadlessDevice } from '../support/headless-device';
+import { randomTrade } from '../support/random-trade';
+
+const DAY = 86_400_000;
+const ZONE = 'Africa/Dar_es_Salaam';
+const PAGE = { limit: 50, offset: 0 };
+let clock, device, shop, soap;
+
+beforeEach(async () => {
+  clock = Date.parse('2027-01-04T08:00:00+03:00');
+  const server = new FakeServer(() => clock);
+  server.profile.branches.push({ id: 'B', name: 'Town', archived: false });
+  device = await (await HeadlessDevice.open({ server: server.transport, now: () => clock })).found();
+  shop = device.shop;
+  soap = await addSoap(shop);
+});
+afterEach(() => device.close());
+
+const customer = (name, details = {}) => addContact(shop, 'customer', { name, ...details });
+const owing = (amount, daysAgo = 0) => ({ opening: { amount, since: clock - daysAgo * DAY } });
+const pay = (contactId, amount, details = {}) =>
+  recordPayment(shop, { branchId: 'A', contactId, amount, method: 'cash', ...details });
+function onCredit(customerId, units, cash = 0) {
+  const tenders = [
+    { method: 'cash', amount: cash },
+    { method: 'credit', amount: units * 2000_00 - cash },
+  ].filter(({ amount }) => amount > 0);
+  return sellSoap(shop, soap, { units, customerId, tenders });
+}
+const names = async (search = {}) =>
+  (await listContacts(shop, { type: 'customer', ...search })).map(({ name }) => name);
+
+async function wholeLedger(id) {
+  const lines = [];
+  for (let page; (page = await contactLedger(shop, id, { limit: 4, after: lines.at(-1) })).length > 0;) {
+    lines.push(...page);
+  }
+  return lines;
+}
+
+test.each([1, 2, 3, 4, 5, 6])('list, ledger, ageing, statements and Home agree (seed %i)', async (seed) => {
+  const dice = new Dice(seed);
+  const firstDay = dayOf(clock - 60 * DAY, ZONE);
+  for (let step = 0; step < 220; step++) {
+    clock += dice.chance(0.2) ? 0 : dice.between(1, 2 * DAY);
+    await randomTrade(shop, dice);
+    if (dice.chance(0.1)) await device.sync();
+    if (dice.chance(0.02)) {
+      const someone = dice.pick(await listContacts(shop, { type: 'customer' }));
+      if (someone) await editContact(shop, someone.id, { archived: true });
+    }
+  }
+
+  for (const type of ['customer', 'supplier'] as const) {
+    const listed = await listContacts(shop, { type, order: 'oldest', limit: 1000 });
+    const owed = sum(listed, ({ balance }) => Math.max(0, balance));
+    expect(owed).toBeGreaterThan(0);
+    expect((await contactTotals(shop, type)).owed).toBe(owed);
+    const behindHome = await listContacts(shop, { type, filter: 'owing', limit: 1000 });
+    expect(sum(behindHome, ({ balance }) => balance)).toBe(owed);
+    if (type === 'customer') expect((await homeFigures(shop, ALL_BRANCHES)).debtsDue).toBe(owed);
+
+    for (const { id, balance, owedSince } of listed) {
+      const account = await getContact(shop, id);
+      expect(sum(account.ageing, (band) => band)).toBe(Math.max(0, balance));
+      expect(owedSince).toBe(account.unpaid.at(-1)?.at ?? null);
+
+      const ledger = (await wholeLedger(id)).reverse();
+      let running = 0;
+      expect(ledger.map((line) => line.balance)).toEqual(ledger.map(({ change }) => (running += change)));
+      expect([running, sum(ledger, ({ paid }) => paid)]).toEqual([balance, account.paid]);
+
+      const day = dayOf(clock - dice.between(1, 150) * DAY, ZONE);
+      const nextDay = dayOf(Date.parse(`${day}T12:00+03:00`) + DAY, ZONE);
+      const earlier = await statementOf(shop, id, { from: firstDay, to: day });
+      const later = await statementOf(shop, id, { from: nextDay, to: today(shop) });
+      expect([earlier.opening, later.opening, later.closing]).toEqual([0, earlier.closing, balance]);
+    }
+  }
+});
+
+test('sorts by name, amount and oldest debt, and finds by name or phone', async () => {
+  await customer('Zawadi', { ...owing(1000_00, 90), phone: '0712 345-678' });
+  await customer('Élias', owing(9000_00, 5));
+  await customer('Baraka');
+  await customer('Chausiku', owing(-500_00));
+  const asha = await customer('Asha', owing(3000_00, 200));
+  await onCredit(asha, 1);
+  await pay(asha, 3000_00);
+
+  expect(await names()).toEqual(['Asha', 'Baraka', 'Chausiku', 'Élias', 'Zawadi']);
+  expect(await names({ order: 'amount' })).toEqual(['Élias', 'Asha', 'Zawadi', 'Chausiku', 'Baraka']);
+  expect(await names({ order: 'oldest', filter: 'owing' })).toEqual(['Zawadi', 'Élias', 'Asha']);
+  expect(await names({ text: 'elias' })).toEqual(['Élias']);
+  expect(await names({ text: '2345678' })).toEqual(['Zawadi']);
+  expect(await contactTotals(shop, 'customer')).toMatchObject({ owed: 12_000_00, credit: 500_00 });
+});
+
+test('an archived contact stays listed until settled, and a deleted one is gone', async () => {
+  const [asha, typo] = [await customer('Asha', owing(3000_00)), await customer('Ahsa')];
+  for (const id of [asha, typo]) await editContact(shop, id, { archived: true });
+  for (const filter of ['all', 'owing', 'archived']) expect(await names({ filter })).toEqual(['Asha']);
+
+  await pay(asha, 3000_00);
+  expect([await names(), await names({ filter: 'archived' })]).toEqual([[], ['Asha']]);
+});
+
+test('a type changes only before there is history', async () => {
+  const mistaken = await customer('Bakhresa', { phone: '022 286 1116' });
+  const id = await changeContactType(shop, mistaken, 'supplier', owing(5000_00));
+  expect(await names()).toEqual([]);
+  expect(await getContact(shop, id)).toMatchObject({
+    type: 'supplier',
+    phone: '022 286 1116',
+    balance: 5000_00,
+  });
+  await expect(changeContactType(shop, id, 'customer', {})).rejects.toMatchObject({ field: 'type' });
+
+  const other = await customer('Asha');
+  await expect(changeContactType(shop, other, 'supplier', { name: ' ' })).rejects.toThrow();
+  expect(await names()).toEqual(['Asha']);
+});
+
+test('names a contact with the same name or phone', async () => {
+  const id = await customer('Mama Asha', { phone: '+255 712 345 678' });
+  const twinOf = async (typed) =>
+    (await lookAlikeOf(shop, { type: 'customer', name: '', phone: '', ...typed }))?.id;
+  expect(await twinOf({ name: 'mama  asha' })).toBe(id);
+  expect(await twinOf({ phone: '0712345678' })).toBe(id);
+  expect(await twinOf({ name: 'Asha', phone: '0712' })).toBeUndefined();
+  expect(await twinOf({ id, name: 'Mama Asha' })).toBeUndefined();
+});
+
+test('a payment settles the oldest sale first', async () => {
+  const asha = await customer('Asha');
+  for (const cash of [0, 0, 0, 500_00]) await onCredit(asha, 1, cash);
+  await pay(asha, 2500_00);
+  const { unpaid } = await getContact(shop, asha);
+  const sales = (await wholeLedger(asha)).filter(({ source }) => source === 'sale').reverse();
+  expect(
+    sales.map((sale) => settlementOf(sale, unpaid.find(({ seq }) => seq === sale.seq)?.unpaid ?? 0)),
+  ).toEqual(['paid', 'part_paid', 'unpaid', 'part_paid']);
+});
+
+test('what a customer bought leaves out what was returned, voided or cancelled', async () => {
+  const asha = await customer('Asha');
+  const kept = await onCredit(asha, 5);
+  await onCredit(asha, 1, 2000_00);
+  await onCredit(await customer('Baraka'), 7);
+  await returnGoods(shop, kept.id, { lines: [{ line: 0, qty: 2000 }], payments: [] });
+  await voidSale(shop, (await onCredit(asha, 10)).id, 'Mistake');
+  await cancelRecord(shop, (await onCredit(asha, 20)).id, 'Twice');
+  expect(await boughtBy(shop, asha, PAGE)).toMatchObject([{ name: 'Soap', qty: 4000, net: 8000_00 }]);
+});
+
+test('a statement brings the balance forward, shows corrected methods and leaves out cancelled records', async () => {
+  const asha = await customer('Asha', owing(1000_00, 40));
+  await onCredit(asha, 5, 4000_00);
+  const payment = await pay(asha, 2500_00);
+  await correctPayment(shop, payment.id, 0, { method: 'mobile', provider: 'M-Pesa', reference: 'QK71' });
+  await cancelRecord(shop, (await pay(asha, 777_00)).id, 'Twice');
+
+  const statement = await statementOf(shop, asha, { from: '2027-01-01', to: '2027-01-04' });
+  const format = formatterFor('TZS', ZONE, today(shop), () => clock);
+  const text = printoutText(statementPrintout(statement, format, workplaceOf(shop).settings));
+  expect(text.split('\n\n').slice(1)).toEqual([
+    'Statement for Asha',
+    'Period: 1 Jan 2027 – 4 Jan 2027',
+    [
+      'Brought forward: 1,000',
+      '4 Jan 2027 · Sale A-1-000001: +6,000',
+      '   Billed 10,000 · Paid 4,000 · Balance 7,000',
+      '4 Jan 2027 · Payment: −2,500',
+      '   Mobile money · M-Pesa · QK71 · Balance 4,500',
+    ].join('\n'),
+    'You owe: TZS\u00A04,500',
+    'How old the debt is\n0–30 days: 4,500',
+  ]);
+});
+
+test('a statement past the limit asks for a shorter period', async () => {
+  const contactId = await customer('Asha');
+  const entered = { branchId: 'A', contactId, contactType: 'customer', method: 'cash', amount: 100 };
+  const payments = Array(STATEMENT_LINES).fill({ path: 'payment', entered });
+  await shop.db.transaction((tx) => recordAll(shop, tx, payments));
+  const range = { from: today(shop), to: today(shop) };
+  expect((await statementOf(shop, contactId, range)).lines).toHaveLength(STATEMENT_LINES);
+  await pay(contactId, 100);
+  await expect(statementOf(shop, contactId, range)).rejects.toThrow('Choose a shorter one');
+});

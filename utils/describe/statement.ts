@@ -1,0 +1,105 @@
+import type { Ageing } from '@/domain/ageing';
+import { sum } from '@/domain/money';
+import type { BusinessSettings } from '@/domain/operations/settings';
+import type { AccountLine, Statement } from '@/domain/statement';
+import { formatDay, formatDayRange, type Formatter } from '../format';
+import {
+  dotted,
+  letterheadOf,
+  lineIf,
+  type PrintLine,
+  type Printout,
+  type PrintTable,
+} from '../printout/model';
+import { common } from '../wording/common';
+import { contactPickerWords } from '../wording/contact-picker';
+import { accountWords, statementWords as words } from '../wording/contacts';
+import { kindWords } from '../wording/record-kinds';
+import { amountLines, routeText } from './description';
+
+/** `Sale A-1-000125`, `Payment`, `Opening balance` */
+export const lineTitle = ({ source, receiptNo }: AccountLine): string =>
+  source === 'contact' ? accountWords.opening : [kindWords[source], receiptNo].filter(Boolean).join(' ');
+
+/** How a payment or refund was made. A sale's own payments are on its receipt. */
+export const lineRoute = ({ source, routes: [route] }: AccountLine): string | undefined =>
+  route && (source === 'payment' || source === 'refund') ? routeText(route) : undefined;
+
+export const ageingLines = (ageing: Ageing, format: Formatter): PrintLine[] =>
+  accountWords.bands.flatMap((band, index) => amountLines({ format }, band, ageing[index]));
+
+const billedBy = ({ change, paid }: AccountLine) => change + paid;
+
+function linesTable({ range, opening, lines, closing }: Statement, format: Formatter): PrintTable {
+  const { date, record, billed, paid, balance } = words.columns;
+  const unlessZero = (amount: number) => (amount === 0 ? '' : format.amount(amount));
+  const titled = (title: string, amount: number) =>
+    amount !== 0 && words.figure(title, format.amount(amount));
+  return {
+    columns: [
+      ...[date, record].map((title) => ({ title })),
+      ...[billed, paid, balance].map((title) => ({ title, numeric: true })),
+    ],
+    rows: [
+      [formatDay(range.from), words.broughtForward, '', '', format.amount(opening)],
+      ...lines.map((line) => [
+        format.date(line.at),
+        dotted(lineTitle(line), lineRoute(line)),
+        unlessZero(billedBy(line)),
+        unlessZero(line.paid),
+        format.amount(line.balance),
+      ]),
+    ],
+    totals: [
+      common.total,
+      '',
+      format.amount(sum(lines, billedBy)),
+      format.amount(sum(lines, (line) => line.paid)),
+      format.amount(closing),
+    ],
+    narrow: [
+      { label: words.broughtForward, value: format.amount(opening) },
+      ...lines.map((line) => ({
+        label: dotted(format.date(line.at), lineTitle(line)),
+        value: format.signedAmount(line.change),
+        detail: dotted(
+          line.paid !== 0 && titled(billed, billedBy(line)),
+          lineRoute(line) ?? titled(paid, line.paid),
+          words.figure(balance, format.amount(line.balance)),
+        ),
+      })),
+    ],
+  };
+}
+
+export function statementPrintout(
+  statement: Statement,
+  format: Formatter,
+  settings: BusinessSettings,
+): Printout {
+  const { contact, range, lines, closing, ageing } = statement;
+  const owing = words.closing[contact.type][closing > 0 ? 'owed' : 'reversed'];
+  return {
+    title: words.titleFor(contact.name),
+    letterhead: letterheadOf(settings),
+    sections: [
+      {
+        lines: [
+          ...lineIf(common.period, formatDayRange(range)),
+          ...lineIf(contactPickerWords.phone, contact.phone),
+        ],
+      },
+      { table: linesTable(statement, format), note: lines.length === 0 ? words.noLines : undefined },
+      {
+        lines: [
+          {
+            label: closing === 0 ? words.settled : owing,
+            value: format.money(Math.abs(closing)),
+            strong: true,
+          },
+        ],
+      },
+      { heading: accountWords.ageing, lines: ageing && ageingLines(ageing, format) },
+    ],
+  };
+}

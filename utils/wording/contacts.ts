@@ -1,0 +1,151 @@
+import { counted } from './common';
+
+export const contactWords = {
+  title: 'Contacts',
+  type: 'Customer or supplier',
+  types: { customer: 'Customers', supplier: 'Suppliers' },
+  owingOnly: { customer: 'Owing', supplier: 'Unpaid' },
+  archived: 'Archived',
+  sort: 'Sort by',
+  sortedBy: (order: string) => `Sort: ${order}`,
+  orders: { name: 'Name', amount: 'Amount', oldest: 'Oldest debt' },
+  owed: {
+    customer: (count: number) => `Owed to you by ${counted(count, 'customer')}`,
+    supplier: (count: number) => `You owe ${counted(count, 'supplier')}`,
+  },
+  nothingOwed: { customer: 'Owed to you', supplier: 'You owe' },
+  credit: {
+    customer: (amount: string) => `Customers have ${amount} in credit`,
+    supplier: (amount: string) => `Suppliers owe you ${amount}`,
+  },
+  age: (days: number) => (days <= 0 ? 'Since today' : `Owed for ${counted(days, 'day')}`),
+  noneHelp: {
+    customer: 'Add the people who buy on credit, with what they owe you already.',
+    supplier: 'Add the businesses that you buy from, with what you owe them already.',
+  },
+  noneOwing: { customer: 'Nobody owes you anything', supplier: 'You owe no supplier' },
+  noneArchived: 'Nobody is archived',
+  noMatchHelp: 'Try a part of the name, or the last digits of the phone.',
+};
+
+export const contactFormWords = {
+  edit: { customer: 'Edit customer', supplier: 'Edit supplier' },
+  opening: 'Opening balance',
+  openingHint: 'What was owed before you started recording here.',
+  direction: 'Who owes it',
+  directions: { theyOwe: 'They owe you', youOwe: 'You owe them' },
+  since: 'Owed since',
+  sinceHint: 'The debt is aged from this day.',
+  sinceInFuture: 'Choose today or an earlier day.',
+  lookAlike: (who: string) => `${who} is already in your contacts. A second entry gets a balance of its own.`,
+  saved: (name: string) => `${name} saved`,
+};
+
+export const accountWords = {
+  title: 'Contact',
+  missing: 'This contact is not on this device',
+  missingHelp: 'It may not have synced yet, or your role may not include it.',
+  billed: 'Total billed',
+  paid: 'Total paid',
+  ageing: 'How old the debt is',
+  bands: ['0–30 days', '31–60 days', '61–90 days', 'Over 90 days'],
+  hidden: 'Your role does not show suppliers’ balances.',
+  ownBranches: {
+    ledger:
+      'The balance is for all branches. Of other branches’ sales and purchases you see only the part on credit.',
+    bought: 'From sales in your branches.',
+  },
+  call: (phone: string) => `Call ${phone}`,
+  show: 'Show',
+  views: { ledger: 'Ledger', bought: 'Bought' },
+  noEntries: 'No records yet',
+  noEntriesHelp: {
+    customer: 'Choose this customer at the till, and their sales and payments appear here.',
+    supplier: 'Purchases from this supplier, and your payments, appear here.',
+  },
+  nothingBought: 'Nothing bought yet',
+  nothingBoughtHelp: 'Products and services appear here after a sale to this customer.',
+  lastBought: (day: string) => `Last bought: ${day}`,
+  quantity: (qty: string) => `× ${qty}`,
+  opening: 'Opening balance',
+  paidOf: (paid: string, total: string) => `${paid} paid of ${total}`,
+  paidInFull: (total: string) => `${total} paid in full`,
+  paidBack: (amount: string) => `${amount} paid back`,
+  left: (amount: string) => `${amount} left`,
+  settlements: { unpaid: 'Unpaid', part_paid: 'Part paid', paid: 'Paid' },
+  statement: 'Statement',
+  remind: 'Remind',
+  archive: 'Archive',
+  archiveTitle: (name: string) => `Archive ${name}?`,
+  archiveHelp: 'Their records stay, and you can restore them later. They cannot be chosen for new records.',
+  staysListed: (balance: string) => `${balance}: they stay in the list and the totals until that is settled.`,
+  deleteTitle: (name: string) => `Delete ${name}?`,
+  deleteHelp: 'There are no records of theirs.',
+  archivedNow: (name: string) => `${name} archived`,
+  deleted: (name: string) => `${name} deleted`,
+  isArchived: 'Archived: not offered for new sales or purchases.',
+  restore: 'Restore',
+  restored: (name: string) => `${name} restored`,
+};
+
+export const accountFormWords = {
+  titles: { payment: 'Record Payment', refund: 'Record Refund', write_off: 'Write off' },
+  save: { payment: 'Save payment', refund: 'Save refund', write_off: 'Write off the debt' },
+  method: {
+    payment: { customer: 'They paid by', supplier: 'You paid by' },
+    refund: { customer: 'You paid back by', supplier: 'They paid by' },
+  },
+  whole: (amount: string) => `All ${amount}`,
+  refundKind: 'How it is refunded',
+  refundKinds: { offDebt: 'Off what you owe', money: 'Paid to you' },
+  refundKindHints: {
+    offDebt: 'No money moves. For goods that go back, record a purchase return instead.',
+    money: 'Money comes in, and what you owe does not fall as well.',
+  },
+  settles: 'Part that pays back your overpayment',
+  settlesHint: (amount: string) => `Left empty, it is ${amount}. The rest leaves the balance as it is.`,
+  settlesTooMuch: 'This cannot be more than the refund.',
+  writeOffHelp: 'This gives up a debt that will not be paid. No money moves.',
+  moreThanOwed: (amount: string) => `Only ${amount} is owed.`,
+  nothingOwed: 'Nothing is owed.',
+  newBalance: 'New balance',
+  beyond: {
+    customer: (amount: string) => `${amount} more than is owed. It becomes credit for a later sale.`,
+    supplier: (amount: string) => `${amount} more than you owe. It comes off your next purchases.`,
+  },
+  beyondCredit: (amount: string) => `${amount} more than their credit. They will owe you that.`,
+};
+
+export const statementWords = {
+  title: 'Statement',
+  titleFor: (name: string) => `Statement for ${name}`,
+  columns: { date: 'Date', record: 'Record', billed: 'Billed', paid: 'Paid', balance: 'Balance' },
+  broughtForward: 'Brought forward',
+  noLines: 'No records in this period.',
+  /** For the contact to read, so "you" is the contact. */
+  closing: {
+    customer: { owed: 'You owe', reversed: 'Your credit' },
+    supplier: { owed: 'We owe you', reversed: 'You owe us' },
+  },
+  settled: 'Nothing owed',
+  figure: (title: string, amount: string) => `${title} ${amount}`,
+  tooLong: (limit: number) => `This period has more than ${counted(limit, 'record')}. Choose a shorter one.`,
+};
+
+interface Reminder {
+  name: string;
+  business: string;
+  amount: string;
+  since?: string;
+  phone?: string;
+}
+
+export const reminderText = ({ name, business, amount, since, phone }: Reminder): string =>
+  [
+    `Hello ${name}, this is a reminder from ${business}.`,
+    `Your balance is ${amount}${since ? `, with amounts unpaid since ${since}` : ''}.`,
+    phone && `Questions? Call ${phone}.`,
+    'Thank you.',
+  ]
+    .filter(Boolean)
+    .join(' ');
