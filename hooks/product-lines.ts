@@ -2,10 +2,21 @@ import type { Instant } from '@/domain/calendar';
 import type { Money, Quantity } from '@/domain/money';
 import { Refusal } from '@/domain/refusal';
 import { plainAmount, plainQuantity } from '@/domain/typed-numbers';
-import type { FormStart, LinedPath } from '@/services/business/stock-forms';
 import type { StockedProduct } from '@/services/database/repositories/products';
 import { lineWords } from '@/utils/wording/stock';
+import type { Again, FormStart } from './form-start';
 import type { RecordForm } from './use-record-form';
+
+export type LinedPath = 'purchase' | 'purchase_return' | 'adjustment' | 'count' | 'transfer';
+
+export interface LinedStart<P extends LinedPath> extends FormStart<P> {
+  /** The products of the cancelled record's lines, or the one that the form was opened for. */
+  products: StockedProduct[];
+}
+
+export const linesBefore = ({
+  entered,
+}: Again<LinedPath>): { productId: string; qty: Quantity; unitCost?: Money }[] => entered.lines;
 
 export interface LineValues {
   product: StockedProduct;
@@ -30,12 +41,11 @@ export const newLine = (product: StockedProduct, qty = ''): LineValues => ({
   unitCost: costText(product.cost),
 });
 
-export function linedDefaults({ again, products }: FormStart<LinedPath>): LinedValues {
+export function linedDefaults({ again, products }: LinedStart<LinedPath>): LinedValues {
   if (!again) return { lines: products.map((product) => newLine(product)), when: null, note: '' };
-  const { note = '' } = again.operation.payload;
-  const entered: { productId: string; qty: Quantity; unitCost?: Money }[] = again.operation.payload.lines;
+  const { note = '' } = again.entered;
   const byId = new Map(products.map((product) => [product.id, product]));
-  const lines = entered.flatMap(({ productId, qty, unitCost }) => {
+  const lines = linesBefore(again).flatMap(({ productId, qty, unitCost }) => {
     const product = byId.get(productId);
     return product ? [{ product, qty: plainQuantity(Math.abs(qty)), unitCost: costText(unitCost) }] : [];
   });

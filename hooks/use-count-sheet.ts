@@ -8,14 +8,14 @@ import {
   saveCountSheet,
   type CountSheet,
 } from '@/services/business/stock-count';
-import type { FormStart } from '@/services/business/stock-forms';
 import { formWords } from '@/utils/wording/common';
 import { countWords as words } from '@/utils/wording/stock';
+import type { LinedStart } from './product-lines';
 import { useAction } from './use-action';
 import { useLiveQuery } from './use-live-query';
 import { useNav } from './use-nav';
 
-export function useCountSheet({ branchId, again }: FormStart<'count'>) {
+export function useCountSheet({ branchId, again }: LinedStart<'count'>) {
   const shop = useShop();
   const nav = useNav();
   const sheet: CountSheet = { branchId, again: again && { id: again.operation.id, at: again.at } };
@@ -23,7 +23,7 @@ export function useCountSheet({ branchId, again }: FormStart<'count'>) {
     readCountSheet(shop, sheet),
   );
 
-  const reopen = useAction(async () => again && reopenCount(shop, again.operation, again.at));
+  const reopen = useAction(async () => again && reopenCount(shop, sheet, again.entered.lines));
   const onOpened = useEffectEvent(reopen.run);
   useEffect(() => void onOpened(), []);
 

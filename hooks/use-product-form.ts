@@ -7,6 +7,7 @@ import type { ProductKind } from '@/domain/operations/facts';
 import { plainAmount, plainQuantity } from '@/domain/typed-numbers';
 import type { ProductInFull } from '@/services/business/product-history';
 import { saveProduct, type ProductChanges } from '@/services/business/products';
+import { looksLikeCode } from '@/services/business/shelf';
 import { useRecordForm } from './use-record-form';
 import { useTypedValues } from './use-typed-values';
 
@@ -34,9 +35,9 @@ interface ProductFormOptions {
   onSaved: (id: string, values: ProductValues) => void;
 }
 
-/** A search that found nothing is the new product's code if it is all digits, and else its name. */
+/** A search that found nothing is the new product's code if it looks like one, and else its name. */
 export const proposedFrom = (searched: string): ProductFormOptions['proposed'] =>
-  /^\d{4,}$/.test(searched.trim()) ? { code: searched.trim() } : { name: searched.trim() };
+  looksLikeCode(searched) ? { code: searched.trim() } : { name: searched.trim() };
 
 export function useProductForm({ proposed, branchId, onSaved, ...options }: ProductFormOptions) {
   const shop = useShop();

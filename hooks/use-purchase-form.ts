@@ -7,16 +7,14 @@ import { purchaseTotal } from '@/domain/operations/purchase';
 import { Refusal } from '@/domain/refusal';
 import { plainAmount } from '@/domain/typed-numbers';
 import { record } from '@/services/business/recording';
-import type { FormStart } from '@/services/business/stock-forms';
 import { purchaseFormWords } from '@/utils/wording/purchases';
-import { linedDefaults, linedEntry, type LinedValues } from './product-lines';
+import { linedDefaults, linedEntry, type LinedValues, type LinedStart } from './product-lines';
 import { routeFrom, routeValues, type RouteValues } from './route-values';
 import { useNav } from './use-nav';
 import { useRecordForm, type RecordForm } from './use-record-form';
 import { useTypedValues } from './use-typed-values';
 
-export const PURCHASE_PATHS = ['purchase', 'purchase_return'] as const;
-export type PurchasePath = (typeof PURCHASE_PATHS)[number];
+export type PurchasePath = 'purchase' | 'purchase_return';
 
 export interface PurchaseValues extends LinedValues {
   supplierId: string;
@@ -28,11 +26,11 @@ export interface PurchaseValues extends LinedValues {
   route: RouteValues;
 }
 
-function defaultsOf(path: PurchasePath, start: FormStart<PurchasePath>, supplierId = ''): PurchaseValues {
-  const shared = { ...linedDefaults(start), route: routeValues(start.again?.route) };
+function defaultsOf(path: PurchasePath, start: LinedStart<PurchasePath>, supplierId = ''): PurchaseValues {
+  const shared = { ...linedDefaults(start), route: routeValues(start.again?.effects.money?.[0]) };
   if (!start.again)
     return { ...shared, supplierId, total: '', paid: '', settlement: path === 'purchase' ? 'full' : 'none' };
-  const { total, payment, ...before } = start.again.operation.payload;
+  const { total, payment, ...before } = start.again.entered;
   return {
     ...shared,
     supplierId: before.supplierId ?? '',
@@ -45,7 +43,7 @@ function defaultsOf(path: PurchasePath, start: FormStart<PurchasePath>, supplier
 const paidOf = (settlement: PurchaseValues['settlement'], total: Money, typedPart: () => Money): Money =>
   settlement === 'part' ? typedPart() : settlement === 'full' ? total : 0;
 
-export function usePurchaseForm(path: PurchasePath, start: FormStart<PurchasePath>, supplierId?: string) {
+export function usePurchaseForm(path: PurchasePath, start: LinedStart<PurchasePath>, supplierId?: string) {
   const shop = useShop();
   const nav = useNav();
   const typed = useTypedValues();

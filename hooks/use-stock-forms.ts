@@ -5,9 +5,8 @@ import { directed, IN, OUT } from '@/domain/effects';
 import type { StoredOf } from '@/domain/operations/registry';
 import { Refusal } from '@/domain/refusal';
 import { record } from '@/services/business/recording';
-import type { FormStart } from '@/services/business/stock-forms';
 import { adjustWords, transferWords } from '@/utils/wording/stock';
-import { linedDefaults, linedEntry, type LinedValues } from './product-lines';
+import { linedDefaults, linedEntry, type LinedValues, type LinedStart } from './product-lines';
 import { useNav } from './use-nav';
 import { useRecordForm } from './use-record-form';
 import { useTypedValues } from './use-typed-values';
@@ -19,11 +18,11 @@ interface AdjustmentValues extends LinedValues {
   reason: StoredOf<'adjustment'>['reason'];
 }
 
-export function useAdjustmentForm(start: FormStart<'adjustment'>) {
+export function useAdjustmentForm(start: LinedStart<'adjustment'>) {
   const shop = useShop();
   const nav = useNav();
   const typed = useTypedValues();
-  const before = start.again?.operation.payload;
+  const before = start.again?.entered;
   return useRecordForm<AdjustmentValues>({
     defaults: {
       ...linedDefaults(start),
@@ -46,7 +45,7 @@ export function useAdjustmentForm(start: FormStart<'adjustment'>) {
   });
 }
 
-export function useTransferForm(start: FormStart<'transfer'>, proposedBranchId = '') {
+export function useTransferForm(start: LinedStart<'transfer'>, proposedBranchId = '') {
   const shop = useShop();
   const nav = useNav();
   const typed = useTypedValues();
@@ -54,7 +53,7 @@ export function useTransferForm(start: FormStart<'transfer'>, proposedBranchId =
   return useRecordForm<LinedValues & { toBranchId: string }>({
     defaults: {
       ...linedDefaults(start),
-      toBranchId: start.again?.operation.payload.toBranchId ?? proposedBranchId,
+      toBranchId: start.again?.entered.toBranchId ?? proposedBranchId,
     },
     save: (values) =>
       record(shop, 'transfer', {

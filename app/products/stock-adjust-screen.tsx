@@ -5,13 +5,13 @@ import { LinedFormPage } from '@/components/stock/lined-form-page';
 import { ProductLines } from '@/components/stock/product-lines';
 import { StockFormStart } from '@/components/stock/stock-form-start';
 import { IN } from '@/domain/effects';
+import type { LinedStart } from '@/hooks/product-lines';
 import { useParams } from '@/hooks/use-nav';
 import { DIRECTIONS, useAdjustmentForm } from '@/hooks/use-stock-forms';
-import type { FormStart } from '@/services/business/stock-forms';
 import { adjustmentReasonWords } from '@/utils/wording/record-kinds';
 import { adjustWords as words } from '@/utils/wording/stock';
 
-function AdjustmentForm({ start }: { start: FormStart<'adjustment'> }) {
+function AdjustmentForm({ start }: { start: LinedStart<'adjustment'> }) {
   const form = useAdjustmentForm(start);
   const [direction, reason] = useWatch({ control: form.control, name: ['direction', 'reason'] });
   return (
@@ -43,7 +43,7 @@ function AdjustmentForm({ start }: { start: FormStart<'adjustment'> }) {
 }
 
 export const StockAdjustScreen = () => (
-  <StockFormStart title={words.title} paths={['adjustment']} params={useParams<'StockAdjust'>()}>
+  <StockFormStart title={words.title} path="adjustment" params={useParams<'StockAdjust'>()}>
     {(start) => <AdjustmentForm start={start} />}
   </StockFormStart>
 );

@@ -7,14 +7,14 @@ import { CountReview, CountRow } from '@/components/stock/count-review';
 import { StockFormStart } from '@/components/stock/stock-form-start';
 import { useFormat } from '@/contexts/format';
 import { useSession } from '@/contexts/session';
+import type { LinedStart } from '@/hooks/product-lines';
 import { useCountSheet } from '@/hooks/use-count-sheet';
 import { useParams } from '@/hooks/use-nav';
 import { useProductSearch } from '@/hooks/use-product-search';
-import type { FormStart } from '@/services/business/stock-forms';
 import { formWords } from '@/utils/wording/common';
 import { countWords as words, lineWords } from '@/utils/wording/stock';
 
-function StockCount({ start }: { start: FormStart<'count'> }) {
+function StockCount({ start }: { start: LinedStart<'count'> }) {
   const format = useFormat();
   const { branchName } = useSession();
   const { sheet, lines, save, discard } = useCountSheet(start);
@@ -97,7 +97,7 @@ function StockCount({ start }: { start: FormStart<'count'> }) {
 }
 
 export const StockCountScreen = () => (
-  <StockFormStart title={words.title} paths={['count']} params={useParams<'StockCount'>()}>
+  <StockFormStart title={words.title} path="count" params={useParams<'StockCount'>()}>
     {(start) => <StockCount start={start} />}
   </StockFormStart>
 );

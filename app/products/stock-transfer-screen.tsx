@@ -6,12 +6,12 @@ import { ProductLines } from '@/components/stock/product-lines';
 import { StockFormStart } from '@/components/stock/stock-form-start';
 import { useSession } from '@/contexts/session';
 import { OUT } from '@/domain/effects';
+import type { LinedStart } from '@/hooks/product-lines';
 import { useParams } from '@/hooks/use-nav';
 import { useTransferForm } from '@/hooks/use-stock-forms';
-import type { FormStart } from '@/services/business/stock-forms';
 import { transferWords as words } from '@/utils/wording/stock';
 
-function TransferForm({ start }: { start: FormStart<'transfer'> }) {
+function TransferForm({ start }: { start: LinedStart<'transfer'> }) {
   const { branches, branchName } = useSession();
   const others = branches.filter(({ id, archived }) => !archived && id !== start.branchId);
   const form = useTransferForm(start, others.length === 1 ? others[0]?.id : undefined);
@@ -48,7 +48,7 @@ function TransferForm({ start }: { start: FormStart<'transfer'> }) {
 }
 
 export const StockTransferScreen = () => (
-  <StockFormStart title={words.title} paths={['transfer']} params={useParams<'StockTransfer'>()}>
+  <StockFormStart title={words.title} path="transfer" params={useParams<'StockTransfer'>()}>
     {(start) => <TransferForm start={start} />}
   </StockFormStart>
 );

@@ -7,12 +7,12 @@ import { ProductLines } from '@/components/stock/product-lines';
 import { StockFormStart } from '@/components/stock/stock-form-start';
 import { useSession } from '@/contexts/session';
 import { IN, OUT } from '@/domain/effects';
+import type { LinedStart } from '@/hooks/product-lines';
 import { useParams } from '@/hooks/use-nav';
-import { PURCHASE_PATHS, usePurchaseForm, type PurchasePath } from '@/hooks/use-purchase-form';
-import type { FormStart } from '@/services/business/stock-forms';
+import { usePurchaseForm, type PurchasePath } from '@/hooks/use-purchase-form';
 import { purchaseFormWords, purchaseWords } from '@/utils/wording/purchases';
 
-function PurchaseForm({ path, start }: { path: PurchasePath; start: FormStart<PurchasePath> }) {
+function PurchaseForm({ path, start }: { path: PurchasePath; start: LinedStart<PurchasePath> }) {
   const { can } = useSession();
   const form = usePurchaseForm(path, start, useParams<'PurchaseForm'>()?.supplierId);
   const [settlement, method] = useWatch({ control: form.control, name: ['settlement', 'route.method'] });
@@ -44,8 +44,8 @@ export function PurchaseFormScreen() {
   const params = useParams<'PurchaseForm'>();
   const path = params?.isReturn ? 'purchase_return' : 'purchase';
   return (
-    <StockFormStart title={purchaseFormWords[path].title} paths={PURCHASE_PATHS} params={params}>
-      {(start) => <PurchaseForm path={start.again?.operation.path ?? path} start={start} />}
+    <StockFormStart title={purchaseFormWords[path].title} path={path} params={params}>
+      {(start) => <PurchaseForm path={path} start={start} />}
     </StockFormStart>
   );
 }

@@ -6,9 +6,8 @@ import { useSession } from '@/contexts/session';
 import * as fields from '@/domain/fields';
 import type { Method } from '@/domain/methods';
 import { kindOf } from '@/domain/operations/registry';
-import { linedPart, type LinedValues } from '@/hooks/product-lines';
+import { linedPart, type LinedValues, type LinedStart, type LinedPath } from '@/hooks/product-lines';
 import type { RecordForm } from '@/hooks/use-record-form';
-import type { FormStart, LinedPath } from '@/services/business/stock-forms';
 import { common } from '@/utils/wording/common';
 import { lineWords } from '@/utils/wording/stock';
 
@@ -28,7 +27,7 @@ function When({ form, ...touched }: TimingProps & { form: RecordForm<LinedValues
 interface LinedFormPageProps<Values extends LinedValues> extends Partial<TimingProps> {
   form: RecordForm<Values>;
   path: LinedPath;
-  start: FormStart<LinedPath>;
+  start: LinedStart<LinedPath>;
   words: { title: string; save: string };
   noteExample?: string;
   children: ReactNode;

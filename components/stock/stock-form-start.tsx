@@ -1,46 +1,43 @@
 import type { ReactNode } from 'react';
-import { Card, EmptyState, InBranch, Loaded, Page } from '@/components/base';
-import { useBranch } from '@/contexts/branch';
-import type { Live } from '@/hooks/live-result';
+import { Loaded, Page } from '@/components/base';
+import { FreshOrAgain } from '@/components/records/fresh-or-again';
+import type { FormStart } from '@/hooks/form-start';
+import { linesBefore, type LinedPath, type LinedStart } from '@/hooks/product-lines';
 import { useLiveQuery } from '@/hooks/use-live-query';
 import { getProducts } from '@/services/business/products';
-import { startFromRecord, type FormStart, type LinedPath } from '@/services/business/stock-forms';
-import { lineWords } from '@/utils/wording/stock';
 
 interface StartProps<P extends LinedPath> {
   title: string;
-  paths: readonly P[];
+  path: P;
   params: { productId?: string; again?: string } | undefined;
-  children: (start: FormStart<P>) => ReactNode;
+  children: (start: LinedStart<P>) => ReactNode;
 }
 
-function Waiting({ title, query }: { title: string; query: Live<unknown> }) {
+function WithProducts<P extends LinedPath>({
+  title,
+  params,
+  start,
+  children,
+}: StartProps<P> & { start: FormStart<P> }) {
+  const { branchId } = start;
+  const proposed = params?.productId ? [params.productId] : [];
+  const ids = start.again ? linesBefore(start.again).map(({ productId }) => productId) : proposed;
+  const query = useLiveQuery(['form-products', ids, branchId], [], (shop) =>
+    getProducts(shop, ids, branchId),
+  );
+  if (query.data) return children({ ...start, products: query.data });
   return (
     <Page title={title} width="narrow">
-      <Card flush>
-        <Loaded
-          query={query}
-          empty={<EmptyState icon="document-outline" tone="grey" title={lineWords.missing} />}
-        >
-          {() => null}
-        </Loaded>
-      </Card>
+      <Loaded query={query}>{() => null}</Loaded>
     </Page>
   );
 }
 
-/** Reads what a form of product lines starts from. A record that is entered again stays in its own branch. */
-export function StockFormStart<P extends LinedPath>({ title, paths, params, children }: StartProps<P>) {
-  const { again, productId } = params ?? {};
-  const fromRecord = useLiveQuery(['form-start', again, paths], [], async (shop) =>
-    again ? startFromRecord(shop, again, paths) : null,
+/** Starts a form of product lines: empty, for one product, or from a cancelled record. */
+export function StockFormStart<P extends LinedPath>(props: StartProps<P>) {
+  return (
+    <FreshOrAgain title={props.title} path={props.path} againId={props.params?.again}>
+      {(start) => <WithProducts {...props} start={start} />}
+    </FreshOrAgain>
   );
-  const ids = productId ? [productId] : [];
-  const { scope } = useBranch('one');
-  const fromProduct = useLiveQuery(['form-product', ids, scope], [], (shop) => getProducts(shop, ids, scope));
-  if (again)
-    return fromRecord.data ? children(fromRecord.data) : <Waiting title={title} query={fromRecord} />;
-  const products = fromProduct.data;
-  if (!products) return <Waiting title={title} query={fromProduct} />;
-  return <InBranch title={title}>{({ id }) => children({ branchId: id, products })}</InBranch>;
 }

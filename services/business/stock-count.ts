@@ -1,7 +1,7 @@
 import type { Instant } from '@/domain/calendar';
 import { LIMITS } from '@/domain/limits';
 import { extend, sum, type Quantity } from '@/domain/money';
-import type { OperationOf } from '@/domain/operations/registry';
+import type { StoredOf } from '@/domain/operations/registry';
 import type { Sql, Transaction } from '../database/database';
 import { deleteDraft, deleteDrafts, draftsOf, saveDraft } from '../database/repositories/drafts';
 import { stockAtTimes } from '../database/repositories/product-history';
@@ -87,11 +87,10 @@ export const discardCountSheet = (shop: Shop, sheet: CountSheet): Promise<void> 
   shop.db.transaction((tx) => deleteDrafts(tx, draftKind(sheet), sheet.branchId));
 
 /** Fills the sheet of a cancelled count with its lines and their times, unless work on it has begun. */
-export function reopenCount(shop: Shop, { id, payload }: OperationOf<'count'>, at: Instant): Promise<void> {
-  const sheet = { branchId: payload.branchId, again: { id, at } };
+export function reopenCount(shop: Shop, sheet: CountSheet, lines: StoredOf<'count'>['lines']): Promise<void> {
   return shop.db.transaction(async (tx) => {
-    if ((await linesOf(tx, sheet)).length > 0) return;
-    for (const line of payload.lines) await keepLine(tx, sheet, { ...line, at: line.at ?? at });
+    if (!sheet.again || (await linesOf(tx, sheet)).length > 0) return;
+    for (const line of lines) await keepLine(tx, sheet, { ...line, at: line.at ?? sheet.again.at });
   });
 }
 

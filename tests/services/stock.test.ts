@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import { DAY_MS } from '@/domain/calendar';
+import type { StoredOf } from '@/domain/operations/registry';
 import { cancelRecord, voidSale } from '@/services/business/amendments';
 import { addContact } from '@/services/business/contacts';
 import { getProductInFull, listMovements } from '@/services/business/product-history';
@@ -7,6 +8,7 @@ import { acknowledgeAlerts, listProducts, productCounts } from '@/services/busin
 import { deleteProduct, getProduct, saveProduct } from '@/services/business/products';
 import { listPurchases, purchaseFigures } from '@/services/business/purchases';
 import { record, recordAll } from '@/services/business/recording';
+import { getRecord } from '@/services/business/records';
 import { makeSale } from '@/services/business/selling';
 import {
   differencesOf,
@@ -16,7 +18,6 @@ import {
   reopenCount,
   saveCountSheet,
 } from '@/services/business/stock-count';
-import { startFromRecord } from '@/services/business/stock-forms';
 import { lowStockMessage } from '@/utils/low-stock-message';
 import { FakeServer } from '../support/fake-server';
 import { HeadlessDevice } from '../support/headless-device';
@@ -215,12 +216,13 @@ describe('a count', () => {
     const { recordId } = (await listMovements(shop, soap, 'A', { limit: 50 })).at(-1);
     await cancelRecord(shop, recordId);
 
-    const { again } = await startFromRecord(shop, recordId, ['count']);
-    const sheet = { branchId: 'A', again: { id: recordId, at: again.at } };
-    await reopenCount(shop, again.operation, again.at);
+    const cancelled = await getRecord(shop, recordId);
+    const { lines } = cancelled.operation.payload as StoredOf<'count'>;
+    const sheet = { branchId: 'A', again: { id: recordId, at: cancelled.at } };
+    await reopenCount(shop, sheet, lines);
     const [line] = await readCountSheet(shop, sheet);
     await enterCountLine(shop, sheet, { productId: soap, qty: 8000, at: line.at });
-    await reopenCount(shop, again.operation, again.at);
+    await reopenCount(shop, sheet, lines);
     expect(await readCountSheet(shop, WALK)).toEqual([]);
     await saveCountSheet(shop, sheet);
     expect(await stockOf()).toBe(5);
