@@ -11,6 +11,7 @@ import { useLiveQuery } from '@/hooks/use-live-query';
 import { useAlertsSeen } from '@/hooks/use-low-stock-alerts';
 import { useNav, useParams } from '@/hooks/use-nav';
 import { useProductSearch } from '@/hooks/use-product-search';
+import { useScreenWidth } from '@/hooks/use-screen-width';
 import { productCounts } from '@/services/business/product-list';
 import { productWords as words } from '@/utils/wording/products';
 
@@ -20,6 +21,7 @@ export function ProductsScreen() {
   const nav = useNav();
   const format = useFormat();
   const mayOpen = useMayOpen();
+  const phone = useScreenWidth() === 'phone';
   const { scope } = useBranch('view');
   const low = useParams<'Products'>()?.low;
   const [showsArchived, setShowsArchived] = useState(false);
@@ -65,7 +67,7 @@ export function ProductsScreen() {
       <PagedList
         query={search.results}
         keyOf={({ id }) => id}
-        renderRow={(product) => <ProductRow product={product} onPress={() => open(product)} />}
+        renderRow={(product) => <ProductRow plain={phone} product={product} onPress={() => open(product)} />}
         header={
           view === 'low' ? (
             <LowStockOffer />

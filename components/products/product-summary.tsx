@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { Button, Card, Divided, FigureTile, Grid, KeyValue, ListRow, Notice } from '@/components/base';
+import { Button, Card, Divided, FigureTile, Grid, KeyValue, ListRow, Notice, Text } from '@/components/base';
 import { useBranch } from '@/contexts/branch';
 import { useFormat } from '@/contexts/format';
 import { useSession } from '@/contexts/session';
@@ -14,6 +14,8 @@ import {
 } from '@/utils/wording/products';
 import { kindWords } from '@/utils/wording/record-kinds';
 import { lowWord } from './product-row';
+
+const NAME_FITS_HEADER = 24;
 
 interface SummaryProps {
   product: ProductInFull;
@@ -59,6 +61,7 @@ export function ProductFacts({ product }: SummaryProps) {
   return (
     <>
       <Card>
+        {product.name.length > NAME_FITS_HEADER && <Text variant="strong">{product.name}</Text>}
         <KeyValue label={labels.kind} value={labels.kinds[kind]} />
         {code !== null && <KeyValue label={labels.code} value={code} />}
         {can('view_cost') && <KeyValue label={labels.cost} value={costText(cost)} />}

@@ -1,6 +1,9 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, renderHook, screen, waitFor } from '@testing-library/react-native';
+import { usePreference } from '@/hooks/use-preference';
 import { getProductInFull } from '@/services/business/product-history';
+import { productCounts } from '@/services/business/product-list';
 import { getProduct, saveProduct } from '@/services/business/products';
+import { record } from '@/services/business/recording';
 import { askToNotify, notify } from '@/services/device/notifications';
 import { fill, press, renderApp } from '../support/render-app';
 
@@ -86,4 +89,15 @@ test('a minus typed before a quantity takes stock out', async () => {
   await press('Save adjustment');
   await waitFor(() => expect(notify).toHaveBeenCalledWith('Soap is running low', '5 left at Main'));
   expect((await getProduct(shop, soap, 'A')).qty).toBe(5000);
+});
+
+test('with alerts turned off, a crossing gives neither a notification nor a badge', async () => {
+  const preference = renderHook(() => usePreference('lowStockAlerts'));
+  await act(async () => preference.result.current[1](false));
+  jest.mocked(notify).mockClear();
+  const { shop } = await renderApp({ seed });
+  await act(() => record(shop, 'count', { branchId: 'A', lines: [{ productId: soap, qty: 1000 }] }));
+  await waitFor(async () => expect(await productCounts(shop, 'A')).toMatchObject({ low: 1, unseen: 0 }));
+  expect(notify).not.toHaveBeenCalled();
+  await act(async () => preference.result.current[1](true));
 });

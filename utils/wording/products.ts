@@ -85,7 +85,7 @@ export const productDetailWords = {
   stockAt: (place: string) => `Stock at ${place}`,
   stockEverywhere: 'Stock at all branches',
   belowZero: 'More was sold than the books held. Count it, or enter the missing purchase.',
-  per: (currency: string, unit: string) => `${currency} per ${unit}`,
+  per: (currency: string, unit: string) => `${currency} / ${unit}`,
   byBranch: 'Stock by branch',
   unknown: 'Unknown',
   stockValue: 'Stock value',
