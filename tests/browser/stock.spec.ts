@@ -305,5 +305,8 @@ test('a product added for an unknown scan lands in the sale', async ({ owner }) 
   await field(owner, 'Name').fill('Matches');
   await field(owner, 'Selling price').fill('200');
   await press(owner, 'Save');
-  await expect(button(owner, /^Checkout/)).toContainText('200');
+  await press(owner, /^Checkout/);
+  await press(owner, /^Confirm/);
+  await expect(owner).toHaveURL(/receipt/);
+  await expect(owner.getByText('1 × 200').filter({ visible: true })).toBeVisible();
 });
