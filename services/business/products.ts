@@ -2,13 +2,7 @@ import type { Instant } from '@/domain/calendar';
 import { changedFields, type Product } from '@/domain/edits';
 import type { Money, Quantity } from '@/domain/money';
 import { refuse, Refusal } from '@/domain/refusal';
-import { searchTerms } from '@/domain/search';
-import {
-  productsByCode,
-  productsById,
-  productsMatching,
-  type StockedProduct,
-} from '../database/repositories/products';
+import { productsByCode, productsById, type StockedProduct } from '../database/repositories/products';
 import { recordIn } from './recording';
 import { branchesIn, type BranchScope, type Shop } from './shop';
 
@@ -55,24 +49,3 @@ export async function getProduct(shop: Shop, id: string, scope: BranchScope): Pr
 
 export const findProductsByCode = (shop: Shop, code: string, scope: BranchScope): Promise<StockedProduct[]> =>
   shop.db.read((sql) => productsByCode(sql, code, branchesIn(shop, scope)));
-
-export function searchProducts(
-  shop: Shop,
-  {
-    text,
-    scope,
-    limit = 50,
-    offset = 0,
-  }: { text: string; scope: BranchScope; limit?: number; offset?: number },
-): Promise<StockedProduct[]> {
-  const query = { terms: searchTerms(text), branchIds: branchesIn(shop, scope), limit, offset };
-  return shop.db.read((sql) => productsMatching(sql, query));
-}
-
-export function getProducts(
-  shop: Shop,
-  ids: readonly string[],
-  scope: BranchScope,
-): Promise<StockedProduct[]> {
-  return shop.db.read((sql) => productsById(sql, ids, branchesIn(shop, scope)));
-}

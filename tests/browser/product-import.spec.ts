@@ -1,5 +1,5 @@
 import { readFileSync } from 'node:fs';
-import { searchProducts } from '@/services/business/products';
+import { productsInUse } from '../support/everyday';
 import { expect, test } from './support';
 
 const LIST = `\ufeffOrodha ya bei
@@ -49,7 +49,7 @@ test('a product list is mapped, previewed and imported, and its export changes n
   await expect
     .poll(async () => {
       await office.sync();
-      const products = await searchProducts(office.shop, { text: '', scope: 'A' });
+      const products = await productsInUse(office.shop);
       return products.map(({ name, code, price, cost, qty }) => [name, code, price, cost, qty]);
     })
     .toEqual([

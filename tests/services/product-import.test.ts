@@ -2,8 +2,9 @@ import { OWNER_ACCESS } from '@/domain/access';
 import { proposeMapping } from '@/domain/product-import/mapping';
 import { readSheet } from '@/domain/product-import/sheet';
 import { exportProducts, previewImport, runImport } from '@/services/business/product-import';
-import { deleteProduct, saveProduct, searchProducts } from '@/services/business/products';
+import { deleteProduct, saveProduct } from '@/services/business/products';
 import { record } from '@/services/business/recording';
+import { productsInUse } from '../support/everyday';
 import { FakeServer } from '../support/fake-server';
 import { HeadlessDevice } from '../support/headless-device';
 
@@ -24,7 +25,7 @@ function request(text, branchId = 'A') {
   return { sheet, mapping: proposeMapping(sheet), branchId };
 }
 
-const products = (scope = 'A') => searchProducts(shop, { text: '', scope, limit: 5000 });
+const products = (scope = 'A') => productsInUse(shop, scope);
 const shelf = async (scope) =>
   (await products(scope)).map(({ name, price, cost, qty }) => [name, price, cost, qty]);
 const adjust = (productId, qty) =>

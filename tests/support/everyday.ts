@@ -1,3 +1,4 @@
+import { listProducts } from '@/services/business/product-list';
 import { getProduct, saveProduct } from '@/services/business/products';
 import { makeSale } from '@/services/business/selling';
 
@@ -13,3 +14,6 @@ export const sellSoap = (shop, productId, { units = 1, branchId = 'A', ...detail
   });
 
 export const unitsInStock = async (shop, productId) => (await getProduct(shop, productId, 'A')).qty / 1000;
+
+export const productsInUse = (shop, scope = 'A') =>
+  listProducts(shop, { text: '', filter: 'all', scope }, { limit: 5000 });

@@ -8,12 +8,13 @@ import { saleTotals } from '@/domain/sale-totals';
 import { cancelRecord, correctPayment, returnGoods, voidSale } from '@/services/business/amendments';
 import { recordPayment, recordRefund, writeOffDebt } from '@/services/business/contact-payments';
 import { addContact, editContact, searchContacts } from '@/services/business/contacts';
-import { saveProduct, searchProducts } from '@/services/business/products';
+import { saveProduct } from '@/services/business/products';
 import { record } from '@/services/business/recording';
 import { getRecord } from '@/services/business/records';
 import { makeSale } from '@/services/business/selling';
 import { currencyOf } from '@/services/business/shop';
 import type { Dice } from './dice';
+import { productsInUse } from './everyday';
 
 const HOUR = 3_600_000;
 
@@ -21,7 +22,7 @@ const HOUR = 3_600_000;
 async function counterOf(shop, dice: Dice) {
   const { access, branches } = shop.replica.profile;
   const branchId = dice.pick(branches.filter(({ id }) => inBranch(access, id))).id;
-  const products = await searchProducts(shop, { text: '', scope: branchId });
+  const products = await productsInUse(shop, branchId);
   const contacts = {
     customer: await searchContacts(shop, { type: 'customer', text: '' }),
     supplier: await searchContacts(shop, { type: 'supplier', text: '' }),

@@ -83,18 +83,3 @@ export async function productsByCode(
   );
   return rows.map(toStockedProduct);
 }
-
-/** The products in use whose name or code holds every term, by name. */
-export async function productsMatching(
-  sql: Sql,
-  query: { terms: readonly string[]; branchIds: readonly string[]; limit: number; offset: number },
-): Promise<StockedProduct[]> {
-  const { terms, branchIds, limit, offset } = query;
-  const rows = await sql.all<StockedProductRow>(
-    `SELECT ${STOCKED_PRODUCT_COLUMNS} FROM products
-     WHERE NOT archived ${terms.map((_, index) => `AND instr(search, ?${index + 4})`).join(' ')}
-     ORDER BY name_key, id LIMIT ?2 OFFSET ?3`,
-    [JSON.stringify(branchIds), limit, offset, ...terms],
-  );
-  return rows.map(toStockedProduct);
-}
