@@ -1,10 +1,11 @@
-import { useCallback, useRef, useState } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 import { choose } from '@/contexts/overlays';
 import { useFormat } from '@/contexts/format';
 import { useShop } from '@/contexts/shop';
 import type { Sellable } from '@/domain/cart';
 import { browseShelf, looksLikeCode, lookUp } from '@/services/business/shelf';
 import type { Till } from '@/services/business/till';
+import { Observable } from '@/services/database/observable';
 import type { ShelfProduct } from '@/services/database/repositories/shelf';
 import { haptics } from '@/services/device/haptics';
 import { hasKeyboard } from '@/services/device/keys';
@@ -12,7 +13,6 @@ import { tillWords as words } from '@/utils/wording/till';
 import { useCartEdits } from './use-cart-edits';
 import { useLivePages } from './use-live-query';
 import { useObserved } from './use-observed';
-import { useSettled } from './use-settled';
 
 /** A scanner that ends a code with both CR and LF presses Enter twice. */
 const SCANNER_ECHO_MS = 250;
@@ -26,6 +26,21 @@ export interface Miss {
   cartId: string;
 }
 
+/** Only the search box follows `text` key by key. The rest of the till redraws for `searched`, after a pause. */
+function useSearchText() {
+  const [text] = useState(() => new Observable(''));
+  const [searched, setSearched] = useState('');
+  useEffect(() => {
+    let pause: ReturnType<typeof setTimeout> | undefined;
+    return text.subscribe((typed) => {
+      clearTimeout(pause);
+      if (typed === '') setSearched('');
+      else pause = setTimeout(() => setSearched(typed), TYPING_PAUSE_MS);
+    });
+  }, [text]);
+  return { text, searched };
+}
+
 /** The till's search box and shelf, and what typing, Enter and scans do with them. */
 export function useProductEntry(till: Till, onScanned: () => void) {
   const shop = useShop();
@@ -33,31 +48,30 @@ export function useProductEntry(till: Till, onScanned: () => void) {
   const { add } = useCartEdits(till);
   const { branchId } = till;
   const cartId = useObserved(till.state).cart.id;
-  const [text, setText] = useState('');
+  const { text, searched } = useSearchText();
   const [arrowedTo, setArrowedTo] = useState<number>();
   const [miss, setMiss] = useState<Miss>();
   const lookups = useRef<Promise<unknown>>(Promise.resolve());
   const codeEnteredAt = useRef(0);
 
-  const searched = useSettled(text, TYPING_PAUSE_MS);
   const shelf = useLivePages<ShelfProduct>(['shelf', branchId, searched], ['products', 'stock'], (_, page) =>
     browseShelf(shop, { branchId, text: searched, ...page }),
   );
   const products = shelf.data ?? [];
 
   function type(next: string) {
-    setText(next);
+    text.set(next);
     setArrowedTo(undefined);
   }
 
   // The search is cleared for the next product, which a scanner would otherwise type after it.
   const pick = useCallback(
     (product: Sellable) => {
-      setText('');
+      text.set('');
       setArrowedTo(undefined);
       void add(product);
     },
-    [add],
+    [add, text],
   );
 
   async function chooseAmong(code: string, sharing: Sellable[]) {
@@ -86,7 +100,7 @@ export function useProductEntry(till: Till, onScanned: () => void) {
     }
     if (found.by === 'name' && typed) {
       // Only a keyboard's shelf marks which of several matches Enter takes.
-      return found.only || hasKeyboard() ? add(found.best) : setText((since) => since || entered);
+      return found.only || hasKeyboard() ? add(found.best) : text.set(text.get() || entered);
     }
     report(entered, found.by === 'part');
   }
@@ -104,6 +118,7 @@ export function useProductEntry(till: Till, onScanned: () => void) {
 
   return {
     text,
+    searched,
     type,
     pick,
     shelf,
@@ -116,7 +131,7 @@ export function useProductEntry(till: Till, onScanned: () => void) {
     scan: (code: string) => inTurn(code, () => resolve(code.trim(), false)),
     move(step: 1 | -1) {
       if (products.length === 0) return;
-      const from = arrowedTo ?? (text.trim() === '' ? -1 : 0);
+      const from = arrowedTo ?? (text.get().trim() === '' ? -1 : 0);
       setArrowedTo(Math.max(0, Math.min(from + step, products.length - 1)));
     },
     /** Enter in the search box. False if it stands alone, and so asks for checkout. */

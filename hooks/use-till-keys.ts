@@ -34,7 +34,7 @@ export function useTillKeys({ box, entry, shortcuts, covered }: TillKeys): void 
     // A key that is held down must not run through checkout and payment.
     if (key === 'Enter') return repeat;
     // Some scanners end a code with Tab.
-    if (key === 'Tab') return inField && looksLikeCode(entry.text) && entry.submit(entry.text);
+    if (key === 'Tab') return inField && looksLikeCode(entry.text.get()) && entry.submit(entry.text.get());
     if (key === 'Escape') entry.type('');
     if (key.length === 1 && key !== ' ' && !inField && hasKeyboard()) box.current?.focus();
     if (!repeat) shortcuts[key]?.();

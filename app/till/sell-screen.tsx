@@ -41,7 +41,7 @@ function Counter({ till }: { till: Till }) {
     nav.navigate('Receipt', { id, justSold: true });
   });
   const box = useRef<TextInput>(null);
-  const cartShown = shownCartId === cart.id && entry.text === '';
+  const cartShown = shownCartId === cart.id && entry.searched === '';
 
   /** Waits for scans that are still being looked up, and does nothing for an empty cart. */
   const withCart = (act: (state: TillState) => void) => async () => {

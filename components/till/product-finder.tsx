@@ -3,6 +3,7 @@ import { useState, type Ref } from 'react';
 import { StyleSheet, type TextInput } from 'react-native';
 import { EmptyState, IconButton, Notice, Row, SearchBox, Stack } from '@/components/base';
 import { useSession } from '@/contexts/session';
+import { useObserved } from '@/hooks/use-observed';
 import type { Miss, ProductEntry } from '@/hooks/use-product-entry';
 import { looksLikeCode } from '@/services/business/shelf';
 import { BarcodeCamera } from '@/services/device/barcode-camera';
@@ -28,12 +29,13 @@ export function ProductFinder(
   const [cameraOn, setCameraOn] = useState(false);
   const onShow = useIsFocused();
   const { miss } = entry;
+  const text = useObserved(entry.text);
   return (
     <Stack gap="sm">
       <SearchBox
         ref={box}
         label={words.search}
-        value={entry.text}
+        value={text}
         onChangeText={entry.type}
         // The event's text, since the last keys of a scanner's burst may not have been rendered yet.
         onSubmitEditing={({ nativeEvent }) => onSubmit(nativeEvent.text)}
@@ -75,7 +77,7 @@ export function ProductFinder(
 
 export function EmptyShelf({ entry, onAddProduct }: FinderProps) {
   const mayAdd = useSession().can('manage_products');
-  const typed = entry.text.trim();
+  const typed = entry.searched.trim();
   const firstHelp = mayAdd ? words.noProductsHelp : words.noProductsAsk;
   return (
     <EmptyState
