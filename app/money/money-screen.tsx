@@ -90,7 +90,10 @@ export function MoneyScreen() {
                   onPress={() => nav.navigate('MoneyLedger', { method, from: day, to: day })}
                 />
               ))}
-              <OnCreditCard credit={credit} onPress={() => nav.navigate('Contacts')} />
+              <OnCreditCard
+                credit={credit}
+                onPress={() => nav.navigate('Contacts', { type: 'customer', owing: true })}
+              />
             </Grid>
           </>
         )}

@@ -12,7 +12,8 @@ export function FreshnessNotice() {
   const format = useFormat();
   const { online, failing, waiting } = useSyncStatus();
   const { lastSyncedAt } = useShop().replica.state;
-  if (lastSyncedAt === null) return <Notice kind="warning" message={words.neverSynced} />;
+  // The banner tells of a download that has not finished.
+  if (lastSyncedAt === null) return null;
   const isBehind = !online || failing !== null || format.now() - lastSyncedAt > LATELY_MS;
   // While the device is in touch, what it has just saved leaves within a moment.
   if (!isBehind) return null;

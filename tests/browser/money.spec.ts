@@ -1,4 +1,5 @@
 import { readFileSync } from 'node:fs';
+import { moneyBalances } from '@/services/business/money-figures';
 import { expect, goOffline, goOnline, test, TillPage } from './support';
 
 const SOAP = { name: 'Soap', price: 2000, stock: 10 };
@@ -14,7 +15,12 @@ async function expectBalances(page, balances) {
     await expect(shown(page, `balance-${method}`)).toHaveText(text);
 }
 
-test('a day of trade ends in a cash-up that is short through a wrong method, until that is corrected', async ({
+async function expectFigures(page, figures) {
+  for (const [label, text] of Object.entries(figures))
+    await expect(shown(page, `figure: ${label}`)).toHaveText(`${label}${text}TZS`);
+}
+
+test('an offline day ends in a cash-up that is short through a wrong method, until that is corrected', async ({
   office,
   owner: page,
 }) => {
@@ -25,6 +31,7 @@ test('a day of trade ends in a cash-up that is short through a wrong method, unt
   await test.step('a float', async () => {
     await page.goto('/money');
     await expect(page.getByText('What did you start with?')).toBeVisible();
+    await expectBalances(page, { credit: '5,000' });
     await goOffline(page);
     await press(page, 'Move money');
     await fill(page, 'Amount', '20,000/=');
@@ -41,14 +48,11 @@ test('a day of trade ends in a cash-up that is short through a wrong method, unt
   });
 
   await test.step('a debt payment', async () => {
-    await goOnline(page);
-    await office.record('payment', {
-      branchId: 'A',
-      contactId: juma.id,
-      contactType: 'customer',
-      method: 'cash',
-      amount: 2500_00,
-    });
+    await page.goto(`/contacts/${juma.id}`);
+    await press(page, 'Record Payment');
+    await fill(page, 'Amount', '2,500');
+    await press(page, 'Save payment');
+    await expect(shown(page, 'printout')).toContainText('Payment received');
   });
 
   await test.step('an expense', async () => {
@@ -122,6 +126,15 @@ test('a day of trade ends in a cash-up that is short through a wrong method, unt
     expect(csv).toContain('Main,Sale A-2-000003,,Owner,M-Pesa,QK71AB23CD,8000,,10000,Corrected');
     expect(csv).not.toContain('A-2-000001');
   });
+
+  await test.step('the report says the same, and so does another device after a sync', async () => {
+    await page.goto('/reports?type=cash-flow');
+    await expectFigures(page, { 'Money in': '17,000', 'Money out': '1,500', 'Net cash flow': '+15,500' });
+    await goOnline(page);
+    await expect
+      .poll(() => office.sync().then(() => moneyBalances(office.shop, 'A')), { timeout: 60_000 })
+      .toEqual({ cash: 25_500_00, mobile: 10_000_00, card: 0, bank: 0 });
+  });
 });
 
 test('a cashier counts blind while offline, and a late expense explains the shortage', async ({
@@ -133,6 +146,7 @@ test('a cashier counts blind while offline, and a late expense explains the shor
   await office.sell([[soap, 3]], { cash: 6000 });
   const cashier = await member({ name: 'Neema' });
 
+  await expect(cashier.getByText('A-1-000001')).toBeVisible();
   await goOffline(cashier);
   await cashier.getByLabel('Main menu').getByRole('button', { name: 'Records' }).click();
   await cashier
@@ -196,4 +210,13 @@ test('acceptance check 10: a void restores the stock, marks the sale, and shows 
     /Void: reversal of A-2-000001.*−6,000Bal. 0/,
     /Sale A-2-000001.*Voided\+6,000Bal. 6,000/,
   ]);
+
+  await page.goto('/reports?type=cash-flow');
+  await expectFigures(page, {
+    'Money in': '6,000',
+    'Money out': '6,000',
+    'Reversed by voids': '6,000',
+    'Net cash flow': '0',
+  });
+  await expect(page.getByRole('row', { name: /Void \(reversal\)/ })).toContainText('−6,000');
 });

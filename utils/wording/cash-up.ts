@@ -42,8 +42,6 @@ export const cashUpWords = {
     `${short} is short by ${amount} and ${over} is over by the same. A payment may have the wrong method: open it and correct it, and this cash-up comes right by itself.`,
   stale: (time: string, unsent: number) =>
     `Last synced: ${time}. ${unsent > 0 ? `This device has ${counted(unsent, 'unsent record')}. ` : ''}Records from other devices may be missing. Over or short updates when they arrive.`,
-  neverSynced:
-    'This device has not finished its download. You can still count: the result updates when it has.',
   handIn: 'Print or share this slip now. It is not kept on this device.',
   history: 'Past cash-ups',
   add: 'New cash-up',
