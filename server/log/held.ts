@@ -23,6 +23,8 @@ export async function findHeld(
   inBusiness: InBusiness,
   ids: readonly string[],
 ): Promise<Map<string, Pick<Holding, 'fingerprint'>>> {
+  // Nearly always nothing is held, and asking that is much cheaper than naming 500 ids.
+  if (!(await selectHeld(inBusiness).select('id').limit(1).executeTakeFirst())) return new Map();
   const rows = await inChunks(ids, (chunk) =>
     selectHeld(inBusiness).select(['id', 'fingerprint']).where('id', 'in', chunk).execute(),
   );

@@ -1,7 +1,8 @@
 import { closeSync, mkdirSync, openSync, existsSync } from 'node:fs';
 import { join } from 'node:path';
 import Sqlite from 'better-sqlite3';
-import { Kysely, SqliteDialect } from 'kysely';
+import { Kysely, SqliteDialect, type SqliteDatabase } from 'kysely';
+import { LRUCache } from 'lru-cache';
 import { migrate } from './migrations';
 import type { Storage, StorageOptions } from './storage';
 import type { Tables } from './tables';
@@ -11,6 +12,24 @@ export const IN_MEMORY = ':memory:';
 export const sqliteFile = (dataDir: string): string =>
   dataDir === IN_MEMORY ? IN_MEMORY : join(dataDir, 'business-manager.sqlite');
 
+const CACHED_SQL_CHARACTERS = 200_000;
+
+/** Kysely prepares every statement anew, which takes longer than running most of them. */
+function keepingStatements(database: Sqlite.Database): SqliteDatabase {
+  const statements = new LRUCache<string, Sqlite.Statement>({
+    maxSize: CACHED_SQL_CHARACTERS,
+    sizeCalculation: (_, sql) => sql.length,
+    memoMethod: (sql) => database.prepare(sql),
+  });
+  return {
+    prepare: (sql) => statements.memo(sql),
+    close: () => database.close(),
+    get inTransaction() {
+      return database.inTransaction;
+    },
+  };
+}
+
 export async function openSqlite({ dataDir, durable = true }: StorageOptions): Promise<Storage> {
   const file = sqliteFile(dataDir);
   if (file !== IN_MEMORY && !existsSync(file)) {
@@ -19,7 +38,7 @@ export async function openSqlite({ dataDir, durable = true }: StorageOptions): P
     closeSync(openSync(file, 'a', 0o600));
   }
   const database = new Sqlite(file);
-  const db = new Kysely<Tables>({ dialect: new SqliteDialect({ database }) });
+  const db = new Kysely<Tables>({ dialect: new SqliteDialect({ database: keepingStatements(database) }) });
   try {
     database.pragma(`synchronous = ${durable ? 'FULL' : 'OFF'}`);
     await db.transaction().execute(migrate);

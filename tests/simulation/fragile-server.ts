@@ -4,6 +4,8 @@ import { join } from 'node:path';
 import Sqlite from 'better-sqlite3';
 import { buildServer, THROWAWAY } from '@/server/server';
 
+const STATEMENT = Object.getPrototypeOf(new Sqlite(':memory:').prepare('SELECT 1'));
+
 /** The real server on a file, reached without sockets, that can die before any one of its SQL statements. */
 export class FragileServer {
   time = 0;
@@ -28,18 +30,20 @@ export class FragileServer {
 
   /** Serves a request up to one of its statements, loses everything uncommitted, and starts again. */
   async crashDuring(request, statements) {
-    const { prepare } = Sqlite.prototype;
+    const { run, all } = STATEMENT;
     const { dataDir } = this;
     let left = statements;
-    Sqlite.prototype.prepare = function (sql) {
-      if (this.name.startsWith(dataDir) && left-- <= 0 && sql !== 'rollback')
-        throw new Error('the server died');
-      return prepare.call(this, sql);
-    };
+    const mortal = (execute) =>
+      function (...params) {
+        const isServer = this.database.name.startsWith(dataDir);
+        if (isServer && left-- <= 0 && this.source !== 'rollback') throw new Error('the server died');
+        return execute.apply(this, params);
+      };
+    Object.assign(STATEMENT, { run: mortal(run), all: mortal(all) });
     try {
       await this.deliver(request);
     } finally {
-      Sqlite.prototype.prepare = prepare;
+      Object.assign(STATEMENT, { run, all });
     }
     await this.app.close();
     await this.start();
