@@ -8,6 +8,9 @@ import type { Live, LivePages } from './live-result';
 /** A name of the query's own, then every value that `read` uses. */
 type Key = readonly [name: string, ...parameters: unknown[]];
 
+/** A long read may watch `signal`, which aborts when nobody waits for the answer any more. */
+type Read<T> = (shop: Shop, reading: { signal: AbortSignal }) => Promise<T>;
+
 interface LiveOptions {
   /** False holds the query back. */
   enabled?: boolean;
@@ -26,7 +29,7 @@ function live<T>(
 export function useStandingQuery<T>(
   key: Key,
   topics: readonly Topic[],
-  read: (shop: Shop) => Promise<T>,
+  read: Read<T>,
   { enabled = true }: LiveOptions = {},
 ): Live<T> {
   const shop = useShop();
@@ -34,7 +37,7 @@ export function useStandingQuery<T>(
     useQuery({
       queryKey: key,
       // The library takes undefined for "no answer yet", so the answer travels in a box.
-      queryFn: async () => ({ answer: await read(shop) }),
+      queryFn: async (reading) => ({ answer: await read(shop, reading) }),
       select: ({ answer }) => answer,
       meta: { topics },
       placeholderData: keepPreviousData,
@@ -47,7 +50,7 @@ export function useStandingQuery<T>(
 export function useLiveQuery<T>(
   key: Key,
   topics: readonly Topic[],
-  read: (shop: Shop) => Promise<T>,
+  read: Read<T>,
   { enabled = true }: LiveOptions = {},
 ): Live<T> {
   return useStandingQuery(key, topics, read, { enabled: useIsFocused() && enabled });

@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useBranch } from '@/contexts/branch';
 import { useFormat } from '@/contexts/format';
 import { useSession } from '@/contexts/session';
@@ -21,25 +21,24 @@ export function useReport(type: ReportType, range: DayRange) {
   const { scope, label } = useBranch('report');
   const [changed, setChanged] = useState(false);
   const [round, setRound] = useState(0);
-  const reading = useRef<AbortController>(null);
   const follows = range.from >= presetRange('week', today).from;
 
-  useEffect(() => {
-    const unsubscribe = shop.db.changes.subscribe((topics) => {
-      if (TOPICS.some((topic) => topics.has(topic))) setChanged(true);
-    });
-    return () => {
-      unsubscribe();
-      reading.current?.abort();
-    };
-  }, [shop]);
+  useEffect(
+    () =>
+      shop.db.changes.subscribe((topics) => {
+        if (TOPICS.some((topic) => topics.has(topic))) setChanged(true);
+      }),
+    [shop],
+  );
 
-  const query = useLiveQuery(['report', type, range, scope, round], follows ? TOPICS : [], () => {
-    reading.current?.abort();
-    reading.current = new AbortController();
-    setChanged(false);
-    return readReport(shop, type, { ...range, scope, names, signal: reading.current.signal });
-  });
+  const query = useLiveQuery(
+    ['report', type, range, scope, round],
+    follows ? TOPICS : [],
+    (_, { signal }) => {
+      setChanged(false);
+      return readReport(shop, type, { ...range, scope, names, signal });
+    },
+  );
   const heading: ReportHeading = {
     ...range,
     title: words.types[type].title,

@@ -9,15 +9,11 @@ import { cashUpFindings, expectedAt, listCashUps } from '@/services/business/cas
 import { ledgerLines, ledgerSubtotal, ledgerSummary } from '@/services/business/method-ledger';
 import { moneyOnDay } from '@/services/business/money-day';
 import { moneyBalances } from '@/services/business/money-figures';
-import { record } from '@/services/business/recording';
 import { branchesIn, timeZoneOf, today } from '@/services/business/shop';
 import { Dice } from '../support/dice';
-import { FakeServer } from '../support/fake-server';
-import { HeadlessDevice } from '../support/headless-device';
-import { randomTrade } from '../support/random-trade';
+import { tradedShop } from '../support/random-history';
 
 const SEEDS = Array.from({ length: 15 }, (_, index) => 500 + index);
-const ZONES = ['Africa/Dar_es_Salaam', 'America/New_York', 'Asia/Kathmandu'];
 
 /** Every money entry of a log, oldest first, worked out without the database. */
 function replay(log) {
@@ -40,22 +36,6 @@ function replay(log) {
     );
 }
 
-/** About three weeks of trade in two branches, across a change of the clocks, with late entries before them. */
-async function history(dice) {
-  let time = Date.parse('2027-03-01T08:00:00Z');
-  const server = new FakeServer(() => time);
-  server.profile.branches.push({ id: 'B', name: 'Town', archived: false });
-  const device = await (await HeadlessDevice.open({ server: server.transport, now: () => time })).found();
-  for (let step = 0; step < 200; step++) {
-    time += dice.chance(0.2) ? 0 : dice.between(1, 6 * 3_600_000);
-    await randomTrade(device.shop, dice);
-    if (dice.chance(0.1)) await device.sync();
-  }
-  await record(device.shop, 'settings', { set: { timeZone: dice.pick(ZONES) } });
-  await device.sync();
-  return { shop: device.shop, replayed: replay(server.log) };
-}
-
 async function allLines(shop, query, limit) {
   const lines = [];
   for (let page; !page || page.length === limit; lines.push(...page)) {
@@ -68,7 +48,8 @@ test.each(SEEDS)(
   'Money, the ledger and the report agree with a replay of the log (seed %i)',
   async (seed) => {
     const dice = new Dice(seed);
-    const { shop, replayed } = await history(dice);
+    const { shop, log } = await tradedShop(dice);
+    const replayed = replay(log);
     expect(replayed.length).toBeGreaterThan(50);
 
     for (const scope of ['A', 'B', 'all']) {

@@ -13,7 +13,6 @@ const GROUP_KEYS = {
   branch: 'branch_id',
   author: 'author',
   contact: "COALESCE(contact_id, '')",
-  label: "COALESCE(label, '')",
   none: "''",
 };
 

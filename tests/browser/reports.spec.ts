@@ -1,0 +1,77 @@
+import { readFileSync } from 'node:fs';
+import { addDays } from '@/domain/calendar';
+import { today } from '@/services/business/shop';
+import { expect, goOffline, test } from './support';
+
+const press = (page, name) => page.getByRole('button', { name, exact: true }).click();
+const pick = (page, name) => page.getByRole('radio', { name, exact: true }).click();
+const expectFigure = (page, label, value) =>
+  expect(page.getByTestId(`figure: ${label}`).getByText(value, { exact: true })).toBeVisible();
+const rowsOf = (page, name) => page.getByRole('table', { name, exact: true }).getByRole('row');
+const openReports = (page) =>
+  page.getByRole('main').getByRole('button', { name: 'Reports', exact: true }).click();
+
+test('acceptance check 7: profit is 400, with one cost unknown line', async ({ office, owner }) => {
+  const [soap, odd] = await office.addProducts([
+    { name: 'Soap', price: 1000, cost: 600 },
+    { name: '=1+1', price: 500 },
+  ]);
+  await openReports(owner);
+  await pick(owner, 'Profit');
+  await expect(owner.getByText('Nothing to report')).toBeVisible();
+
+  await office.sell(
+    [
+      [soap, 1],
+      [odd, 1],
+    ],
+    { cash: 1500 },
+  );
+  await expectFigure(owner, 'Profit', '400');
+  await expectFigure(owner, 'Cost unknown lines', '1');
+  await expect(owner.getByTestId('line: Sales with cost unknown')).toContainText('−500');
+
+  await test.step('offline, the export holds plain numbers, and a formula stays text', async () => {
+    await goOffline(owner);
+    await pick(owner, 'Products and stock');
+    await expectFigure(owner, 'Revenue', '1,500');
+    const [download] = await Promise.all([owner.waitForEvent('download'), press(owner, 'Share as CSV')]);
+    expect(download.suggestedFilename()).toMatch(/^Products and stock Main .*\.csv$/);
+    const csv = readFileSync(await download.path(), 'utf8');
+    expect(csv).toContain('Soap,1000,1,-1,,400,0,0');
+    expect(csv).toContain(`"'=1+1",500,1,-1,,,1,`);
+  });
+});
+
+test('acceptance check 11: "All branches" sums the sales of both', async ({ office, owner }) => {
+  const town = await office.addBranch('Town');
+  const soap = await office.addProduct({ name: 'Soap', price: 2000 });
+  await office.sell([[soap, 3]], { cash: 6000 });
+  await office.sell([[soap, 2]], { mobile: 4000 }, { branchId: town.id });
+  await openReports(owner);
+  await expectFigure(owner, 'Net sales', '6,000');
+  await press(owner, 'Branch: Main');
+  await owner.getByRole('dialog').getByText('All branches').click();
+  await expectFigure(owner, 'Net sales', '10,000');
+  await pick(owner, 'By branch');
+  await expect(rowsOf(owner, 'By branch')).toHaveText([
+    /^Branch/,
+    /^Main6,000/,
+    /^Town4,000/,
+    /^Total10,000/,
+  ]);
+
+  await test.step('a long report waits to be asked, and an absurd one is refused', async () => {
+    await pick(owner, 'Custom');
+    await owner.getByLabel('From', { exact: true }).fill('2001-01-01');
+    await expect(owner.getByText('A report covers at most 10 years.')).toBeVisible();
+    await owner.getByLabel('From', { exact: true }).fill(addDays(today(office.shop), -365));
+    await expectFigure(owner, 'Net sales', '10,000');
+    await office.sell([[soap, 1]], { cash: 2000 });
+    await expect(owner.getByText('Records have changed since this was worked out.')).toBeVisible();
+    await expectFigure(owner, 'Net sales', '10,000');
+    await press(owner, 'Update');
+    await expectFigure(owner, 'Net sales', '12,000');
+    await expect(owner.getByText('Records have changed')).toBeHidden();
+  });
+});
