@@ -1,4 +1,5 @@
 import { can, type Access } from '@/domain/access';
+import { LIMITS } from '@/domain/limits';
 import { exportRows } from '@/domain/product-import/export';
 import type { ImportField } from '@/domain/product-import/headings';
 import type { Mapping } from '@/domain/product-import/mapping';
@@ -10,13 +11,14 @@ import { refuse } from '@/domain/refusal';
 import { searchKey } from '@/domain/search';
 import { toCsv } from '@/utils/csv';
 import type { Transaction } from '../database/database';
+import { Pace } from '../database/pace';
 import { cataloguePage, movedProducts } from '../database/repositories/catalogue';
 import { recordAll, type NewOperation } from './recording';
 import { currencyOf, type Shop } from './shop';
 
 // The database serves one caller at a time, so each turn is kept short enough for a sale to wait it out.
 const PRODUCTS_READ_AT_ONCE = 2000;
-const ROWS_SAVED_AT_ONCE = 250;
+const FIRST_ROWS_SAVED = 250;
 
 export interface ImportRequest {
   sheet: Sheet;
@@ -96,10 +98,12 @@ export async function runImport(
   const plan = await previewImport(shop, request);
   const changes = changingRows(plan);
   const total = changes.length;
+  // A batch's stock is one count.
+  const pace = new Pace(FIRST_ROWS_SAVED, LIMITS.lines);
   let saved = 0;
   while (saved < total && !signal?.aborted) {
-    const rows = changes.slice(saved, saved + ROWS_SAVED_AT_ONCE);
-    await shop.db.transaction((tx) => saveRows(shop, tx, rows, request.branchId));
+    const rows = changes.slice(saved, saved + pace.size);
+    await pace.write(shop.db, rows.length, (tx) => saveRows(shop, tx, rows, request.branchId));
     saved += rows.length;
     onProgress?.({ saved, total });
     await breathe();

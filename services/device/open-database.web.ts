@@ -6,6 +6,10 @@ import { InsecureAddressError, NoStorageError } from './storage-errors';
 /** After a reload the page's earlier self holds the lock for a moment, which is not worth a message. */
 const OTHER_TAB_AFTER_MS = 700;
 
+// The browser has no shared memory for SQLite, and without it WAL needs exclusive locking. It charges
+// by the file access rather than by the byte, so pages are large; the log is still emptied at 4 MB.
+const PRAGMAS = 'PRAGMA locking_mode = EXCLUSIVE; PRAGMA page_size = 16384; PRAGMA wal_autocheckpoint = 250;';
+
 /** SQLite's worker keeps its files open for as long as the page lives, so the lock is never given back. */
 const takeLock = () =>
   new Promise<void>((resolve, reject) => {
@@ -55,6 +59,5 @@ export const openDeviceDatabase: typeof Phone.openDeviceDatabase = async (onOthe
   await (ownership ??= takeOwnership(onOtherTab));
   // Keeps unsent sales from being evicted when the disk runs low. Firefox asks the user, so do not wait.
   void navigator.storage.persist();
-  // The browser has no shared memory for SQLite, and without it WAL needs exclusive locking.
-  return sharedDriver({ pragmas: 'PRAGMA locking_mode = EXCLUSIVE;', prepare });
+  return sharedDriver({ pragmas: PRAGMAS, prepare });
 };

@@ -3,14 +3,12 @@ import { LIMITS, RESEND_DAYS } from '@/domain/limits';
 import { isUnderstood } from '@/domain/operations/registry';
 import type { ChangesReply } from '@/domain/protocol';
 import type { Transaction } from '../database/database';
+import { Pace } from '../database/pace';
 import { copiesLeftBehind, forgetSentBefore, markLoggedAsSent } from '../database/repositories/queue';
 import type { Clock } from './clock';
 import type { Replica } from './replica';
 import { ServerError, UnreachableError, type ServerCall } from './server-calls';
 
-// A sale waits while a page is written, so pages are sized to take about this long on the device at hand.
-const PAGE_WRITE_MS = 200;
-const SMALLEST_PAGE = 50;
 const FIRST_PAGE = 500;
 
 export interface PullOutcome {
@@ -26,7 +24,7 @@ export interface PullWatcher {
 
 /** Downloads the log, a transaction for each page, so that it resumes wherever it was cut off. */
 export class Puller {
-  private pageSize = FIRST_PAGE;
+  private readonly pace = new Pace(FIRST_PAGE, LIMITS.pageOperations);
 
   constructor(
     private readonly replica: Replica,
@@ -59,10 +57,10 @@ export class Puller {
 
   private async fetchPage(call: ServerCall, cursor: string | null): Promise<ChangesReply> {
     const since = cursor === null ? '' : `since=${encodeURIComponent(cursor)}&`;
-    const page = await call<ChangesReply | null>('GET', `/changes?${since}limit=${this.pageSize}`).catch(
+    const page = await call<ChangesReply | null>('GET', `/changes?${since}limit=${this.pace.size}`).catch(
       (error: unknown) => {
         // On a slow line a large page may never arrive in time.
-        if (error instanceof UnreachableError) this.resize(this.pageSize / 2);
+        if (error instanceof UnreachableError) this.pace.resize(this.pace.size / 2);
         throw error;
       },
     );
@@ -76,8 +74,7 @@ export class Puller {
   /** With `stopAt`, keeps only the operations before that one and leaves the cursor where it is. */
   private async store(page: ChangesReply, stopAt?: number): Promise<void> {
     const { replica } = this;
-    const started = Date.now();
-    await replica.db.transaction(async (tx) => {
+    await this.pace.write(replica.db, page.more ? page.operations.length : 0, async (tx) => {
       const profile = page.profile ?? replica.profile;
       const restarted =
         (page.profile || page.reset) && (await replica.adopt(tx, profile, { anew: page.reset }));
@@ -92,8 +89,6 @@ export class Puller {
       await replica.review(tx, profile, wasDownloading ? undefined : [...products, ...leftBehind]);
       await this.finish(tx, page);
     });
-    const full = page.more && page.operations.length > 0;
-    if (full) this.resize((page.operations.length * PAGE_WRITE_MS) / Math.max(1, Date.now() - started));
   }
 
   private async finish(tx: Transaction, page: ChangesReply): Promise<void> {
@@ -106,9 +101,5 @@ export class Puller {
       lastSyncedAt: now,
       ...this.clock.state,
     });
-  }
-
-  private resize(size: number): void {
-    this.pageSize = Math.max(SMALLEST_PAGE, Math.min(LIMITS.pageOperations, Math.round(size)));
   }
 }

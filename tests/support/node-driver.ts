@@ -19,6 +19,7 @@ export function nodeDriver(file = ':memory:'): SqlDriver {
   };
 
   return {
+    inThread: true,
     exec: async (script) => void db.exec(script),
     run: async (sql, params) => void execute('run', sql, params),
     all: async (sql, params) => execute('all', sql, params),

@@ -4,9 +4,12 @@ import type { SqlValue } from '../driver';
 /** `x IN ${LIST}`, with the list bound as JSON text: one statement for any length. */
 export const LIST = '(SELECT value FROM json_each(?))';
 
+// Without a WHERE, SQLite would take an upsert's ON for that of a join.
+const selectRows = (width: number) =>
+  `SELECT ${Array.from({ length: width }, (_, column) => `value ->> ${column}`).join(', ')} FROM json_each(?) WHERE TRUE`;
+
 /** The same for rows of several columns, bound as a JSON array of arrays. */
-export const rowList = (width: number): string =>
-  `(SELECT ${Array.from({ length: width }, (_, column) => `value ->> ${column}`).join(', ')} FROM json_each(?))`;
+export const rowList = (width: number): string => `(${selectRows(width)})`;
 
 export interface TableShape<Item> {
   table: string;
@@ -29,15 +32,20 @@ const rowsAtOnce = (left: number) => (left >= 128 ? 128 : left >= 8 ? 8 : left);
 export function tableWriter<Item>(shape: TableShape<Item>): TableWriter<Item> {
   const { table, columns, keyWidth, row, onConflict = '' } = shape;
   const placeholders = `(${columns.map(() => '?').join()})`;
-  const inserts: string[] = [];
   // OR FAIL spares SQLite a journal for each statement; any error undoes the whole transaction anyway.
+  const insertFrom = (rows: string) =>
+    `INSERT OR FAIL INTO ${table} (${columns.join()}) ${rows} ${onConflict}`;
+  const insertJson = insertFrom(selectRows(columns.length));
+  const inserts: string[] = [];
   const insertOf = (count: number) =>
-    (inserts[count] ??=
-      `INSERT OR FAIL INTO ${table} (${columns.join()}) VALUES ${Array(count).fill(placeholders).join()} ${onConflict}`);
+    (inserts[count] ??= insertFrom(`VALUES ${Array(count).fill(placeholders).join()}`));
   const removal = `DELETE FROM ${table} WHERE (${columns.slice(0, keyWidth).join()}) IN ${rowList(keyWidth)}`;
 
   return {
     async insert(tx, items) {
+      if (items.length === 0) return;
+      // SQLite reads parameters twice as fast as JSON, but one message crosses to another thread faster still.
+      if (!tx.inThread) return tx.run(insertJson, [JSON.stringify(items.map(row))]);
       for (let done = 0; done < items.length;) {
         const count = rowsAtOnce(items.length - done);
         const params: SqlValue[] = [];

@@ -1,0 +1,51 @@
+import fc from 'fast-check';
+import { Database } from '@/services/database/database';
+import { Pace } from '@/services/database/pace';
+import { addTo, tableWriter } from '@/services/database/repositories/bulk';
+import { nodeDriver } from '../support/node-driver';
+
+const table = tableWriter({
+  table: 'goods',
+  columns: ['id', 'name', 'qty'],
+  keyWidth: 1,
+  row: (row) => row,
+  onConflict: addTo(['qty']),
+});
+
+async function stored(rows, inThread) {
+  const db = new Database({ ...nodeDriver(), inThread });
+  const result = await db.transaction(async (tx) => {
+    await tx.exec('CREATE TABLE goods (id INTEGER PRIMARY KEY, name TEXT, qty INTEGER)');
+    await table.insert(tx, rows);
+    return tx.all('SELECT *, typeof(name), typeof(qty) FROM goods');
+  });
+  await db.close();
+  return result;
+}
+
+test('rows sent as JSON are stored exactly like rows sent as parameters', async () => {
+  const name = fc.oneof(fc.fullUnicodeString(), fc.json(), fc.constantFrom(null, '007', '1e3', 'null'));
+  const row = fc.tuple(fc.nat(150), name, fc.integer({ min: -(2 ** 48), max: 2 ** 48 }));
+  await fc.assert(
+    fc.asyncProperty(fc.array(row, { maxLength: 300, size: 'max' }), async (rows) =>
+      expect(await stored(rows, false)).toEqual(await stored(rows, true)),
+    ),
+    { seed: 1, numRuns: 30 },
+  );
+});
+
+test('batches are sized to take 200 ms, within bounds, and a few items teach nothing', async () => {
+  jest.useFakeTimers();
+  const db = new Database(nodeDriver());
+  const pace = new Pace(250, 1000);
+  const sizeAfter = async (items, ms) => {
+    await pace.write(db, items, async () => jest.advanceTimersByTime(ms));
+    return pace.size;
+  };
+  expect(await sizeAfter(250, 500)).toBe(100);
+  expect(await sizeAfter(3, 100)).toBe(100);
+  expect(await sizeAfter(100, 5)).toBe(1000);
+  expect(await sizeAfter(1000, 60_000)).toBe(50);
+  jest.useRealTimers();
+  await db.close();
+});
