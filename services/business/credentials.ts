@@ -20,3 +20,17 @@ export const loadCredentials = async (store: KeyValueStore): Promise<Credentials
 
 export const saveCredentials = (store: KeyValueStore, credentials: Credentials | null): Promise<void> =>
   credentials ? store.setItem(KEY, JSON.stringify(credentials)) : store.removeItem(KEY);
+
+const INSTALLATION_KEY = 'installation';
+
+/**
+ * Tells two phones apart that hold copies of one database. An iPhone's backup carries the database to a new
+ * phone, but not the key-value store.
+ */
+export async function installationMark(store: KeyValueStore, newId: () => string): Promise<string> {
+  const known = await store.getItem(INSTALLATION_KEY);
+  if (known !== null) return known;
+  const mark = newId().slice(-12);
+  await store.setItem(INSTALLATION_KEY, mark);
+  return mark;
+}

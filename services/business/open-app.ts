@@ -4,7 +4,7 @@ import { migrate } from '../database/migrate';
 import type { Ports } from '../ports';
 import { Clock } from '../sync/clock';
 import { Replica } from '../sync/replica';
-import { loadCredentials } from './credentials';
+import { installationMark, loadCredentials } from './credentials';
 import { Session } from './session';
 import type { Shop } from './shop';
 
@@ -15,7 +15,9 @@ export async function openApp(ports: Ports): Promise<Shop> {
   await migrate(db);
   // Ids that grow with time keep the indexes on them compact.
   const nextUlid = monotonicFactory(ports.random);
-  const replica = await Replica.open(db, () => nextUlid(ports.now()));
+  const newKey = () => nextUlid(ports.now());
+  const replica = await Replica.open(db, newKey);
+  const deviceKey = `${replica.state.databaseKey}-${await installationMark(ports.store, newKey)}`;
   const { clockOffset, clockFloor, profile } = replica.state;
   const clock = new Clock(ports.now, { clockOffset, clockFloor });
   // A token without its database is worthless: a new database must get a new device code.
@@ -28,6 +30,7 @@ export async function openApp(ports: Ports): Promise<Shop> {
     session,
     clock,
     transport: ports.transport,
+    deviceKey,
     newId: () => nextUlid(clock.now()),
     author: () => ({ uid: replica.profile.me.uid, access: replica.profile.access }),
     async close() {

@@ -13,6 +13,8 @@ export interface Shop {
   session: Session;
   clock: Clock;
   transport: Transport;
+  /** Names this device to the server, which answers with the code in its receipt numbers. */
+  deviceKey: string;
   newId(): string;
   /** Who makes new records, and with what rights. */
   author(): { uid: string; access: Access };

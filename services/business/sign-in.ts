@@ -15,7 +15,7 @@ export const acceptInvite = (shop: Shop, account: SessionReply, code: string): P
   callsWith(shop.transport, account.token)('POST', '/invites/accept', { code });
 
 async function enter(shop: Shop, { token }: SessionReply, path: string, request: object): Promise<void> {
-  const { deviceKey } = shop.replica.state;
+  const { deviceKey } = shop;
   const entry = await callsWith(shop.transport, token)<EntryReply>('POST', path, { ...request, deviceKey });
   await shop.session.enter(token, entry);
 }

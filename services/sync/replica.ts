@@ -41,11 +41,11 @@ export class Replica {
     readonly workplace: Observable<Workplace | null>,
   ) {}
 
-  static async open(db: Database, newDeviceKey: () => string): Promise<Replica> {
+  static async open(db: Database, newKey: () => string): Promise<Replica> {
     return db.transaction(async (tx) => {
       const saved = await loadDeviceState(tx);
       const state: DeviceState = {
-        deviceKey: saved.deviceKey ?? newDeviceKey(),
+        databaseKey: saved.databaseKey ?? newKey(),
         receiptCounters: {},
         profile: null,
         cursor: null,
@@ -55,7 +55,7 @@ export class Replica {
         lastSyncedAt: null,
         ...saved,
       };
-      if (!saved.deviceKey) await saveDeviceState(tx, { deviceKey: state.deviceKey });
+      if (!saved.databaseKey) await saveDeviceState(tx, { databaseKey: state.databaseKey });
       const { profile } = state;
       return new Replica(
         db,

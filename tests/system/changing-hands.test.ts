@@ -1,3 +1,5 @@
+import { copyFileSync } from 'node:fs';
+import { join } from 'node:path';
 import { changePassword, editMember, listStaff } from '@/services/business/administration';
 import { decideHeld, heldItems, queueCounts, refusedItems } from '@/services/business/attention';
 import { getProduct } from '@/services/business/products';
@@ -111,4 +113,17 @@ test('a sale refused after a role change is held, and leaves Needs attention whe
   expect(await queueCounts(till.shop)).toEqual({ pending: 0, failed: 0 });
   expect(await unitsInStock(till.shop, soap)).toBe(-1);
   expect(await authorOf(sale)).toBe(cashier);
+});
+
+test('a database copied to a second phone asks for a sign-in, and does not repeat receipt numbers', async () => {
+  const [original, copy] = ['original', 'copy'].map((name) => join(site.dataDir, name));
+  const phone = await (await site.newDevice({ file: original })).signIn('asha@example.com');
+  await phone.restart();
+  copyFileSync(original, copy);
+  const restored = await site.newDevice({ file: copy });
+  expect(restored.shop.session.state.get().signedIn).toBe(false);
+
+  await restored.signIn('asha@example.com');
+  const sales = [await sellSoap(phone.shop, soap), await sellSoap(restored.shop, soap)];
+  expect(sales.map(({ payload }) => payload.receiptNo)).toEqual(['A-3-000001', 'A-4-000001']);
 });

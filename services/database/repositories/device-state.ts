@@ -4,8 +4,8 @@ import type { Sql, Transaction } from '../database';
 import { overwrite, tableWriter } from './bulk';
 
 export interface DeviceState {
-  /** Names this database to the server, which answers with the device's code. */
-  deviceKey: string;
+  /** Made with the database, so that a new one gets a new device code for its new counter. */
+  databaseKey: string;
   /** The last receipt counter used, by business. It outlives sign-out, as the device's code does. */
   receiptCounters: Record<string, number>;
   profile: Profile | null;
