@@ -33,7 +33,7 @@ test('acceptance check 7: profit is 400, with one cost unknown line', async ({ o
 
   await test.step('offline, the export holds plain numbers, and a formula stays text', async () => {
     await goOffline(owner);
-    await pick(owner, 'Products and stock');
+    await pick(owner, 'Products');
     await expectFigure(owner, 'Revenue', '1,500');
     const [download] = await Promise.all([owner.waitForEvent('download'), press(owner, 'Share as CSV')]);
     expect(download.suggestedFilename()).toMatch(/^Products and stock Main .*\.csv$/);

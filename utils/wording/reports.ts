@@ -5,7 +5,7 @@ export const reportWords = {
   families: {
     sales: 'Sales',
     profit: 'Profit',
-    products: 'Products and stock',
+    products: 'Products',
     purchases: 'Purchases',
     expenses: 'Expenses',
     debts: 'Debts',
@@ -25,7 +25,7 @@ export const reportWords = {
   },
   wholeBusiness: 'Whole business',
   none: 'Nothing to report',
-  noneHelp: 'There are no records of this kind for these dates. Try a longer period or another branch.',
+  noneHelp: 'There are no records of this kind for these dates. Try a longer period.',
   behind: 'Records have changed since this was worked out.',
   refresh: 'Update',
   csv: 'CSV',

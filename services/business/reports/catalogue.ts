@@ -24,10 +24,10 @@ export const REPORTS = {
   'sales-by-cashier': { family: 'sales', read: (shop, query) => salesReport(shop, query, 'cashier') },
   profit: { family: 'profit', read: profitReport },
   products: { family: 'products', read: productsReport },
-  purchases: { family: 'purchases', read: purchasesReport },
-  expenses: { family: 'expenses', read: expensesReport },
   'customer-debts': { family: 'debts', read: (shop, query) => debtsReport(shop, query, 'customer') },
   'supplier-debts': { family: 'debts', read: (shop, query) => debtsReport(shop, query, 'supplier') },
+  purchases: { family: 'purchases', read: purchasesReport },
+  expenses: { family: 'expenses', read: expensesReport },
   'cash-flow': { family: 'cash-flow', read: cashFlowReport },
 } satisfies Record<string, ReportKind>;
 
