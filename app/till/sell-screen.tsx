@@ -115,7 +115,8 @@ function Counter({ till }: { till: Till }) {
       scroll={false}
       actions={<HeldCartsButton count={held.length} onPress={() => setDialog({ kind: 'held' })} />}
       toolbar={phone && finder}
-      footer={phone && bar}
+      // The keyboard leaves little room for what a search finds.
+      footer={phone && entry.searched === '' && bar}
     >
       {phone ? (
         cartShown ? (

@@ -41,7 +41,7 @@ export function ContactChoice({ type, contactId, onPress, onRemove }: ContactCho
             {contact?.name ?? words[type].choose}
           </Text>
           {balance && (
-            <Text variant="caption" tone={balanceTone(contact.balance)}>
+            <Text variant="caption" numberOfLines={1} tone={balanceTone(contact.balance)}>
               {balance}
             </Text>
           )}

@@ -1,5 +1,5 @@
 import { memo, useCallback, useEffect, useMemo, useRef } from 'react';
-import { FlatList, StyleSheet } from 'react-native';
+import { FlatList, StyleSheet, useWindowDimensions } from 'react-native';
 import { Button, Card, Chip, EmptyState, Heading, KeyValue, Row, Stack } from '@/components/base';
 import { ContactChoice } from '@/components/contacts/contact-choice';
 import { useFormat } from '@/contexts/format';
@@ -14,6 +14,9 @@ import { tillWords as words } from '@/utils/wording/till';
 import { CartRow } from './cart-row';
 import { clearCart, holdCart } from './held-carts';
 import type { TillDialog } from './till-dialogs';
+
+/** On a lower screen the customer and the discounts scroll with the lines, which would otherwise have no room. */
+const ROOMY_HEIGHT = 700;
 
 interface CartPanelProps {
   till: Till;
@@ -30,6 +33,7 @@ export const CartPanel = memo(function CartPanel({ till, levels, onOpen }: CartP
   const editLine = useCallback((line: CartLine) => onOpen({ kind: 'line', line }), [onOpen]);
   const filled = latestFirst.length > 0;
   const phone = useScreenWidth() === 'phone';
+  const cramped = useWindowDimensions().height < ROOMY_HEIGHT;
   const customer = (
     <ContactChoice
       type="customer"
@@ -43,41 +47,56 @@ export const CartPanel = memo(function CartPanel({ till, levels, onOpen }: CartP
   const latestKey = latestFirst[0]?.key;
   useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [latestKey]);
 
+  const head = (
+    <Stack gap="xs" style={styles.head}>
+      <Row gap="xs" style={styles.title}>
+        <Stack grow>
+          {phone ? (
+            customer
+          ) : (
+            <Heading style={styles.heading}>{filled ? words.items(latestFirst.length) : words.cart}</Heading>
+          )}
+        </Stack>
+        {filled && (
+          <>
+            <Button
+              compact
+              variant="quiet"
+
+              label={words.hold}
+              spokenLabel={words.holdSpoken}
+              onPress={() => holdCart(till)}
+            />
+            <Button
+              compact
+              variant="quietDanger"
+              label={words.clear}
+              spokenLabel={words.clearSpoken}
+              onPress={() => clearCart(till, format)}
+            />
+          </>
+        )}
+      </Row>
+      {!phone && customer}
+    </Stack>
+  );
+  const foot = filled && (
+    <Stack gap="xs" style={styles.foot}>
+      {bill.total < bill.subtotal && <KeyValue label={words.subtotal} value={format.amount(bill.subtotal)} />}
+      <Row wrap>
+        <Chip
+          icon="pricetag-outline"
+          label={bill.discount > 0 ? `${words.discount} ${format.amount(-bill.discount)}` : words.discount}
+          onPress={() => onOpen({ kind: 'discount' })}
+        />
+        <RoundingChip till={till} />
+      </Row>
+    </Stack>
+  );
+
   return (
     <Card flush style={styles.panel}>
-      <Stack gap="xs" style={styles.head}>
-        <Row gap="xs" style={styles.title}>
-          <Stack grow>
-            {phone ? (
-              customer
-            ) : (
-              <Heading style={styles.heading}>
-                {filled ? words.items(latestFirst.length) : words.cart}
-              </Heading>
-            )}
-          </Stack>
-          {filled && (
-            <>
-              <Button
-                compact
-                variant="quiet"
-
-                label={words.hold}
-                spokenLabel={words.holdSpoken}
-                onPress={() => holdCart(till)}
-              />
-              <Button
-                compact
-                variant="quietDanger"
-                label={words.clear}
-                spokenLabel={words.clearSpoken}
-                onPress={() => clearCart(till, format)}
-              />
-            </>
-          )}
-        </Row>
-        {!phone && customer}
-      </Stack>
+      {!cramped && head}
       <FlatList
         ref={list}
         data={latestFirst}
@@ -101,27 +120,13 @@ export const CartPanel = memo(function CartPanel({ till, levels, onOpen }: CartP
         ListEmptyComponent={
           <EmptyState icon="cart-outline" title={words.emptyCart} message={words.emptyCartHelp} />
         }
+        ListHeaderComponent={cramped ? head : null}
+        ListFooterComponent={(cramped && foot) || null}
         initialNumToRender={10}
         windowSize={3}
         keyboardShouldPersistTaps="handled"
       />
-      {filled && (
-        <Stack gap="xs" style={styles.foot}>
-          {bill.total < bill.subtotal && (
-            <KeyValue label={words.subtotal} value={format.amount(bill.subtotal)} />
-          )}
-          <Row wrap>
-            <Chip
-              icon="pricetag-outline"
-              label={
-                bill.discount > 0 ? `${words.discount} ${format.amount(-bill.discount)}` : words.discount
-              }
-              onPress={() => onOpen({ kind: 'discount' })}
-            />
-            <RoundingChip till={till} />
-          </Row>
-        </Stack>
-      )}
+      {!cramped && foot}
     </Card>
   );
 });

@@ -7,7 +7,7 @@ import { space } from '@/theme';
 import { common } from '@/utils/wording/common';
 import { paymentWords as words } from '@/utils/wording/till';
 
-/** Confirm appears where Checkout was, so the second half of a double tap would take cash that nobody chose. */
+/** This bar appears where Checkout was, so the second half of a double tap would take cash or round the total. */
 const DOUBLE_TAP_MS = 300;
 
 interface ConfirmBarProps {
@@ -39,7 +39,12 @@ export function ConfirmBar({ payment, onChooseCustomer, children }: ConfirmBarPr
             {format.money(total)}
           </Text>
         </View>
-        <View testID="payment-outcome" accessible aria-live="polite" style={styles.figure}>
+        <View
+          testID="payment-outcome"
+          accessible
+          aria-live="polite"
+          style={[styles.figure, !settledIn && styles.deaf]}
+        >
           {outcome.amount === 0 ? (
             children
           ) : (
@@ -80,5 +85,6 @@ const styles = StyleSheet.create({
   bar: { padding: space.sm },
   figures: { paddingHorizontal: space.xs },
   figure: { flexShrink: 1 },
+  deaf: { pointerEvents: 'none' },
   level: { lineHeight: 36 },
 });

@@ -5,7 +5,7 @@ export const tillWords = {
   search: 'Search or scan a product',
   products: 'Products',
   noProducts: 'No products yet',
-  noProductsHelp: 'Add what you sell, and it will be here to tap.',
+  noProductsHelp: 'What you add shows here, ready to tap.',
   noProductsAsk: 'Ask the owner or a manager to add what the shop sells.',
   noMatch: 'No product matches',
   noMatchHelp: 'Try fewer letters, or a part of the code.',
