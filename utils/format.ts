@@ -49,8 +49,8 @@ const calendarDay = (day: Day, pattern: string): string =>
 export const formatDay = (day: Day): string => calendarDay(day, 'd LLL yyyy');
 /** `6 Jan` */
 export const formatShortDay = (day: Day): string => calendarDay(day, 'd LLL');
-/** `Jan 27` */
-export const formatShortMonth = (day: Day): string => calendarDay(day, 'LLL yy');
+/** `Jan ’27` */
+export const formatShortMonth = (day: Day): string => calendarDay(day, 'LLL ’yy');
 /** `Wed` */
 export const formatWeekday = (day: Day): string => calendarDay(day, 'ccc');
 

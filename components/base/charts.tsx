@@ -133,14 +133,20 @@ export function BarGraph(props: ChartProps) {
   const { accent } = tones[props.tone ?? 'blue'];
   const draw = (width: number, slot: number, height: number) => {
     const barWidth = Math.min(slot * 0.62, 48);
+    // In a browser the library applies `initialSpacing` twice, so an unseen first bar makes that gap.
+    const gap = { value: 0, barWidth: 1, spacing: (slot - barWidth) / 2 - 1, frontColor: 'transparent' };
+    const bars = props.points.map(({ value }) => ({
+      value,
+      frontColor: value < 0 ? tones.red.accent : accent,
+    }));
     return (
       <BarChart
         {...axesFor(props.points, height)}
-        data={props.points.map(({ value }) => ({ value, frontColor: value < 0 ? tones.red.accent : accent }))}
+        data={[gap, ...bars]}
         width={width}
         barWidth={barWidth}
         spacing={slot - barWidth}
-        initialSpacing={(slot - barWidth) / 2}
+        initialSpacing={0}
         barBorderTopLeftRadius={3}
         barBorderTopRightRadius={3}
         disablePress
@@ -154,5 +160,5 @@ const styles = StyleSheet.create({
   frame: { overflow: 'hidden' },
   plot: { ...StyleSheet.absoluteFill, pointerEvents: 'none' },
   tick: { ...typography.caption, fontWeight: '400', color: colors.muted },
-  slotLabel: { position: 'absolute', bottom: 0 },
+  slotLabel: { position: 'absolute', bottom: 0, paddingHorizontal: 2 },
 });

@@ -36,6 +36,8 @@ function widthOf<T>(column: Column<T>, rows: readonly T[]): number {
 /** A plain table for a flush card. It scrolls sideways when its figures do not fit. */
 export function Table<T>({ label, columns, rows, onOpen }: TableProps<T>) {
   const [limit, setLimit] = useState(ROWS_AT_ONCE);
+  const [room, setRoom] = useState(Infinity);
+  const [needed, setNeeded] = useState(0);
   const shown = rows.slice(0, limit);
   const laidOut = columns.map((column) => ({
     ...column,
@@ -55,7 +57,18 @@ export function Table<T>({ label, columns, rows, onOpen }: TableProps<T>) {
   );
   return (
     <View>
-      <ScrollView horizontal tabIndex={0} contentContainerStyle={styles.fill}>
+      {needed > room + 1 && (
+        <Text variant="detail" style={styles.hint}>
+          {common.moreColumns}
+        </Text>
+      )}
+      <ScrollView
+        horizontal
+        tabIndex={0}
+        contentContainerStyle={styles.fill}
+        onLayout={(event) => setRoom(event.nativeEvent.layout.width)}
+        onContentSizeChange={setNeeded}
+      >
         <View role="table" aria-label={label} style={styles.fill}>
           {band('columnheader', (column) => column.title)}
           {shown.map((row, rowIndex) => (
@@ -90,6 +103,7 @@ export function Table<T>({ label, columns, rows, onOpen }: TableProps<T>) {
 const styles = StyleSheet.create({
   fill: { flexGrow: 1 },
   row: { flexDirection: 'row', paddingHorizontal: space.sm, borderTopWidth: 1, borderColor: colors.line },
+  hint: { paddingHorizontal: space.lg, paddingBottom: space.sm },
   band: { backgroundColor: colors.well },
   cell: { minHeight: sizes.target, justifyContent: 'center', paddingHorizontal: space.sm },
   link: { minHeight: sizes.target, justifyContent: 'center' },

@@ -75,3 +75,17 @@ test('acceptance check 11: "All branches" sums the sales of both', async ({ offi
     await expect(owner.getByText('Records have changed')).toBeHidden();
   });
 });
+
+test('without view_cost, profit and margin are hidden, also on a typed address', async ({
+  office,
+  member,
+}) => {
+  const soap = await office.addProduct({ name: 'Soap', price: 1000, cost: 600, stock: 5 });
+  await office.sell([[soap, 1]], { cash: 1000 });
+  const clerk = await member({ permissions: ['view_reports'] });
+  await clerk.goto('/reports?type=profit');
+  await expectFigure(clerk, 'Net sales', '1,000');
+  await pick(clerk, 'Products');
+  await expectFigure(clerk, 'Revenue', '1,000');
+  await expect(clerk.getByRole('main').getByText(/profit|margin|stock value/i)).toHaveCount(0);
+});

@@ -132,7 +132,7 @@ test.each(SEEDS)(
           Profit: profit,
           'Cost unknown lines': costUnknown,
           'Debts written off': recorded('write_off', ({ amount }) => amount),
-          'Over or short at cash-ups': change(books, ({ overShort }) => added(overShort)),
+          'Money over or short': change(books, ({ overShort }) => added(overShort)),
         });
         expect(figures.expenses.Spent).toBe(spent);
         expect(figures.purchases['Net purchases']).toBe(
@@ -162,7 +162,7 @@ test.each(SEEDS)(
         }
 
         const flow = figures['cash-flow'];
-        expect(flow['Net cash flow'] + flow['Money moves'] + flow['Over or short at cash-ups']).toBe(
+        expect(flow['Net cash flow'] + flow['Money moves'] + flow['Money over or short']).toBe(
           change(books, ({ money }) => added(money)),
         );
       }

@@ -41,7 +41,7 @@ export const reportWords = {
   tableBy: { day: 'By day', month: 'By month' },
   overTime: (what: string, unit: 'day' | 'month') => `${what} by ${unit}`,
   costUnknown: 'Cost unknown lines',
-  overShort: 'Over or short at cash-ups',
+  overShort: 'Money over or short',
 };
 
 export const salesReportWords = {
@@ -95,7 +95,7 @@ export const productReportWords = {
   table: 'By product',
   note: 'Sold and revenue are after discounts and returns. Stock is as it stands now, whatever the dates.',
   costNote:
-    'It is valued at today’s buying price, and stock below zero has no value. Margin leaves out lines with cost unknown.',
+    'It is valued at today’s buying price, and a branch’s stock below zero has no value. Margin leaves out lines with cost unknown.',
 };
 
 export const purchaseReportWords = {
