@@ -67,6 +67,8 @@ function Plot({
   const slot = width / points.length;
   const longest = Math.max(...points.map((point) => point.label.length));
   const every = Math.ceil(Math.min(LABEL_WIDTH, longest * 7 + space.sm) / slot);
+  // The slots that a label needs on either side, or the frame would cut it.
+  const margin = Math.floor((every - 1) / 2);
   const labelWidth = Math.max(slot * every, LABEL_WIDTH);
   const spoken = points.slice(0, SPOKEN_POINTS).map((point) => `${point.label} ${formatAmount(point.value)}`);
   return (
@@ -82,7 +84,8 @@ function Plot({
           {draw(width, slot, height)}
           {points.map(
             (point, index) =>
-              index % every === Math.floor((every - 1) / 2) && (
+              index % every === margin &&
+              index + margin < points.length && (
                 <Text
                   key={index}
                   numberOfLines={1}

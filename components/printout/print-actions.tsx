@@ -1,28 +1,42 @@
 import { Button, Row } from '@/components/base';
-import { usePrintActions, type PrintoutSource } from '@/hooks/use-print-actions';
+import { shareAndTell, usePrintActions, type PrintoutSource } from '@/hooks/use-print-actions';
 import type { Paper } from '@/services/device/paper';
+import { shareTextFile } from '@/services/device/share';
+import { CSV_MIME_TYPE } from '@/utils/csv';
 import { printWords } from '@/utils/wording/printout';
 
 interface PrintActionsProps {
   printout: PrintoutSource;
   /** `A4` for statements and reports. Receipts and slips leave it out, and use the device's paper. */
   paper?: Paper;
+  /** For tables, which are shared as a spreadsheet in place of text. */
+  csv?: () => { name: string; text: string };
 }
 
-/** Print, share as text and share as PDF, in one row. */
-export function PrintActions({ printout, paper }: PrintActionsProps) {
+/** Print, share as text or CSV, and share as PDF, in one row. */
+export function PrintActions({ printout, paper, csv }: PrintActionsProps) {
   const { print, shareText, sharePdf } = usePrintActions(printout, paper);
   const look = { variant: 'secondary', compact: true, grow: true } as const;
   return (
     <Row>
       <Button {...look} icon="print-outline" label={printWords.print} onPress={print} />
-      <Button
-        {...look}
-        icon="share-social-outline"
-        label={printWords.text}
-        spokenLabel={printWords.shareText}
-        onPress={shareText}
-      />
+      {csv ? (
+        <Button
+          {...look}
+          icon="grid-outline"
+          label={printWords.csv}
+          spokenLabel={printWords.shareCsv}
+          onPress={() => shareAndTell(() => shareTextFile({ ...csv(), mimeType: CSV_MIME_TYPE }))}
+        />
+      ) : (
+        <Button
+          {...look}
+          icon="share-social-outline"
+          label={printWords.text}
+          spokenLabel={printWords.shareText}
+          onPress={shareText}
+        />
+      )}
       <Button
         {...look}
         icon="document-outline"

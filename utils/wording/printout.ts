@@ -4,6 +4,8 @@ export const printWords = {
   sharePdf: 'Share as PDF',
   text: 'Share',
   pdf: 'PDF',
+  csv: 'CSV',
+  shareCsv: 'Share as CSV',
   notPrinted: 'It was not printed',
   takePdf: 'Share a PDF',
   offerPdf: 'If there is no printer, you can share it as a PDF.',

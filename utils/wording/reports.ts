@@ -28,8 +28,6 @@ export const reportWords = {
   noneHelp: 'There are no records of this kind for these dates. Try a longer period.',
   behind: 'Records have changed since this was worked out.',
   refresh: 'Update',
-  csv: 'CSV',
-  shareCsv: 'Share as CSV',
   file: (title: string, branch: string, from: string, to: string) =>
     `${title} ${branch} ${from} to ${to}.csv`,
   summary: 'Summary',
