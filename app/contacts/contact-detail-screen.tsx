@@ -38,6 +38,9 @@ function ContactDetail({ contact }: { contact: ContactAccount }) {
   const { id, type, name, archived } = contact;
   const withBalance = seesDebts(access, type);
   const manages = can('manage_contacts');
+  const opensAll =
+    branches.every((branch) => inBranch(access, branch.id)) &&
+    (type === 'customer' || can('purchase', 'view_reports'));
 
   const summary = (
     <Stack>
@@ -59,9 +62,7 @@ function ContactDetail({ contact }: { contact: ContactAccount }) {
       ) : (
         <Heading>{words.views.ledger}</Heading>
       )}
-      {branches.some((branch) => !inBranch(access, branch.id)) && (
-        <Text variant="detail">{words.ownBranches[view]}</Text>
-      )}
+      {!opensAll && <Text variant="detail">{words.seenInPart[view]}</Text>}
     </>
   );
   const list = <AccountList contact={contact} view={view} header={header} />;

@@ -19,6 +19,7 @@ import { mayRecordOnAccount, proposedSettlement } from '@/domain/operations/cont
 import { plainAmount } from '@/domain/typed-numbers';
 import { useAccountForm, type AccountFormStart } from '@/hooks/use-account-form';
 import { useNav, useParams } from '@/hooks/use-nav';
+import { hasKeyboard } from '@/services/device/keys';
 import { common } from '@/utils/wording/common';
 import { balanceInWords } from '@/utils/wording/contact-picker';
 import { accountFormWords as words } from '@/utils/wording/contacts';
@@ -83,6 +84,7 @@ function AccountForm(start: AccountFormStart) {
           name="amount"
           label={common.amount}
           positive
+          autoFocus={hasKeyboard()}
           check={kind === 'write_off' ? withinDebt : undefined}
         />
         {whole > 0 && (

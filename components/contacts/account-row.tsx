@@ -30,8 +30,12 @@ export function AccountRow({ line, contact }: { line: AccountLine; contact: Cont
   const { source, change, struck, owed, status } = line;
   const unpaid = contact.unpaid.find(({ seq }) => seq === line.seq)?.unpaid ?? 0;
   const settlement = owed > 0 && settlementOf(line, unpaid);
+  const running =
+    line.balance < 0
+      ? balanceInWords(contact.type, line.balance, format.amount)
+      : words.running(format.amount(line.balance));
   const details = [
-    format.when(line.at),
+    source === 'contact' ? format.date(line.at) : format.when(line.at),
     dotted(paidOnTheSpot(line, format), lineRoute(line)),
     unpaid > 0 && unpaid !== change && words.left(format.amount(unpaid)),
   ];
@@ -44,7 +48,7 @@ export function AccountRow({ line, contact }: { line: AccountLine; contact: Cont
       detailLines={0}
       value={format.signedAmount(struck ?? change)}
       valueTone={balanceTone(change)}
-      valueDetail={struck === null ? balanceInWords(contact.type, line.balance, format.amount) : undefined}
+      valueDetail={struck === null ? running : undefined}
       struck={struck !== null}
       badge={
         settlement ? (

@@ -19,7 +19,7 @@ test('acceptance check 6: a customer’s debt, from the till to the statement', 
   owner: page,
 }) => {
   await office.addProduct({ name: 'Soap', price: 2000, stock: 10 });
-  await press(page, 'Contacts');
+  await page.getByRole('main').getByRole('button', { name: 'Contacts' }).click();
   await expect(page.getByText('No customers yet')).toBeVisible();
   await press(page, 'New customer');
   await fill(page, 'Name', 'Asha');
@@ -47,7 +47,7 @@ test('acceptance check 6: a customer’s debt, from the till to the statement', 
   await expect(shown(page, 'total-billed')).toContainText('10,000');
   await expect(shown(page, 'total-paid')).toContainText('6,500');
   await expect(shown(page, 'account-line')).toHaveText([
-    /Payment.*QK71.*3,500/,
+    /Payment.*QK71.*3,500/s,
     /Sale.*3,500 left.*Part paid/s,
   ]);
   await pick(page, 'Bought');
@@ -65,7 +65,7 @@ test('an old debt is aged, archived and written off; a supplier refunds both way
   owner: page,
 }) => {
   await office.addContact('supplier', { name: 'Bakhresa', owes: 10_000 });
-  await press(page, 'Contacts');
+  await page.getByRole('main').getByRole('button', { name: 'Contacts' }).click();
   await press(page, 'New customer');
   await fill(page, 'Name', 'Juma');
   await fill(page, 'Opening balance', '8000');

@@ -190,7 +190,7 @@ test('a statement brings the balance forward, shows corrected methods and leaves
       '4 Jan 2027 · Payment: −2,500',
       '   Mobile money · M-Pesa · QK71 · Balance 4,500',
     ].join('\n'),
-    'You owe: TZS\u00A04,500',
+    'You owe: TZS\u00A04,500\n   As of 4 Jan 2027',
     'How old the debt is\n0–30 days: 4,500',
   ]);
 });

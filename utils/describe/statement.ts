@@ -72,6 +72,12 @@ function linesTable({ range, opening, lines, closing }: Statement, format: Forma
   };
 }
 
+function noteOn(lines: readonly AccountLine[]): string | undefined {
+  if (lines.length === 0) return words.noLines;
+  const inPart = lines.some(({ source, opens }) => !opens && (source === 'sale' || source === 'purchase'));
+  return inPart ? words.creditPartOnly : undefined;
+}
+
 export function statementPrintout(
   statement: Statement,
   format: Formatter,
@@ -89,12 +95,13 @@ export function statementPrintout(
           ...lineIf(contactPickerWords.phone, contact.phone),
         ],
       },
-      { table: linesTable(statement, format), note: lines.length === 0 ? words.noLines : undefined },
+      { table: linesTable(statement, format), note: noteOn(lines) },
       {
         lines: [
           {
             label: closing === 0 ? words.settled : owing,
             value: format.money(Math.abs(closing)),
+            detail: words.asOf(formatDay(range.to)),
             strong: true,
           },
         ],

@@ -50,9 +50,9 @@ export const accountWords = {
   ageing: 'How old the debt is',
   bands: ['0–30 days', '31–60 days', '61–90 days', 'Over 90 days'],
   hidden: 'Your role does not show suppliers’ balances.',
-  ownBranches: {
+  seenInPart: {
     ledger:
-      'The balance is for all branches. Of other branches’ sales and purchases you see only the part on credit.',
+      'The balance is complete. Of sales and purchases that you may not open, you see only the part on credit.',
     bought: 'From sales in your branches.',
   },
   call: (phone: string) => `Call ${phone}`,
@@ -71,6 +71,7 @@ export const accountWords = {
   paidOf: (paid: string, total: string) => `${paid} paid of ${total}`,
   paidInFull: (total: string) => `${total} paid in full`,
   paidBack: (amount: string) => `${amount} paid back`,
+  running: (amount: string) => `Balance ${amount}`,
   left: (amount: string) => `${amount} left`,
   settlements: { unpaid: 'Unpaid', part_paid: 'Part paid', paid: 'Paid' },
   statement: 'Statement',
@@ -127,6 +128,8 @@ export const statementWords = {
     customer: { owed: 'You owe', reversed: 'Your credit' },
     supplier: { owed: 'We owe you', reversed: 'You owe us' },
   },
+  asOf: (day: string) => `As of ${day}`,
+  creditPartOnly: 'Some sales or purchases are shown with only the part that was on credit.',
   settled: 'Nothing owed',
   figure: (title: string, amount: string) => `${title} ${amount}`,
   tooLong: (limit: number) => `This period has more than ${counted(limit, 'record')}. Choose a shorter one.`,
