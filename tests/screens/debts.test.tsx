@@ -81,7 +81,7 @@ test('a cancelled payment is entered again, and a supplier’s refund first pays
   });
   await openSupplier('Bakhresa');
   await press(/Cancelled/);
-  await press('Enter it again');
+  await press('Enter again');
   await screen.findByDisplayValue('TT88');
   await fill('Amount', '3000');
   await press('Save payment');
