@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { ScrollView } from 'react-native';
 import {
   Button,
   Heading,
@@ -7,9 +6,9 @@ import {
   Notice,
   optionsOf,
   Page,
-  Row,
   Segments,
   Stack,
+  SummaryBeside,
   Text,
 } from '@/components/base';
 import {
@@ -93,16 +92,7 @@ function ContactDetail({ contact }: { contact: ContactAccount }) {
         )
       }
     >
-      {!withBalance ? (
-        summary
-      ) : beside ? (
-        <Row grow gap="xl" style={{ alignItems: 'stretch' }}>
-          <ScrollView style={{ flex: 2 }}>{summary}</ScrollView>
-          <Stack style={{ flex: 3 }}>{list}</Stack>
-        </Row>
-      ) : (
-        list
-      )}
+      {!withBalance ? summary : beside ? <SummaryBeside summary={summary}>{list}</SummaryBeside> : list}
     </Page>
   );
 }

@@ -1,5 +1,4 @@
-import { ScrollView } from 'react-native';
-import { Button, EmptyState, Heading, Page, PagedList, Row, Stack } from '@/components/base';
+import { Button, EmptyState, Heading, Page, PagedList, Row, Stack, SummaryBeside } from '@/components/base';
 import { MovementRow } from '@/components/products/movement-row';
 import { ArchivedNotice, EditAndDelete } from '@/components/products/product-actions';
 import { ProductFacts, ProductFigures } from '@/components/products/product-summary';
@@ -69,14 +68,7 @@ function ProductDetail({ product }: { product: ProductInFull }) {
         )
       }
     >
-      {beside ? (
-        <Row grow gap="xl" style={{ alignItems: 'stretch' }}>
-          <ScrollView style={{ flex: 2 }}>{summary}</ScrollView>
-          <Stack style={{ flex: 3 }}>{history}</Stack>
-        </Row>
-      ) : (
-        history
-      )}
+      {beside ? <SummaryBeside summary={summary}>{history}</SummaryBeside> : history}
     </Page>
   );
 }

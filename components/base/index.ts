@@ -9,7 +9,7 @@ export { FigureTile } from './figure-tile';
 export { Icon, IconDisc, type IconName } from './icon';
 export { InBranch } from './in-branch';
 export { Input, SearchBox, type InputProps } from './input';
-export { Columns, Divided, Divider, Grid, Row, Stack } from './layout';
+export { Columns, Divided, Divider, Grid, Row, Stack, SummaryBeside } from './layout';
 export { Notice, type NoticeProps } from './notice';
 export { Page, type PageProps } from './page';
 export { PagedList } from './paged-list';

@@ -1,5 +1,5 @@
 import { Children, Fragment, type ReactNode } from 'react';
-import { StyleSheet, View, type ViewProps } from 'react-native';
+import { ScrollView, StyleSheet, View, type ViewProps } from 'react-native';
 import { useScreenWidth } from '@/hooks/use-screen-width';
 import { colors, space } from '@/theme';
 
@@ -48,6 +48,18 @@ export function Columns({ children, weights = [] }: { children: ReactNode; weigh
           child && <Stack style={beside && [styles.grow, { flex: weights[index] ?? 1 }]}>{child}</Stack>,
       )}
     </View>
+  );
+}
+
+/** A summary beside a paged list, each scrolling by itself: for a detail page on a desktop. */
+export function SummaryBeside({ summary, children }: { summary: ReactNode; children: ReactNode }) {
+  return (
+    <Row grow gap="xl" style={{ alignItems: 'stretch' }}>
+      <ScrollView tabIndex={0} style={{ flex: 2 }}>
+        {summary}
+      </ScrollView>
+      <Stack style={{ flex: 3 }}>{children}</Stack>
+    </Row>
   );
 }
 
