@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { Button, Columns, Notice, Page } from '@/components/base';
+import { Button, Columns, Notice, Page, Stack } from '@/components/base';
 import { CashUpOutcome } from '@/components/money/cash-up-outcome';
 import { PrintActions } from '@/components/printout/print-actions';
 import { PrintoutView } from '@/components/printout/printout-view';
@@ -31,7 +31,10 @@ export function RecordPage({ details, justSold }: { details: RecordDetails; just
 
   const footer = whole && (
     <>
-      <PrintActions printout={() => printout} />
+      {/* Print appears where the till's Cash button was, and must not take the rest of a double tap. */}
+      <Stack style={{ pointerEvents: nextSale.ready ? 'auto' : 'none' }}>
+        <PrintActions printout={() => printout} />
+      </Stack>
       {again && (
         <Button icon="refresh" label={recordWords.enterAgain} onPress={() => enterAgain(operation)} />
       )}

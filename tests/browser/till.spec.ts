@@ -140,9 +140,9 @@ test('a haggled cart is held, reloaded, and paid from credit and on account', as
     await till.button('Add “Juma”').click();
     await till.button('Save').click();
     await expect(page.getByText('Juma will owe 2,000 in all.')).toBeVisible();
-// A change shows before it is written.
-await page.waitForTimeout(1000);
-await page.reload();
+    // A change shows before it is written.
+    await page.waitForTimeout(1000);
+    await page.reload();
     await expect(till.amount('credit')).toHaveAttribute('placeholder', '2,000');
     await till.confirmButton.click();
     await expectOnReceipt(page, /Juma/, /Balance2,000/);
