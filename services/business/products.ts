@@ -49,3 +49,11 @@ export async function getProduct(shop: Shop, id: string, scope: BranchScope): Pr
 
 export const findProductsByCode = (shop: Shop, code: string, scope: BranchScope): Promise<StockedProduct[]> =>
   shop.db.read((sql) => productsByCode(sql, code, branchesIn(shop, scope)));
+
+export function getProducts(
+  shop: Shop,
+  ids: readonly string[],
+  scope: BranchScope,
+): Promise<StockedProduct[]> {
+  return shop.db.read((sql) => productsById(sql, ids, branchesIn(shop, scope)));
+}
