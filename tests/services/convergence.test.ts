@@ -73,6 +73,9 @@ test.each(SEEDS)('any order of arrival gives the same rows as a rebuild (seed %i
   const expected = await everyRow(rebuilt);
   expect(await everyRow(traded)).toEqual(expected);
   expect(await everyRow(shuffled)).toEqual(expected);
+  const servicesMoved =
+    "SELECT 1 FROM stock_entries JOIN products ON id = product_id WHERE kind = 'service' AND change";
+  expect(await shuffled.db.read((sql) => sql.all(servicesMoved))).toEqual([]);
   expect(await deviceFigures(shuffled)).toEqual(recompute(log, shuffled.replica.profile));
 });
 

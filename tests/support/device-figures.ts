@@ -14,10 +14,14 @@ export async function deviceFigures(shop) {
   const productIds = (await all('SELECT id FROM products')).map(({ id }) => id);
   const products = await shop.db.read((sql) => productsById(sql, productIds, []));
 
+  const stock = {};
   const money = {};
   const overShort = {};
   for (const scope of branchesIn(shop, ALL_BRANCHES)) {
     const [balances, flow] = [await moneyBalances(shop, scope), await moneyFlow(shop, { scope })];
+    for (const { id, qty } of await shop.db.read((sql) => productsById(sql, productIds, [scope]))) {
+      stock[`${id} ${scope}`] = qty;
+    }
     for (const method of METHODS) {
       money[`${scope} ${method}`] = balances[method];
       overShort[`${scope} ${method}`] = flow[method].overShort;
@@ -29,7 +33,7 @@ export async function deviceFigures(shop) {
     products: Object.fromEntries(
       products.map(({ id, name, price, archived, cost }) => [id, { name, price, archived, cost }]),
     ),
-    stock: await totals("SELECT product_id || ' ' || branch_id, balance FROM stock_levels"),
+    stock: withoutZeros(stock),
     debts: await totals('SELECT contact_id, balance FROM contact_balances'),
     money: withoutZeros(money),
     overShort: withoutZeros(overShort),

@@ -83,7 +83,8 @@ export function recompute(log, { access, business: { currency } }) {
     const { branchId } = payload;
     const at = timeOf(operation);
     const moveStock = (productId, change, branch = branchId) =>
-      subjects[productId]?.kind !== 'service' &&
+      subjects[productId] &&
+      subjects[productId].kind !== 'service' &&
       stock.push({ at, seq, key: `${productId} ${branch}`, change });
     const pay = (payments, sign, follows = id) =>
       payments.forEach(({ method, amount }, index) => {

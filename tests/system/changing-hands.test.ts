@@ -1,7 +1,13 @@
 import { copyFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { changePassword, editMember, listStaff } from '@/services/business/administration';
-import { decideHeld, heldItems, queueCounts, refusedItems } from '@/services/business/attention';
+import {
+  decideHeld,
+  heldItems,
+  queueCounts,
+  refusedItems,
+  retryRefused,
+} from '@/services/business/attention';
 import { getProduct } from '@/services/business/products';
 import { getRecord } from '@/services/business/records';
 import { addSoap, sellSoap, unitsInStock } from '../support/everyday';
@@ -126,4 +132,20 @@ test('a database copied to a second phone asks for a sign-in, and does not repea
   await restored.signIn('asha@example.com');
   const sales = [await sellSoap(phone.shop, soap), await sellSoap(restored.shop, soap)];
   expect(sales.map(({ payload }) => payload.receiptNo)).toEqual(['A-3-000001', 'A-4-000001']);
+});
+
+test('a service whose sale was accepted before the service itself has no stock', async () => {
+  const { device: desk, uid } = await site.employ(owner, 'juma', { role: 'Manager' });
+  const roleOf = async (wanted) => (await listStaff(owner.shop)).roles.find(({ name }) => name === wanted).id;
+  const haircut = await addSoap(desk.shop, { name: 'Haircut', kind: 'service' });
+  const sale = await sellSoap(desk.shop, haircut);
+  await editMember(owner.shop, uid, { roleId: await roleOf('Cashier') });
+  await desk.sync();
+  expect(await authorOf(sale)).toBe(uid);
+
+  await editMember(owner.shop, uid, { roleId: await roleOf('Manager') });
+  await desk.sync();
+  await retryRefused(desk.shop, [haircut]);
+  await desk.sync();
+  expect(await unitsInStock(desk.shop, haircut)).toBe(0);
 });

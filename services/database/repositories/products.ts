@@ -44,12 +44,15 @@ export interface StockedProduct extends Product {
 
 export type StockedProductRow = Omit<StockedProduct, 'archived' | 'low'> & { archived: number; low: number };
 
-/** Selects `StockedProductRow`s from `products`. Bind the branch ids, as JSON, to `?1`. */
+/**
+ * Selects `StockedProductRow`s from `products`. Bind the branch ids, as JSON, to `?1`. A service's ledger is
+ * ignored: a sale that reached the server before the service did was posted as one of goods.
+ */
 export const STOCKED_PRODUCT_COLUMNS = `
   products.id, name, code, unit, kind, price, reorder_level AS reorderLevel, archived, created_at AS createdAt,
   ${costOf('products.id')} AS cost,
   (SELECT COALESCE(SUM(balance), 0) FROM stock_levels
-   WHERE product_id = products.id AND branch_id IN (SELECT value FROM json_each(?1))) AS qty,
+   WHERE kind = 'goods' AND product_id = products.id AND branch_id IN (SELECT value FROM json_each(?1))) AS qty,
   EXISTS (SELECT 1 FROM low_stock
           WHERE product_id = products.id AND branch_id IN (SELECT value FROM json_each(?1))) AS low`;
 
