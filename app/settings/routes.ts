@@ -1,7 +1,7 @@
 import { anyMember, type Route } from '@/app/navigation/route';
 import { can } from '@/domain/access';
 import { BranchesScreen } from './branches-screen';
-import { BusinessDetailsScreen } from './business-details-screen';
+import { BusinessScreen } from './business-screen';
 import { SettingsScreen } from './settings-screen';
 
 declare global {
@@ -18,7 +18,7 @@ export const settingsRoutes: Route[] = [
   { name: 'Settings', component: SettingsScreen, path: 'settings', allowed: anyMember },
   {
     name: 'BusinessDetails',
-    component: BusinessDetailsScreen,
+    component: BusinessScreen,
     path: 'settings/business',
     allowed: (access) => access.owner,
   },

@@ -13,7 +13,7 @@ import { businessWords as words, settingsWords } from '@/utils/wording/settings'
 const NEARBY_ZONES = ['Africa/Dar_es_Salaam', 'Africa/Nairobi', 'Africa/Kampala', 'Africa/Kigali'];
 const rules = settingsFields.shape;
 
-export function BusinessDetailsScreen() {
+export function BusinessScreen() {
   const form = useBusinessForm(useNav().back);
   const { data: currencyFixed = true } = useLiveQuery(['currency-fixed'], ['documents'], isCurrencyFixed);
   const zones = [...new Set([DateTime.local().zoneName, ...NEARBY_ZONES])];
