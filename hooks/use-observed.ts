@@ -1,5 +1,5 @@
 import { useSyncExternalStore } from 'react';
-import type { Observable } from '@/services/database/observable';
+import type { Observable } from '@/utils/observable';
 
 export const useObserved = <Value>(source: Observable<Value>): Value =>
   useSyncExternalStore(source.subscribe, source.get);

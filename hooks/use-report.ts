@@ -4,7 +4,7 @@ import { useFormat } from '@/contexts/format';
 import { useSession } from '@/contexts/session';
 import { useShop } from '@/contexts/shop';
 import type { DayRange } from '@/domain/calendar';
-import { hasBranches, readReport, type ReportType } from '@/services/business/reports/catalogue';
+import { hasBranches, readReport, type ReportType } from '@/services/business/reports/report-types';
 import type { Topic } from '@/services/database/database';
 import { presetRange } from '@/utils/day-ranges';
 import type { ReportHeading } from '@/utils/report/model';

@@ -8,7 +8,7 @@ import { useSession } from '@/contexts/session';
 import { Refusal } from '@/domain/refusal';
 import { useNav, useParams } from '@/hooks/use-nav';
 import { useReport } from '@/hooks/use-report';
-import { hasBranches, reportTypesFor } from '@/services/business/reports/catalogue';
+import { hasBranches, reportTypesFor } from '@/services/business/reports/report-types';
 import { presetRange } from '@/utils/day-ranges';
 import { isEmpty } from '@/utils/report/model';
 import { reportWords as words } from '@/utils/wording/reports';

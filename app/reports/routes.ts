@@ -1,6 +1,6 @@
 import type { Route } from '@/app/navigation/route';
 import { can } from '@/domain/access';
-import type { ReportType } from '@/services/business/reports/catalogue';
+import type { ReportType } from '@/services/business/reports/report-types';
 import { ReportsScreen } from './reports-screen';
 
 declare global {

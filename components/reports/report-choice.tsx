@@ -1,5 +1,5 @@
 import { Chips, Segments, Stack } from '@/components/base';
-import { REPORTS, type ReportType } from '@/services/business/reports/catalogue';
+import { REPORTS, type ReportType } from '@/services/business/reports/report-types';
 import { reportWords as words } from '@/utils/wording/reports';
 
 interface ReportChoiceProps {

@@ -11,7 +11,7 @@ import type { Till } from '@/services/business/till';
 import { common } from '@/utils/wording/common';
 import { tillWords as words } from '@/utils/wording/till';
 import { HeldCarts } from './held-carts';
-import { NewProduct } from './new-product';
+import { QuickProductDialog } from './quick-product-dialog';
 
 export type TillDialog =
   | { kind: 'line'; line: CartLine }
@@ -28,7 +28,7 @@ export function TillDialogs({ dialog, ...props }: DialogProps & { dialog: TillDi
     case 'line':
       return <LineDialog line={dialog.line} {...props} />;
     case 'product':
-      return <NewProduct typed={dialog.typed} {...props} />;
+      return <QuickProductDialog typed={dialog.typed} {...props} />;
     case 'discount':
       return <SaleDiscountDialog {...props} />;
     case 'customer':

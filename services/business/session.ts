@@ -1,5 +1,5 @@
 import type { EntryReply, Profile } from '@/domain/protocol';
-import { Observable } from '../database/observable';
+import { Observable } from '@/utils/observable';
 import { clearDrafts } from '../database/repositories/drafts';
 import { clearQueue, requeueDelivered } from '../database/repositories/queue';
 import type { Ports } from '../ports';

@@ -1,8 +1,8 @@
 import { billOf, emptyCart, withProduct, type Bill, type Cart, type Sellable } from '@/domain/cart';
 import type { Tender } from '@/domain/methods';
 import type { OperationOf } from '@/domain/operations/registry';
+import { Observable } from '@/utils/observable';
 import type { Transaction } from '../database/database';
-import { Observable } from '../database/observable';
 import { deleteDraft, draftsOf, saveDraft } from '../database/repositories/drafts';
 import { familyMembers } from '../database/repositories/operations';
 import { CART_DRAFT, makeSale } from './selling';

@@ -1,6 +1,6 @@
+import { Emitter } from '@/utils/observable';
+import { Turns } from '@/utils/turns';
 import type { SqlDriver, SqlValue } from './driver';
-import { Emitter } from './observable';
-import { Turns } from './turns';
 
 /** What a write can change, and so what a live query can watch. */
 export const TOPICS = [

@@ -1,5 +1,5 @@
-import { Observable } from '../database/observable';
-import { Turns } from '../database/turns';
+import { Observable } from '@/utils/observable';
+import { Turns } from '@/utils/turns';
 import type { SyncSignals } from '../ports';
 import { UnreachableError } from './server-calls';
 

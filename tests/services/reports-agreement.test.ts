@@ -1,7 +1,7 @@
 import { PERMISSIONS } from '@/domain/access';
 import { addDays, spanOf } from '@/domain/calendar';
 import { extend, sum } from '@/domain/money';
-import { readReport, REPORT_TYPES } from '@/services/business/reports/catalogue';
+import { readReport, REPORT_TYPES } from '@/services/business/reports/report-types';
 import { timeZoneOf, today } from '@/services/business/shop';
 import { Dice } from '../support/dice';
 import { tradedShop } from '../support/random-history';

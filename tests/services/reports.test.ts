@@ -3,7 +3,7 @@ import { addDays } from '@/domain/calendar';
 import { slicesOf, stepsOf } from '@/domain/report-range';
 import { voidSale } from '@/services/business/amendments';
 import { record } from '@/services/business/recording';
-import { readReport, REPORT_TYPES, reportTypesFor } from '@/services/business/reports/catalogue';
+import { readReport, REPORT_TYPES, reportTypesFor } from '@/services/business/reports/report-types';
 import { today } from '@/services/business/shop';
 import { printoutHtml } from '@/utils/printout/html';
 import { reportCsv, reportPrintout } from '@/utils/report/exports';

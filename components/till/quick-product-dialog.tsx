@@ -10,7 +10,15 @@ import type { Till } from '@/services/business/till';
 import { tillWords as words } from '@/utils/wording/till';
 
 /** The least that a product needs to be sold, for a code or a name that the till does not know. */
-export function NewProduct({ till, typed, onClose }: { till: Till; typed: string; onClose: () => void }) {
+export function QuickProductDialog({
+  till,
+  typed,
+  onClose,
+}: {
+  till: Till;
+  typed: string;
+  onClose: () => void;
+}) {
   const shop = useShop();
   const read = useTypedValues();
   const { add } = useCartEdits(till);
