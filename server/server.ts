@@ -1,6 +1,5 @@
 import { isIPv6, type AddressInfo } from 'node:net';
 import cors from '@fastify/cors';
-import helmet from '@fastify/helmet';
 import fastify, { type FastifyInstance } from 'fastify';
 import type { Instant } from '@/domain/calendar';
 import type { PasswordCost } from './accounts/secrets';
@@ -9,7 +8,7 @@ import { SetupError } from './failure';
 import { logSerializers, sendFailure } from './http/errors';
 import { acceptOnlyJson } from './http/input';
 import { startNudges } from './http/nudges';
-import { securityHeaders, serveWebApp } from './http/web-app';
+import { serveWebApp } from './http/web-app';
 import { RATE_LIMITS, SIZE_LIMITS, type RateLimits } from './limits';
 import { api } from './routes/api';
 import { IN_MEMORY } from './storage/sqlite';
@@ -67,11 +66,10 @@ export async function buildServer(options: ServerOptions): Promise<FastifyInstan
 
   app.setErrorHandler(sendFailure);
   acceptOnlyJson(app);
-  await app.register(helmet, securityHeaders);
   // There are no cookies, so another origin can do nothing without being given a token.
   await app.register(cors, { methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'], maxAge: 86_400 });
   await app.register(api, { context: { db: storage.db, now, announce, rateLimits, passwordCost } });
-  await serveWebApp(app, options.webRoot);
+  await app.register(serveWebApp, { webRoot: options.webRoot });
 
   if (!options.databaseUrl && options.dataDir !== IN_MEMORY && options.dailyBackups !== false) {
     const stop = keepDailyBackups(options.dataDir, now, (err) =>

@@ -1,13 +1,13 @@
 import { existsSync } from 'node:fs';
 import { basename, resolve } from 'node:path';
-import type { FastifyHelmetOptions } from '@fastify/helmet';
+import helmet, { type FastifyHelmetOptions } from '@fastify/helmet';
 import fastifyStatic from '@fastify/static';
 import type { FastifyInstance } from 'fastify';
 import { reject } from '../failure';
 
 const SELF = "'self'";
 
-export const securityHeaders: FastifyHelmetOptions = {
+const securityHeaders: FastifyHelmetOptions = {
   contentSecurityPolicy: {
     // The defaults upgrade every request to HTTPS, which would blank the page that explains why it is needed.
     useDefaults: false,
@@ -36,7 +36,8 @@ export const securityHeaders: FastifyHelmetOptions = {
 const isHashed = (file: string) => /[0-9a-f]{32}/.test(basename(file));
 
 /** Serves the exported app, if there is one. A browser that opens any other address gets the app, which routes it. */
-export async function serveWebApp(app: FastifyInstance, webRoot?: string): Promise<void> {
+export async function serveWebApp(app: FastifyInstance, { webRoot }: { webRoot?: string }): Promise<void> {
+  await app.register(helmet, securityHeaders);
   const hasApp = webRoot !== undefined && existsSync(webRoot);
   if (hasApp) {
     await app.register(fastifyStatic, {

@@ -8,11 +8,24 @@ import { accountRoutes } from './accounts';
 import { businessRoutes } from './business';
 import { logRoutes } from './log';
 
+/** Shops pay for every byte, and the headers that protect a page would be most of what a sale costs. */
+const JSON_HEADERS = {
+  'cache-control': 'no-store',
+  'content-security-policy': "default-src 'none'",
+  'strict-transport-security': 'max-age=31536000',
+  'x-content-type-options': 'nosniff',
+};
+
 export async function api(app: FastifyInstance, { context }: { context: Context }): Promise<void> {
   await app.register(rateLimit, {
     global: false,
     max: context.rateLimits.requestsPerMinute,
     timeWindow: 60_000,
+    addHeadersOnExceeding: {
+      'x-ratelimit-limit': false,
+      'x-ratelimit-remaining': false,
+      'x-ratelimit-reset': false,
+    },
     errorResponseBuilder: () => rejection('too_many_requests'),
   });
   await app.register(compress, {
@@ -23,9 +36,9 @@ export async function api(app: FastifyInstance, { context }: { context: Context 
     brotliOptions: { params: { [constants.BROTLI_PARAM_QUALITY]: 2 } },
     zlibOptions: { level: 3 },
   });
+  app.addHook('onRequest', async (_, reply) => void reply.headers(JSON_HEADERS));
   // As a hook of the whole API it runs before a route looks its token up.
   app.addHook('onRequest', app.rateLimit());
-  app.addHook('onRequest', async (_, reply) => void reply.header('cache-control', 'no-store'));
 
   app.get('/health', async () => {
     await context.db.selectFrom('installation').select('version').execute();

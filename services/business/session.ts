@@ -135,6 +135,7 @@ export class Session {
 
   private async pull(call: ServerCall): Promise<boolean> {
     const { sync, replica } = this;
+    sync.pulling();
     const { ended, operations } = await this.puller.pull(call, {
       shouldPause: () => sync.turns.waiting > 0,
       onProgress: (download) => sync.update({ download, online: true }),

@@ -38,6 +38,8 @@ export class SyncLoop {
   private hasNetwork = true;
   private timer?: ReturnType<typeof setTimeout>;
   private dueSoon = false;
+  /** Nothing but a nudge has asked for the round that is due. */
+  private onlyNudged = false;
   private stopSignals?: () => void;
   private stopNudges?: () => void;
 
@@ -64,7 +66,7 @@ export class SyncLoop {
 
   listenForNudges(token: string | undefined): void {
     this.stopNudges?.();
-    this.stopNudges = token === undefined ? undefined : this.signals?.onNudge(token, () => this.soon());
+    this.stopNudges = token === undefined ? undefined : this.signals?.onNudge(token, () => this.nudged());
   }
 
   async stop(): Promise<void> {
@@ -77,9 +79,17 @@ export class SyncLoop {
 
   /** Asks for a round in the background. */
   soon(): void {
+    this.onlyNudged = false;
     if (this.dueSoon || !this.stopSignals) return;
     this.dueSoon = true;
     this.schedule(GATHER_MS);
+  }
+
+  /** A pull that starts now answers the nudges so far, such as the one for the sale that was just sent. */
+  pulling(): void {
+    if (!this.dueSoon || !this.onlyNudged) return;
+    this.dueSoon = false;
+    this.schedule(POLL_MS);
   }
 
   /** Syncs now. Resolves to whether it got through; `state` says why not. */
@@ -103,6 +113,12 @@ export class SyncLoop {
   update(changes: Partial<SyncState>): void {
     const state = { ...this.state.get(), ...changes };
     if (JSON.stringify(state) !== JSON.stringify(this.state.get())) this.state.set(state);
+  }
+
+  private nudged(): void {
+    if (this.dueSoon) return;
+    this.soon();
+    this.onlyNudged = true;
   }
 
   // Requests made while a round waits for its turn are served by that round.

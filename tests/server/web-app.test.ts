@@ -40,7 +40,15 @@ test('a missing file is a 404, so that no page is cached as a script', async () 
   });
 });
 
-test.each(['/', '/health', '/changes'])('%s has the security headers', async (path) => {
+test.each(['/health', '/changes'])('%s can never act as a page, and is never stored', async (path) => {
+  expect(await get(path)).toMatchObject({
+    'cache-control': 'no-store',
+    'content-security-policy': "default-src 'none'",
+    'x-content-type-options': 'nosniff',
+  });
+});
+
+test.each(['/', '/sales'])('%s has the security headers', async (path) => {
   const reply = await get(path);
   expect(reply).toMatchObject({ 'x-content-type-options': 'nosniff', 'referrer-policy': 'no-referrer' });
   expect(reply['content-security-policy']).toContain("script-src 'self' 'wasm-unsafe-eval';");

@@ -217,6 +217,17 @@ describe('in the background', () => {
     await jest.advanceTimersByTimeAsync(30_000);
     expect(await unitsInStock(shop, soap)).toBe(2);
 
+    const asked = [];
+    server.intercept = ({ method }) => void (asked.push(method), method === 'POST' && nudge());
+    await sellSoap(shop, soap);
+    await jest.advanceTimersByTimeAsync(1000);
+    expect(asked).toEqual(['POST', 'GET']);
+    // A nudge during the pull may be about something that the pull has missed.
+    server.intercept = ({ method }) => void (asked.push(method) === 4 && nudge());
+    await sellSoap(shop, soap);
+    await jest.advanceTimersByTimeAsync(1000);
+    expect(asked.slice(2)).toEqual(['POST', 'GET', 'GET']);
+
     let tries = 0;
     server.intercept = ({ path }) => (path === '/sync' ? (tries++, { status: 503 }) : undefined);
     await sellSoap(shop, soap);
