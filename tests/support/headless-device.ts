@@ -24,6 +24,8 @@ export interface DeviceOptions {
   file?: string;
   now?: () => number;
   random?: () => number;
+  /** With these it also syncs by itself. */
+  signals?: Ports['signals'];
   /** Stand-ins for the database and the key-value store, asked for at each start. */
   storage?: () => Pick<Ports, 'driver' | 'store'>;
 }
@@ -46,7 +48,7 @@ export class HeadlessDevice {
   }
 
   private async start() {
-    const { server, file, now = Date.now, random = Math.random } = this.options;
+    const { server, file, now = Date.now, random = Math.random, signals } = this.options;
     const reach = typeof server === 'string' ? httpTransport(() => server) : server;
     const transport = async (request) => {
       if (!this.online) throw new Error('offline');
@@ -56,7 +58,7 @@ export class HeadlessDevice {
       throw new Error('reply lost');
     };
     const storage = this.options.storage?.() ?? { driver: nodeDriver(file), store: this.store };
-    this.shop = await openApp({ ...storage, transport, now, random });
+    this.shop = await openApp({ ...storage, transport, now, random, signals });
     this.shop.replica.alerts.subscribe((alerts) => this.alerts.push(...alerts));
   }
 
