@@ -1,4 +1,6 @@
 import { useEffect, useId, useSyncExternalStore } from 'react';
+import { useObserved } from '@/hooks/use-observed';
+import { Observable } from '@/utils/observable';
 
 export interface Confirmation {
   title: string;
@@ -31,21 +33,12 @@ interface Overlays {
   toast?: Toast;
 }
 
-let overlays: Overlays = { hosts: [] };
-const listeners = new Set<() => void>();
+const overlays = new Observable<Overlays>({ hosts: [] });
 
-function update(change: Partial<Overlays>) {
-  overlays = { ...overlays, ...change };
-  listeners.forEach((listener) => listener());
-}
-
-function subscribe(listener: () => void) {
-  listeners.add(listener);
-  return () => void listeners.delete(listener);
-}
+const update = (change: Partial<Overlays>) => overlays.set({ ...overlays.get(), ...change });
 
 function ask<T>(build: (answer: (value?: T) => void) => Question): Promise<T | undefined> {
-  overlays.question?.answer();
+  overlays.get().question?.answer();
   return new Promise((resolve) => {
     const question = build((value) => {
       update({ question: undefined });
@@ -72,18 +65,18 @@ export const dismissToast = (): void => update({ toast: undefined });
 
 /** For screens with shortcuts, which must not act behind a question. */
 export const useQuestionOpen = (): boolean =>
-  useSyncExternalStore(subscribe, () => overlays.question !== undefined);
+  useSyncExternalStore(overlays.subscribe, () => overlays.get().question !== undefined);
 
 /** What this host should draw. Only the newest host draws, since iOS shows a modal only from within the top one. */
 export function useHostedOverlays(): Omit<Overlays, 'hosts'> {
   const id = useId();
   useEffect(() => {
-    update({ hosts: [...overlays.hosts, id] });
+    update({ hosts: [...overlays.get().hosts, id] });
     return () => {
-      const hosts = overlays.hosts.filter((host) => host !== id);
+      const hosts = overlays.get().hosts.filter((host) => host !== id);
       update(hosts.length > 0 ? { hosts } : { hosts, question: undefined, toast: undefined });
     };
   }, [id]);
-  const current = useSyncExternalStore(subscribe, () => overlays);
+  const current = useObserved(overlays);
   return current.hosts.at(-1) === id ? current : {};
 }

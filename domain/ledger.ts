@@ -14,6 +14,9 @@ export interface Place {
 
 export const byPlace = (a: Place, b: Place): number => a.at - b.at || a.seq - b.seq || a.n - b.n;
 
+/** Log positions start at 1, so this stands before every entry of its time. */
+export const placeBefore = (at: Instant): Place => ({ at, seq: 0, n: 0 });
+
 export interface Entry extends Place {
   change: number;
   /** What the entry said before its record was cancelled. It stays on show, with no change. */

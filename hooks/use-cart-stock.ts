@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import { quantitiesIn, type Cart } from '@/domain/cart';
 import type { Quantity } from '@/domain/money';
-import { stockOnShelf } from '@/services/database/repositories/shelf';
+import { shelfStock } from '@/services/business/shelf';
 import { useLiveQuery } from './use-live-query';
 
 export interface CartStock {
@@ -17,7 +17,7 @@ export function useCartStock(branchId: string, lines: Cart['lines']): CartStock 
   const wanted = useMemo(() => quantitiesIn(lines), [lines]);
   const ids = useMemo(() => [...wanted.keys()].sort(), [wanted]);
   const { data } = useLiveQuery(['cart-stock', branchId, ids], ['products', 'stock'], (shop) =>
-    shop.db.read((sql) => stockOnShelf(sql, branchId, ids)),
+    shelfStock(shop, branchId, ids),
   );
   return useMemo(() => {
     const stock = data ?? {};

@@ -1,10 +1,11 @@
-import { contactById, type ContactWithBalance } from '@/services/database/repositories/contacts';
+import { getContactBalance } from '@/services/business/contacts';
+import type { ContactWithBalance } from '@/services/database/repositories/contacts';
 import { useLiveQuery } from './use-live-query';
 
 /** The contact and its balance, once they have been read. */
 export function useContactBalance(id: string | undefined): ContactWithBalance | undefined {
   const { data } = useLiveQuery(['contact-balance', id], ['contacts', 'debts'], async (shop) =>
-    id ? shop.db.read((sql) => contactById(sql, id)) : undefined,
+    id ? getContactBalance(shop, id) : undefined,
   );
   return data?.id === id ? data : undefined;
 }

@@ -4,8 +4,8 @@ import { confirm, toast } from '@/contexts/overlays';
 import { billOf, emptyCart, type Cart } from '@/domain/cart';
 import { useLiveQuery } from '@/hooks/use-live-query';
 import { useObserved } from '@/hooks/use-observed';
+import { namesOfContacts } from '@/services/business/contacts';
 import type { Till } from '@/services/business/till';
-import { contactNames } from '@/services/database/repositories/contacts';
 import type { Formatter } from '@/utils/format';
 import { tillWords as words } from '@/utils/wording/till';
 
@@ -52,7 +52,7 @@ export function HeldCarts({ till, onClose }: { till: Till; onClose: () => void }
   const { held } = useObserved(till.state);
   const customerIds = held.flatMap(({ customerId }) => customerId ?? []);
   const names = useLiveQuery(['held-cart-customers', customerIds], ['contacts'], (shop) =>
-    shop.db.read((sql) => contactNames(sql, customerIds)),
+    namesOfContacts(shop, customerIds),
   );
 
   async function discard(cart: Cart) {

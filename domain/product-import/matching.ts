@@ -1,4 +1,5 @@
 import type { Product } from '../edits';
+import { groupedBy } from '../grouping';
 import type { Money, Quantity } from '../money';
 import { codeKey } from '../search';
 import type { ProductRow, ReadRows } from './rows';
@@ -15,18 +16,6 @@ export interface KnownProduct extends Omit<Product, 'createdAt'> {
 
 /** What two names must share to be the same product. Unlike in a search, accents count: they can make another word. */
 export const nameKey = (name: string): string => tidy(name).toLowerCase().replace(/[‘’]/g, "'");
-
-function indexBy(products: readonly KnownProduct[], keyOf: (product: KnownProduct) => string | null) {
-  const index = new Map<string, KnownProduct[]>();
-  for (const product of products) {
-    const key = keyOf(product);
-    if (!key) continue;
-    const alike = index.get(key);
-    if (alike) alike.push(product);
-    else index.set(key, [product]);
-  }
-  return index;
-}
 
 /** Those that pass the test, if any do. */
 function preferring<T>(items: T[], test: (item: T) => boolean): T[] {
@@ -48,8 +37,8 @@ export function matchRows(
 ): Map<ProductRow, KnownProduct | 'unclear'> {
   const matches = new Map<ProductRow, KnownProduct | 'unclear'>();
   if (known.length === 0) return matches;
-  const byCode = indexBy(known, ({ code }) => code && codeKey(code));
-  const byName = indexBy(known, ({ name }) => nameKey(name));
+  const byCode = groupedBy(known, ({ code }) => (code && codeKey(code)) || null);
+  const byName = groupedBy(known, ({ name }) => nameKey(name) || null);
   const codesInFile = new Set(file.codes.map(codeKey));
   const taken = new Set<KnownProduct>();
 

@@ -1,8 +1,6 @@
 import { ALL_TIME, type DayRange } from '@/domain/calendar';
-import type { Place } from '@/domain/ledger';
+import { placeBefore } from '@/domain/ledger';
 import type { Money } from '@/domain/money';
-import { familyOf, type Operation } from '@/domain/operations/registry';
-import { postFamily, type Posting } from '@/domain/posting';
 import { refuse, Refusal } from '@/domain/refusal';
 import type { AccountLine, Statement } from '@/domain/statement';
 import { statementWords } from '@/utils/wording/contacts';
@@ -15,22 +13,11 @@ import {
   type BoughtProduct,
 } from '../database/repositories/contact-history';
 import { contactById } from '../database/repositories/contacts';
-import { recordsWithFamilies } from '../database/repositories/operations';
 import { readContact } from './contacts';
-import { currencyOf, spanOfDays, today, type Shop } from './shop';
+import { readPostings } from './records';
+import { spanOfDays, today, type Shop } from './shop';
 
 export type { BoughtProduct };
-
-const placeAt = (at: number): Place => ({ at, seq: 0, n: 0 });
-
-async function postingsOf(shop: Shop, sql: Sql, ids: readonly string[]): Promise<Map<string, Posting>> {
-  const families = new Map<string, Operation[]>();
-  for (const operation of await recordsWithFamilies(sql, ids)) {
-    families.set(familyOf(operation), [...(families.get(familyOf(operation)) ?? []), operation]);
-  }
-  const postings = [...families.values()].flatMap((family) => postFamily(family, currencyOf(shop)));
-  return new Map(postings.map((posting) => [posting.operation.id, posting]));
-}
 
 /** Gives entries, newest first, their records' details and a balance that runs back from `closing`. */
 async function linesOf(
@@ -39,7 +26,7 @@ async function linesOf(
   entries: readonly AccountEntry[],
   closing: Money,
 ): Promise<AccountLine[]> {
-  const postings = await postingsOf(
+  const postings = await readPostings(
     shop,
     sql,
     entries.map(({ recordId }) => recordId),
@@ -68,7 +55,7 @@ export function contactLedger(
   { after, limit }: { after?: AccountLine; limit: number },
 ): Promise<AccountLine[]> {
   return shop.db.read(async (sql) => {
-    const before = after ?? placeAt(ALL_TIME.end);
+    const before = after ?? placeBefore(ALL_TIME.end);
     const entries = await accountEntries(sql, contactId, { before, start: ALL_TIME.start, limit });
     const closing = after
       ? after.balance - after.change
@@ -91,7 +78,7 @@ export function statementOf(shop: Shop, contactId: string, range: DayRange): Pro
   return shop.db.read(async (sql) => {
     const contact = (await readContact(shop, sql, contactId)) ?? refuse('unknown_record');
     const entries = await accountEntries(sql, contactId, {
-      before: placeAt(end),
+      before: placeBefore(end),
       start,
       limit: STATEMENT_LINES + 1,
     });

@@ -10,6 +10,7 @@ import type { Sql } from '../database/database';
 import {
   chargesCovering,
   contactById,
+  contactNames,
   contactsMatching,
   type ContactWithBalance,
 } from '../database/repositories/contacts';
@@ -80,6 +81,13 @@ export async function readContact(shop: Shop, sql: Sql, id: string): Promise<Con
 
 export const getContact = (shop: Shop, id: string): Promise<ContactAccount | null> =>
   shop.db.read((sql) => readContact(shop, sql, id));
+
+/** Quicker than `getContact`, which also ages the balance. */
+export const getContactBalance = (shop: Shop, id: string): Promise<ContactWithBalance | undefined> =>
+  shop.db.read((sql) => contactById(sql, id));
+
+export const namesOfContacts = (shop: Shop, ids: readonly string[]): Promise<Record<string, string>> =>
+  shop.db.read((sql) => contactNames(sql, ids));
 
 export function searchContacts(
   shop: Shop,

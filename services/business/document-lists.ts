@@ -2,8 +2,7 @@ import type { DayRange } from '@/domain/calendar';
 import { receiptEnding } from '@/domain/codes';
 import type { MoneyEffect } from '@/domain/effects';
 import type { RecordPath } from '@/domain/operations/record-kinds';
-import { familyOf, type Operation } from '@/domain/operations/registry';
-import { postFamily } from '@/domain/posting';
+import type { Operation } from '@/domain/operations/registry';
 import { referenceKey } from '@/domain/search';
 import type { Sql } from '../database/database';
 import {
@@ -12,8 +11,8 @@ import {
   type DocumentRow,
   type ListPosition,
 } from '../database/repositories/document-lists';
-import { recordsWithFamilies } from '../database/repositories/operations';
-import { currencyOf, spanOfDays, type Shop } from './shop';
+import { readPostings } from './records';
+import { spanOfDays, type Shop } from './shop';
 
 export interface ListedDocument extends DocumentRow {
   operation: Operation;
@@ -34,18 +33,10 @@ export interface DocumentFilter extends Partial<DayRange> {
 export const DOCUMENTS_PER_PAGE = 50;
 
 async function withPayments(shop: Shop, sql: Sql, rows: DocumentRow[]): Promise<ListedDocument[]> {
-  const operations = await recordsWithFamilies(
-    sql,
-    rows.map(({ id }) => id),
-  );
-  const families = new Map<string, Operation[]>();
-  for (const member of operations) {
-    families.set(familyOf(member), [...(families.get(familyOf(member)) ?? []), member]);
-  }
-  const postings = [...families.values()].flatMap((family) => postFamily(family, currencyOf(shop)));
-  const byId = new Map(postings.map((posting) => [posting.operation.id, posting]));
+  const ids = rows.map(({ id }) => id);
+  const postings = await readPostings(shop, sql, ids);
   return rows.flatMap((row) => {
-    const posting = byId.get(row.id);
+    const posting = postings.get(row.id);
     return posting ? [{ ...row, operation: posting.operation, money: posting.effects.money ?? [] }] : [];
   });
 }

@@ -1,4 +1,5 @@
 import { ALL_TIME } from '@/domain/calendar';
+import { placeBefore } from '@/domain/ledger';
 import { isLow } from '@/domain/low-stock';
 import type { Quantity } from '@/domain/money';
 import {
@@ -51,7 +52,7 @@ export function listMovements(
   scope: BranchScope,
   { after, limit }: { after?: Movement; limit: number },
 ): Promise<Movement[]> {
-  const before = after ?? { at: ALL_TIME.end, seq: 0, n: 0 };
+  const before = after ?? placeBefore(ALL_TIME.end);
   return shop.db.read(async (sql) => {
     let stock =
       after?.stockBefore ??

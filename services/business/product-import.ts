@@ -15,6 +15,7 @@ import { Pace } from '../database/pace';
 import { cataloguePage, movedProducts } from '../database/repositories/catalogue';
 import { recordAll, type NewOperation } from './recording';
 import { currencyOf, type Shop } from './shop';
+import { readInPages } from './slices';
 
 // The database serves one caller at a time, so each turn is kept short enough for a sale to wait it out.
 const PRODUCTS_READ_AT_ONCE = 2000;
@@ -33,15 +34,8 @@ export const mayImport = (access: Access, field: ImportField): boolean =>
 /** Lets the screen draw and a tap be handled. */
 export const breathe = (): Promise<void> => new Promise((resolve) => setTimeout(resolve));
 
-async function catalogue(shop: Shop, branchId: string): Promise<KnownProduct[]> {
-  const products: KnownProduct[] = [];
-  for (;;) {
-    const afterId = products.at(-1)?.id ?? '';
-    const page = await shop.db.read((sql) => cataloguePage(sql, branchId, afterId, PRODUCTS_READ_AT_ONCE));
-    products.push(...page);
-    if (page.length < PRODUCTS_READ_AT_ONCE) return products;
-  }
-}
+const catalogue = (shop: Shop, branchId: string): Promise<KnownProduct[]> =>
+  readInPages(shop, {}, (sql, afterId) => cataloguePage(sql, branchId, afterId, PRODUCTS_READ_AT_ONCE));
 
 /** What importing would do. Columns that the member may not import are left out. Saves nothing. */
 export async function previewImport(

@@ -1,5 +1,6 @@
+import { groupedBy } from '@/domain/grouping';
 import type { Stamped } from '@/domain/operations/kind';
-import type { Operation } from '@/domain/operations/registry';
+import { familyOf, type Operation } from '@/domain/operations/registry';
 import { postFamily, type Posting } from '@/domain/posting';
 import type { Sql } from '../database/database';
 import { recordsWithFamilies } from '../database/repositories/operations';
@@ -25,3 +26,14 @@ export async function readRecord(shop: Shop, sql: Sql, id: string): Promise<Reco
 
 export const getRecord = (shop: Shop, id: string): Promise<RecordInFull | null> =>
   shop.db.read((sql) => readRecord(shop, sql, id));
+
+/** These records and their amendments as they stand, by id. */
+export async function readPostings(
+  shop: Shop,
+  sql: Sql,
+  ids: readonly string[],
+): Promise<Map<string, Posting>> {
+  const families = groupedBy(await recordsWithFamilies(sql, ids), familyOf);
+  const postings = [...families.values()].flatMap((family) => postFamily(family, currencyOf(shop)));
+  return new Map(postings.map((posting) => [posting.operation.id, posting]));
+}

@@ -1,7 +1,8 @@
 import type { Sellable } from '@/domain/cart';
+import type { Quantity } from '@/domain/money';
 import { searchKey, searchTerms } from '@/domain/search';
 import { productsByCode } from '../database/repositories/products';
-import { shelfProducts, type ShelfProduct } from '../database/repositories/shelf';
+import { shelfProducts, stockOnShelf, type ShelfProduct } from '../database/repositories/shelf';
 import type { Shop } from './shop';
 
 /** With no text, the branch's best sellers. */
@@ -10,6 +11,13 @@ export const browseShelf = (
   { text, ...page }: { branchId: string; text: string; limit: number; offset: number },
 ): Promise<ShelfProduct[]> =>
   shop.db.read((sql) => shelfProducts(sql, { ...page, terms: searchTerms(text) }));
+
+/** The branch's stock of these products, by id. Null for a service. */
+export const shelfStock = (
+  shop: Shop,
+  branchId: string,
+  productIds: readonly string[],
+): Promise<Record<string, Quantity | null>> => shop.db.read((sql) => stockOnShelf(sql, branchId, productIds));
 
 /** One word with at least three digits: more likely a code than a name. */
 export const looksLikeCode = (text: string): boolean => /^\S*\d{3}\S*$/.test(text.trim());

@@ -5,13 +5,16 @@ import { branchesIn, type BranchScope, type Shop } from './shop';
 
 // Long reads go a part at a time. Each part takes its own turn at the database, so a sale gets in between.
 
-export interface SlicedQuery extends DayRange {
-  scope: BranchScope;
+interface Stoppable {
   /** Stops the reading once nobody waits for it. */
   signal?: AbortSignal;
 }
 
-function stopIfAbandoned({ signal }: SlicedQuery): void {
+export interface SlicedQuery extends DayRange, Stoppable {
+  scope: BranchScope;
+}
+
+function stopIfAbandoned({ signal }: Stoppable): void {
   if (signal?.aborted) throw new Error('The reading was stopped.');
 }
 
@@ -41,7 +44,7 @@ export async function readInSlices<Row>(
 /** The rows of every page, for products and contacts. Each page starts after the last id of the one before. */
 export async function readInPages<Row extends { id: string }>(
   shop: Shop,
-  query: SlicedQuery,
+  query: Stoppable,
   read: (sql: Sql, afterId: string) => Promise<Row[]>,
 ): Promise<Row[]> {
   const rows: Row[] = [];

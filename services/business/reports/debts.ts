@@ -8,7 +8,7 @@ import { debtReportWords as words } from '@/utils/wording/reports';
 import { accountsOverSpan, type AccountOverSpan } from '../../database/repositories/report-figures';
 import { spanOfDays, type Shop } from '../shop';
 import { readInPages, type SlicedQuery } from '../slices';
-import { largestFirst } from './rows';
+import { largestFirst } from './ranking';
 
 const opening = (account: AccountOverSpan) => account.closing - account.raised + account.lowered;
 const closing = (account: AccountOverSpan) => account.closing;

@@ -1,3 +1,4 @@
+import { groupedBy } from '@/domain/grouping';
 import { sum } from '@/domain/money';
 import { searchKey } from '@/domain/search';
 import { rankedChart } from '@/utils/report/charts';
@@ -6,14 +7,14 @@ import { expenseReportWords as words } from '@/utils/wording/reports';
 import { spentByCategory } from '../expenses';
 import type { Shop } from '../shop';
 import { eachSlice, type SlicedQuery } from '../slices';
-import { groupedBy, largestFirst } from './rows';
+import { largestFirst } from './ranking';
 
 export async function expensesReport(shop: Shop, query: SlicedQuery): Promise<Report> {
   const parts = (await eachSlice(query, (slice) => spentByCategory(shop, slice))).flat();
   const spent = (row: { total: number }) => row.total;
   const count = (row: { count: number }) => row.count;
   // Two offline devices may have typed "rent" and "Rent".
-  const rows = groupedBy(parts, ({ category }) => searchKey(category)).map(([key, own]) => ({
+  const rows = [...groupedBy(parts, ({ category }) => searchKey(category))].map(([key, own]) => ({
     name: own[0]?.category ?? key,
     total: sum(own, spent),
     count: sum(own, count),

@@ -1,4 +1,5 @@
 import { can } from '@/domain/access';
+import { groupedBy } from '@/domain/grouping';
 import { extend, sum, type Money, type Quantity } from '@/domain/money';
 import { marginOf } from '@/domain/profit';
 import { rankedChart } from '@/utils/report/charts';
@@ -8,7 +9,7 @@ import { productStocks, type ProductStock } from '../../database/repositories/re
 import { soldLines } from '../../database/repositories/sales-figures';
 import { branchesIn, currencyOf, spanOfDays, type Shop } from '../shop';
 import { eachSlice, readInPages, type SlicedQuery } from '../slices';
-import { groupedBy, largestFirst } from './rows';
+import { largestFirst } from './ranking';
 
 interface Sold {
   sold: Quantity;

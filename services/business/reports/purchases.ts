@@ -1,11 +1,12 @@
+import { groupedBy } from '@/domain/grouping';
 import { rankedChart } from '@/utils/report/charts';
 import { figure, tableOf, type Report } from '@/utils/report/model';
 import { purchaseReportWords as words } from '@/utils/wording/reports';
-import { contactNames } from '../../database/repositories/contacts';
+import { namesOfContacts } from '../contacts';
 import type { Shop } from '../shop';
 import type { SlicedQuery } from '../slices';
 import { readDocuments, totalsOf, type DayGroup } from './documents';
-import { groupedBy, largestFirst } from './rows';
+import { largestFirst } from './ranking';
 
 function purchasesOf(groups: readonly DayGroup[]) {
   const { count, total, balance } = totalsOf(groups, 'purchase');
@@ -16,13 +17,11 @@ function purchasesOf(groups: readonly DayGroup[]) {
 export async function purchasesReport(shop: Shop, query: SlicedQuery): Promise<Report> {
   const groups = await readDocuments(shop, query, ['purchase', 'purchase_return'], 'contact');
   const bySupplier = groupedBy(groups, (group) => group.key);
-  const names = await shop.db.read((sql) =>
-    contactNames(
-      sql,
-      bySupplier.map(([id]) => id),
-    ),
-  );
-  const rows = bySupplier.map(([id, own]) => ({ name: names[id] ?? words.noSupplier, ...purchasesOf(own) }));
+  const names = await namesOfContacts(shop, [...bySupplier.keys()]);
+  const rows = [...bySupplier].map(([id, own]) => ({
+    name: names[id] ?? words.noSupplier,
+    ...purchasesOf(own),
+  }));
   const all = purchasesOf(groups);
   const net = (row: { net: number }) => row.net;
   return {

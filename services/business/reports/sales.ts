@@ -1,10 +1,11 @@
+import { groupedBy } from '@/domain/grouping';
 import { chartOverTime, rankedChart } from '@/utils/report/charts';
 import { figure, tableOf, type FigureGroup, type Report } from '@/utils/report/model';
 import { salesReportWords as words } from '@/utils/wording/reports';
 import type { Shop } from '../shop';
 import { readDocuments, totalsOf, type DayGroup } from './documents';
 import type { ReportQuery } from './query';
-import { groupedBy, largestFirst } from './rows';
+import { largestFirst } from './ranking';
 
 export function salesOf(groups: readonly DayGroup[]) {
   const sold = totalsOf(groups, 'sale');
@@ -31,7 +32,7 @@ export async function salesReport(
   const all = salesOf(groups);
   const { branchName, personName } = query.names;
   const nameOf = { day: String, branch: branchName, cashier: personName }[by];
-  const rows = groupedBy(groups, ({ day, key }) => (by === 'day' ? day : key)).map(([key, own]) => ({
+  const rows = [...groupedBy(groups, ({ day, key }) => (by === 'day' ? day : key))].map(([key, own]) => ({
     name: nameOf(key),
     ...salesOf(own),
   }));

@@ -1,5 +1,5 @@
 import type { TimeSpan } from '@/domain/calendar';
-import { byPlace, type MoneyEntry, type Place } from '@/domain/ledger';
+import { byPlace, placeBefore, type MoneyEntry, type Place } from '@/domain/ledger';
 import type { Method } from '@/domain/methods';
 import type { Money } from '@/domain/money';
 import type { EntryGroup } from '@/domain/money-flow';
@@ -22,11 +22,9 @@ export interface Stretch {
   before: Place;
 }
 
-// Log positions start at 1, so this stands before every entry of its time.
-const startOf = (at: number): Place => ({ at, seq: 0, n: 0 });
 export const stretchOf = ({ start, end }: TimeSpan): Stretch => ({
-  after: startOf(start),
-  before: startOf(end),
+  after: placeBefore(start),
+  before: placeBefore(end),
 });
 
 export interface EntryFilter {
@@ -167,7 +165,7 @@ export async function balancesAt(
   );
   const gaps = places.map((place, index) => [
     ...keyOf(place),
-    ...keyOf(places[index - 1] ?? startOf(Number.MAX_SAFE_INTEGER)),
+    ...keyOf(places[index - 1] ?? placeBefore(Number.MAX_SAFE_INTEGER)),
   ]);
   const later = await sql.all<{ change: Money | null }>(
     `SELECT (SELECT SUM(change) FROM money_entries WHERE ${ofAccount}
