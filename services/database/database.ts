@@ -25,7 +25,7 @@ export interface Sql {
   first<Row>(sql: string, params?: readonly SqlValue[]): Promise<Row | undefined>;
 }
 
-export interface Transaction extends Sql, Pick<SqlDriver, 'inThread'> {
+export interface Transaction extends Sql {
   run(sql: string, params?: readonly SqlValue[]): Promise<void>;
   exec(script: string): Promise<void>;
   /** Tells live queries, once the transaction has committed. */
@@ -63,7 +63,6 @@ export class Database {
       try {
         result = await work({
           ...this.sql,
-          inThread: driver.inThread,
           run: (sql, params = []) => driver.run(sql, params),
           exec: (script) => driver.exec(script),
           announce: (...changed) => changed.forEach((topic) => topics.add(topic)),

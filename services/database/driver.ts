@@ -2,8 +2,6 @@ export type SqlValue = string | number | null;
 
 /** The least that a SQLite binding must offer. `Database` makes sure that calls never overlap. */
 export interface SqlDriver {
-  /** Set where SQLite runs in the caller's thread. Elsewhere each statement and each parameter is a message. */
-  readonly inThread?: boolean;
   /** Runs statements that have no parameters. */
   exec(script: string): Promise<void>;
   /** Runs one statement that returns no rows. Drivers keep statements prepared, keyed by their text. */

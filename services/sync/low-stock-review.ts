@@ -23,7 +23,7 @@ export async function reviewLowStock(
 
   await lowStockTable.remove(tx, risen);
   await lowStockTable.insert(tx, fallen);
-  await markWatched(tx, productIds);
+  if (!productIds || stock.some((row) => !row.watched)) await markWatched(tx, productIds);
   if (fallen.length + risen.length > 0) tx.announce('lowStock');
   return fallen.filter((row) => row.watched);
 }

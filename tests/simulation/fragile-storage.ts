@@ -39,7 +39,6 @@ export class FragileStorage {
     // SQLite drops a transaction that was open when the power went.
     const close = () => this.sqlite.exec('ROLLBACK').catch(() => undefined);
     return {
-      // Without `inThread`, so that rows are written as on a phone.
       driver: { ...fragile(this.sqlite, ['exec', 'run', 'all']), close },
       store: fragile(this.store, ['getItem', 'setItem', 'removeItem']),
     };

@@ -12,14 +12,13 @@ export function nodeDriver(file = ':memory:'): SqlDriver {
     if (!statements.has(sql))
       statements.set(sql, { statement: db.prepare(sql), numbered: sql.includes('?1') });
     const { statement, numbered } = statements.get(sql);
-    // better-sqlite3 takes numbered parameters such as ?1 only by name, and binds arguments faster than an array.
+    // better-sqlite3 takes numbered parameters such as ?1 only by name.
     return numbered
       ? statement[how](Object.fromEntries(params.map((value, index) => [index + 1, value])))
       : statement[how](...params);
   };
 
   return {
-    inThread: true,
     exec: async (script) => void db.exec(script),
     run: async (sql, params) => void execute('run', sql, params),
     all: async (sql, params) => execute('all', sql, params),

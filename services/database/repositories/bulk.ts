@@ -4,9 +4,14 @@ import type { SqlValue } from '../driver';
 /** `x IN ${LIST}`, with the list bound as JSON text: one statement for any length. */
 export const LIST = '(SELECT value FROM json_each(?))';
 
-// Without a WHERE, SQLite would take an upsert's ON for that of a join.
+/** `FROM ${EACH} CROSS JOIN t ON x = wanted`: for a list without repeats, and cheaper than `IN` when it is short. */
+export const EACH = '(SELECT value AS wanted FROM json_each(?))';
+
+// Each row is parsed once, into JSONB; the OFFSET stops SQLite from doing that again for each column.
+// Without a WHERE, it would take an upsert's ON for that of a join.
 const selectRows = (width: number) =>
-  `SELECT ${Array.from({ length: width }, (_, column) => `value ->> ${column}`).join(', ')} FROM json_each(?) WHERE TRUE`;
+  `SELECT ${Array.from({ length: width }, (_, column) => `cells ->> ${column}`).join(', ')}
+   FROM (SELECT jsonb(value) AS cells FROM json_each(?) LIMIT -1 OFFSET 0) WHERE TRUE`;
 
 /** The same for rows of several columns, bound as a JSON array of arrays. */
 export const rowList = (width: number): string => `(${selectRows(width)})`;
@@ -16,7 +21,8 @@ export interface TableShape<Item> {
   /** The primary key's columns come first. */
   columns: readonly string[];
   keyWidth: number;
-  row(item: Item): SqlValue[];
+  /** An object is stored as its JSON text. */
+  row(item: Item): (SqlValue | object)[];
   onConflict?: string;
 }
 
@@ -25,34 +31,16 @@ export interface TableWriter<Item> {
   remove(tx: Transaction, items: readonly Item[]): Promise<void>;
 }
 
-// Only a few sizes, so that drivers keep few statements prepared.
-const rowsAtOnce = (left: number) => (left >= 128 ? 128 : left >= 8 ? 8 : left);
-
-/** Set-based inserts and deletes for one table. */
+/** Set-based inserts and deletes for one table. The rows travel as one JSON text, since expo-sqlite binds slowly. */
 export function tableWriter<Item>(shape: TableShape<Item>): TableWriter<Item> {
   const { table, columns, keyWidth, row, onConflict = '' } = shape;
-  const placeholders = `(${columns.map(() => '?').join()})`;
   // OR FAIL spares SQLite a journal for each statement; any error undoes the whole transaction anyway.
-  const insertFrom = (rows: string) =>
-    `INSERT OR FAIL INTO ${table} (${columns.join()}) ${rows} ${onConflict}`;
-  const insertJson = insertFrom(selectRows(columns.length));
-  const inserts: string[] = [];
-  const insertOf = (count: number) =>
-    (inserts[count] ??= insertFrom(`VALUES ${Array(count).fill(placeholders).join()}`));
+  const insertion = `INSERT OR FAIL INTO ${table} (${columns.join()}) ${selectRows(columns.length)} ${onConflict}`;
   const removal = `DELETE FROM ${table} WHERE (${columns.slice(0, keyWidth).join()}) IN ${rowList(keyWidth)}`;
 
   return {
     async insert(tx, items) {
-      if (items.length === 0) return;
-      // SQLite reads parameters twice as fast as JSON, but one message crosses to another thread faster still.
-      if (!tx.inThread) return tx.run(insertJson, [JSON.stringify(items.map(row))]);
-      for (let done = 0; done < items.length;) {
-        const count = rowsAtOnce(items.length - done);
-        const params: SqlValue[] = [];
-        for (const item of items.slice(done, done + count)) params.push(...row(item));
-        await tx.run(insertOf(count), params);
-        done += count;
-      }
+      if (items.length > 0) await tx.run(insertion, [JSON.stringify(items.map(row))]);
     },
     async remove(tx, items) {
       if (items.length === 0) return;

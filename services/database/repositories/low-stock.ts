@@ -1,7 +1,7 @@
 import type { Product } from '@/domain/edits';
 import type { Quantity } from '@/domain/money';
 import type { Sql, Transaction } from '../database';
-import { LIST, tableWriter } from './bulk';
+import { EACH, LIST, tableWriter } from './bulk';
 
 export interface WatchedStock extends Pick<Product, 'name' | 'unit' | 'kind' | 'reorderLevel'> {
   productId: string;
@@ -13,27 +13,24 @@ export interface WatchedStock extends Pick<Product, 'name' | 'unit' | 'kind' | '
   wasLow: number;
 }
 
-const among = (productIds?: readonly string[]) =>
-  productIds
-    ? { condition: `products.id IN ${LIST}`, params: [JSON.stringify(productIds)] }
-    : { condition: 'TRUE', params: [] };
-
-/** Each product that is or could be low, once for each branch. Without ids, all products are looked at. */
+/** Each product that is or could be low, once for each branch. With ids, only among those, and the new ones too. */
 export function stockToReview(
   sql: Sql,
   branchIds: readonly string[],
   productIds?: readonly string[],
 ): Promise<WatchedStock[]> {
-  const { condition, params } = among(productIds);
+  const [products, params] = productIds
+    ? [`${EACH} CROSS JOIN products ON products.id = wanted`, [JSON.stringify([...new Set(productIds)])]]
+    : ['products', []];
   return sql.all<WatchedStock>(
     `SELECT products.id AS productId, branch.value AS branchId, name, unit, kind, reorder_level AS reorderLevel,
        archived, watched, COALESCE(balance, 0) AS qty, low_stock.unseen IS NOT NULL AS wasLow
-     FROM products CROSS JOIN json_each(?) AS branch
+     FROM ${products} CROSS JOIN json_each(?) AS branch
      LEFT JOIN stock_levels ON stock_levels.product_id = products.id AND stock_levels.branch_id = branch.value
      LEFT JOIN low_stock ON low_stock.product_id = products.id AND low_stock.branch_id = branch.value
-     WHERE ${condition}
-       AND (reorder_level IS NOT NULL OR EXISTS (SELECT 1 FROM low_stock WHERE product_id = products.id))`,
-    [JSON.stringify(branchIds), ...params],
+     WHERE reorder_level IS NOT NULL OR EXISTS (SELECT 1 FROM low_stock WHERE product_id = products.id)
+       ${productIds ? 'OR NOT watched' : ''}`,
+    [...params, JSON.stringify(branchIds)],
   );
 }
 
@@ -44,10 +41,10 @@ export const lowStockTable = tableWriter<{ productId: string; branchId: string; 
   row: ({ productId, branchId, watched }) => [productId, branchId, watched],
 });
 
-export async function markWatched(tx: Transaction, productIds?: readonly string[]): Promise<void> {
-  const { condition, params } = among(productIds);
-  await tx.run(`UPDATE products SET watched = 1 WHERE ${condition} AND NOT watched`, params);
-}
+export const markWatched = (tx: Transaction, productIds?: readonly string[]): Promise<void> =>
+  productIds
+    ? tx.run(`UPDATE products SET watched = 1 WHERE id IN ${LIST}`, [JSON.stringify(productIds)])
+    : tx.run('UPDATE products SET watched = 1 WHERE NOT watched');
 
 /** Forgets what was low, so that the next review takes every product as new and fires no alert. */
 export async function forgetLowStock(tx: Transaction): Promise<void> {

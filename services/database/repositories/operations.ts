@@ -1,6 +1,6 @@
 import { actsAt, familyOf, type Operation } from '@/domain/operations/registry';
 import type { Sql } from '../database';
-import { LIST, tableWriter } from './bulk';
+import { EACH, LIST, tableWriter } from './bulk';
 
 /** An operation that has not come back from the server stands at this plus its queue position: after the log. */
 export const UNSENT_SEQ = 2 ** 48;
@@ -26,22 +26,21 @@ export const operationsTable = tableWriter<Operation>({
   row(operation) {
     const { seq, id, path, by, payload } = operation;
     const family = familyOf(operation);
-    return [seq, id, family === id ? null : family, path, by, actsAt(payload), JSON.stringify(payload)];
+    return [seq, id, family === id ? null : family, path, by, actsAt(payload), payload];
   },
 });
 
 /** Every operation of these families, in log order. */
 export async function familyMembers(sql: Sql, familyIds: readonly string[]): Promise<Operation[]> {
   if (familyIds.length === 0) return [];
+  const list = JSON.stringify(familyIds);
   const rows = await sql.all<OperationRow>(
-    `WITH wanted (name) AS MATERIALIZED ${LIST}
-     SELECT ${OPERATION_COLUMNS} FROM wanted CROSS JOIN operations ON id = name AND family IS NULL
+    `SELECT ${OPERATION_COLUMNS} FROM ${EACH} CROSS JOIN operations ON id = wanted AND family IS NULL
      UNION ALL
-     SELECT ${OPERATION_COLUMNS} FROM wanted CROSS JOIN operations ON family = name
-     ORDER BY seq`,
-    [JSON.stringify(familyIds)],
+     SELECT ${OPERATION_COLUMNS} FROM ${EACH} CROSS JOIN operations ON family = wanted`,
+    [list, list],
   );
-  return rows.map(toOperation);
+  return rows.map(toOperation).sort((a, b) => a.seq - b.seq);
 }
 
 /** These records with everything else in their families, in log order. */

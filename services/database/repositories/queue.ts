@@ -16,13 +16,7 @@ const queueTable = tableWriter<Operation>({
   table: 'queue',
   columns: ['position', 'id', 'path', 'payload', 'author'],
   keyWidth: 1,
-  row: (operation) => [
-    positionOf(operation),
-    operation.id,
-    operation.path,
-    JSON.stringify(operation.payload),
-    operation.by,
-  ],
+  row: (operation) => [positionOf(operation), operation.id, operation.path, operation.payload, operation.by],
 });
 
 /** The `seq` for the next operation made here. */

@@ -1,6 +1,6 @@
 import type { Subject } from '@/domain/operations/facts';
 import type { Sql } from '../database';
-import { LIST } from './bulk';
+import { EACH } from './bulk';
 
 /** What this device knows of some products and contacts, for the rules to judge by. */
 export async function subjectsById(sql: Sql, ids: readonly string[]): Promise<Map<string, Subject>> {
@@ -8,9 +8,9 @@ export async function subjectsById(sql: Sql, ids: readonly string[]): Promise<Ma
   const list = JSON.stringify(ids);
   const rows = await sql.all<{ id: string; kind: Subject['kind']; used: number }>(
     `SELECT products.id, kind, EXISTS (SELECT 1 FROM stock_levels WHERE product_id = products.id AND entries > 0) AS used
-     FROM products WHERE id IN ${LIST}
+     FROM ${EACH} CROSS JOIN products ON id = wanted
      UNION ALL
-     SELECT id, type, 1 FROM contacts WHERE id IN ${LIST}`,
+     SELECT id, type, 1 FROM ${EACH} CROSS JOIN contacts ON id = wanted`,
     [list, list],
   );
   return new Map(rows.map(({ id, kind, used }) => [id, { kind, kindAt: 0, used: used === 1 }]));
