@@ -4,7 +4,6 @@ import type { Branch } from '@/domain/protocol';
 import { ALL_BRANCHES } from '@/services/business/shop';
 import { keyValueStore } from '@/services/device/key-value';
 import { shellWords } from '@/utils/wording/shell';
-import { choose } from './overlays';
 import { requiredContext } from './required-context';
 import { useSession } from './session';
 
@@ -74,10 +73,4 @@ export function useBranch(mode: BranchMode = 'view') {
       select,
     };
   }, [access, branches, choice, mode, select]);
-}
-
-/** For an action that needs one real branch: gives the chosen one, or asks. Undefined if the question is closed. */
-export function useAskBranch(): () => Promise<string | undefined> {
-  const { branch, options } = useBranch('one');
-  return async () => branch?.id ?? choose({ title: shellWords.whichBranch, options });
 }

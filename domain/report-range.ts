@@ -7,7 +7,7 @@ const MOST_DAYS = MOST_YEARS * 366;
 const MOST_DAILY_STEPS = 62;
 const SLICE_DAYS = 7;
 
-export const daysIn = ({ from, to }: DayRange): number => daysBetween(from, to) + 1;
+const daysIn = ({ from, to }: DayRange): number => daysBetween(from, to) + 1;
 
 export function checkReportRange(range: DayRange): void {
   const wrong = (message: string) => new Refusal('invalid_input', message, 'range');

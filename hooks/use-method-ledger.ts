@@ -13,8 +13,7 @@ import {
   type LedgerLine,
   type LedgerQuery,
 } from '@/services/business/method-ledger';
-import { shareTextFile } from '@/services/device/share';
-import { CSV_MIME_TYPE } from '@/utils/csv';
+import { shareCsv } from '@/services/device/share';
 import { common } from '@/utils/wording/common';
 import { ledgerWords } from '@/utils/wording/money';
 import { useAction } from './use-action';
@@ -51,10 +50,9 @@ export function useMethodLedger() {
     subtotal: useLiveQuery(['ledger-subtotal', query], topics, () => ledgerSubtotal(shop, query)),
     lines: useLivePages<LedgerLine>(['ledger', query], topics, (_, page) => ledgerLines(shop, query, page)),
     exportCsv: useAction(async () =>
-      shareTextFile({
+      shareCsv({
         name: ledgerWords.file(common.methods[query.method], branchLabel, query.from, query.to),
         text: await ledgerCsv(shop, query, session),
-        mimeType: CSV_MIME_TYPE,
       }),
     ),
   };

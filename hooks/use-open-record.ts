@@ -1,7 +1,7 @@
 import { useNav } from './use-nav';
 
 /** A sale, its void and its returns all show on the sale's receipt. */
-export const isOnReceipt = (path: string | undefined): boolean =>
+const isOnReceipt = (path: string | undefined): boolean =>
   path === 'sale' || path === 'void' || path === 'return';
 
 /** Opens any operation by its id. Its `path`, where the caller has it, saves a sale one step. */

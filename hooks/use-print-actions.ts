@@ -14,7 +14,7 @@ export type PrintoutSource = () => Printout | Promise<Printout>;
 
 const LAYOUT_OF: Record<Paper, PrintLayout> = { '58mm': 'narrowRoll', '80mm': 'roll', A4: 'sheet' };
 
-export const printableOf = (printout: Printout, paper: Paper): Printable => ({
+const printableOf = (printout: Printout, paper: Paper): Printable => ({
   name: printout.title,
   html: printoutHtml(printout, LAYOUT_OF[paper]),
   paper,

@@ -4,8 +4,6 @@ import { FORMULA } from '@/domain/spreadsheet-text';
 /** Give amounts and quantities as `plainAmount` and `plainQuantity` text. */
 export type CsvCell = string | number | null | undefined;
 
-export const CSV_MIME_TYPE = 'text/csv';
-
 /** The text of a CSV file, header row first. It starts with a byte-order mark, so that Excel reads UTF-8. */
 export const toCsv = (rows: readonly (readonly CsvCell[])[]): string =>
   `\ufeff${Papa.unparse(rows as CsvCell[][], {

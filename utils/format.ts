@@ -8,6 +8,10 @@ const MINUS = '−';
 const NO_BREAK_SPACE = '\u00A0';
 const LOCALE = 'en-US';
 
+/** Joins the parts that are there: `M-Pesa · QK71`. */
+export const dotted = (...parts: (string | undefined | null | false)[]): string =>
+  parts.filter(Boolean).join(' · ');
+
 const group = (digits: string): string =>
   digits.replace(/^\d+/, (whole) => whole.replace(/\B(?=(\d{3})+$)/g, ','));
 
@@ -62,11 +66,11 @@ export const formatTime = (at: Instant, timeZone: string): string =>
   DateTime.fromMillis(at, { zone: timeZone, locale: LOCALE }).toFormat('HH:mm');
 
 /** `6 Jan 2027, 14:05` */
-export const formatDateTime = (at: Instant, timeZone: string): string =>
+const formatDateTime = (at: Instant, timeZone: string): string =>
   `${formatDay(dayOf(at, timeZone))}, ${formatTime(at, timeZone)}`;
 
 /** `Today`, `Yesterday`, `3 Jan`, or `3 Dec 2026` in another year. */
-export function formatNearDay(day: Day, today: Day): string {
+function formatNearDay(day: Day, today: Day): string {
   if (day === today) return common.today;
   if (day === addDays(today, -1)) return common.yesterday;
   return day.slice(0, 4) === today.slice(0, 4) ? formatShortDay(day) : formatDay(day);

@@ -14,7 +14,7 @@ import { useLiveQuery } from '@/hooks/use-live-query';
 import { useNav, useParams } from '@/hooks/use-nav';
 import { lookAlikeOf } from '@/services/business/contact-list';
 import type { ContactAccount } from '@/services/business/contacts';
-import { dotted } from '@/utils/printout/model';
+import { dotted } from '@/utils/format';
 import { common } from '@/utils/wording/common';
 import { contactPickerWords } from '@/utils/wording/contact-picker';
 import { contactFormWords as words, contactWords } from '@/utils/wording/contacts';

@@ -12,8 +12,8 @@ import { useOpenRecord } from '@/hooks/use-open-record';
 import { listCashUps, type ListedCashUp } from '@/services/business/cash-ups';
 import { ALL_BRANCHES } from '@/services/business/shop';
 import { colors, space } from '@/theme';
+import { dotted } from '@/utils/format';
 import { differenceText } from '@/utils/money-text';
-import { dotted } from '@/utils/printout/model';
 import { cashUpWords as words } from '@/utils/wording/cash-up';
 import { common } from '@/utils/wording/common';
 

@@ -24,7 +24,7 @@ import { listDocuments, type ListedDocument } from '@/services/business/document
 import { spentByCategory } from '@/services/business/expenses';
 import { ALL_BRANCHES, branchesIn } from '@/services/business/shop';
 import { presetRange } from '@/utils/day-ranges';
-import { dotted } from '@/utils/printout/model';
+import { dotted } from '@/utils/format';
 import { common } from '@/utils/wording/common';
 import { expenseWords as words } from '@/utils/wording/money';
 

@@ -21,7 +21,7 @@ import { useMethodLedger } from '@/hooks/use-method-ledger';
 import { useScreenWidth } from '@/hooks/use-screen-width';
 import { ALL_BRANCHES } from '@/services/business/shop';
 import { space } from '@/theme';
-import { dotted } from '@/utils/printout/model';
+import { dotted } from '@/utils/format';
 import { common } from '@/utils/wording/common';
 import { ledgerWords as words } from '@/utils/wording/money';
 

@@ -9,8 +9,8 @@ import { useNav } from '@/hooks/use-nav';
 import { useOpenRecord } from '@/hooks/use-open-record';
 import { listDocuments, type ListedDocument } from '@/services/business/document-lists';
 import { ALL_BRANCHES, branchesIn } from '@/services/business/shop';
+import { dotted } from '@/utils/format';
 import { moveTitle } from '@/utils/money-text';
-import { dotted } from '@/utils/printout/model';
 import { moveWords as words } from '@/utils/wording/money';
 
 export function MovesScreen() {

@@ -15,20 +15,19 @@ import { productFormWords as words, productWords } from '@/utils/wording/product
 function ProductForm({ product }: { product?: ProductInFull }) {
   const nav = useNav();
   const { can } = useSession();
-  const { code, searched } = useParams<'ProductForm'>() ?? {};
+  const searched = useParams<'ProductForm'>()?.searched;
   const { branch } = useBranch('one');
   const stockedBranch = !product && can('adjust_stock') ? branch : undefined;
   const askToAlert = useAlertPermissionRequest();
   const form = useProductForm({
     product,
-    proposed: code ? { code } : searched ? proposedFrom(searched) : undefined,
+    proposed: searched ? proposedFrom(searched) : undefined,
     branchId: stockedBranch?.id,
     onSaved(_, values) {
       // Someone who has just set a reorder level knows what the question is for.
       if (values.reorderLevel !== '') askToAlert?.();
       toast(words.saved(values.name.trim()));
-      if (code) nav.openTill({ scan: values.code.trim() || undefined });
-      else nav.back();
+      nav.back();
     },
   });
   return (

@@ -12,8 +12,7 @@ declare global {
     interface RootParamList {
       Products: { low?: boolean } | undefined;
       ProductDetail: { id: string };
-      /** `code` is a scan that the till did not know: saving returns to the sale with it. */
-      ProductForm: { id?: string; code?: string; searched?: string } | undefined;
+      ProductForm: { id?: string; searched?: string } | undefined;
       StockAdjust: { productId?: string; again?: string } | undefined;
       StockCount: { productId?: string; again?: string } | undefined;
       StockTransfer: { productId?: string; again?: string } | undefined;

@@ -11,7 +11,7 @@ import { findSales, type ListedDocument } from '@/services/business/document-lis
 import { listSales, salesListTotals, type SalesFilter } from '@/services/business/sales-list';
 import { ALL_BRANCHES } from '@/services/business/shop';
 import { presetRange } from '@/utils/day-ranges';
-import { dotted } from '@/utils/printout/model';
+import { dotted } from '@/utils/format';
 import { salesWords } from '@/utils/wording/sales';
 
 function CashierFilter({ by, onChange }: { by?: string; onChange: (uid?: string) => void }) {

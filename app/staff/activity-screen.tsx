@@ -9,7 +9,7 @@ import { useParams } from '@/hooks/use-nav';
 import { useOpenRecord } from '@/hooks/use-open-record';
 import { activityOf, type Activity } from '@/services/business/activity';
 import { describeOperation } from '@/utils/describe/operation';
-import { dotted } from '@/utils/printout/model';
+import { dotted } from '@/utils/format';
 import { staffWords as words } from '@/utils/wording/staff';
 
 function ActivityRow({ operation, names }: Activity) {

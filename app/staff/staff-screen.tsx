@@ -3,7 +3,7 @@ import { useSession } from '@/contexts/session';
 import type { StaffReply } from '@/domain/protocol';
 import { useNav } from '@/hooks/use-nav';
 import { useStaff } from '@/hooks/use-staff';
-import { dotted } from '@/utils/printout/model';
+import { dotted } from '@/utils/format';
 import { common } from '@/utils/wording/common';
 import { staffWords as words } from '@/utils/wording/staff';
 

@@ -5,7 +5,7 @@ import { useFormat } from '@/contexts/format';
 import { useSession } from '@/contexts/session';
 import type { Instant } from '@/domain/calendar';
 import type { Description } from '@/utils/describe/description';
-import { dotted } from '@/utils/printout/model';
+import { dotted } from '@/utils/format';
 import { attentionWords as words } from '@/utils/wording/attention';
 import { common } from '@/utils/wording/common';
 

@@ -15,6 +15,7 @@ import { useRecordForm } from '@/hooks/use-record-form';
 import { addContact, searchContacts } from '@/services/business/contacts';
 import type { ContactWithBalance } from '@/services/database/repositories/contacts';
 import { hasKeyboard } from '@/services/device/keys';
+import { dotted } from '@/utils/format';
 import { balanceInWords, contactPickerWords as words } from '@/utils/wording/contact-picker';
 
 interface ContactPickerProps {
@@ -83,11 +84,7 @@ export function ContactPicker({ type, onPick, onClose }: ContactPickerProps) {
         keyOf={({ id }) => id}
         empty={<EmptyState icon="people-outline" title={typed ? words[type].noMatch : words[type].none} />}
         renderRow={({ id, name, phone, balance }) => (
-          <ListRow
-            title={name}
-            detail={[inWords(balance), phone].filter(Boolean).join(' · ')}
-            onPress={() => onPick(id)}
-          />
+          <ListRow title={name} detail={dotted(inWords(balance), phone)} onPress={() => onPick(id)} />
         )}
       />
       {adding && <NewContact type={type} typed={typed} onPick={onPick} onClose={() => setAdding(false)} />}

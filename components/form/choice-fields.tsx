@@ -1,9 +1,7 @@
 import type { FieldValues } from 'react-hook-form';
 import { Chips, Segments, Toggle, type Option } from '@/components/base';
-import { METHODS, type TenderMethod } from '@/domain/methods';
-import { common, formWords } from '@/utils/wording/common';
+import { formWords } from '@/utils/wording/common';
 import { Labelled, useField, type FieldProps } from './field';
-import { methodOptions } from './methods';
 
 interface ChoiceFieldProps<Values extends FieldValues> extends FieldProps<Values> {
   options: readonly Option<string>[];
@@ -30,14 +28,6 @@ export function ChoiceField<Values extends FieldValues>(props: ChoiceFieldProps<
       />
     </Labelled>
   );
-}
-
-export function MethodField<Values extends FieldValues>({
-  label = common.method,
-  methods = METHODS,
-  ...props
-}: Omit<FieldProps<Values>, 'label'> & { label?: string; methods?: readonly TenderMethod[] }) {
-  return <ChoiceField label={label} options={methodOptions(methods)} {...props} />;
 }
 
 export function SwitchField<Values extends FieldValues>(props: FieldProps<Values> & { disabled?: boolean }) {

@@ -1,7 +1,7 @@
-export { ChoiceField, MethodField, SwitchField } from './choice-fields';
+export { ChoiceField, SwitchField } from './choice-fields';
 export { Labelled, useField, type FieldProps } from './field';
 export { FormDialog, FormPage, SaveBar } from './form-frames';
-export { MethodChips, methodLooks, methodOptions } from './methods';
+export { MethodChips, methodLooks } from './methods';
 export { AmountField, PasswordField, QuantityField, TextField } from './text-fields';
 export { WhenField } from './when-field';
 export { LateWhenField } from './late-when-field';

@@ -11,7 +11,7 @@ export const methodLooks: Record<TenderMethod, { icon: IconName; tone: Tone }> =
   credit: { icon: 'time-outline', tone: 'orange' },
 };
 
-export const methodOptions = <M extends TenderMethod>(methods: readonly M[]): Option<M>[] =>
+const methodOptions = <M extends TenderMethod>(methods: readonly M[]): Option<M>[] =>
   methods.map((value) => ({ value, label: common.methods[value], icon: methodLooks[value].icon }));
 
 interface MethodChipsProps<M extends TenderMethod> {

@@ -7,7 +7,7 @@ import { useLiveQuery } from '@/hooks/use-live-query';
 import { useOpenRecord } from '@/hooks/use-open-record';
 import { useProviders } from '@/hooks/use-providers';
 import { earlierUseOf } from '@/services/business/payment-references';
-import { dotted } from '@/utils/printout/model';
+import { dotted } from '@/utils/format';
 import { common } from '@/utils/wording/common';
 import { paymentFieldWords as words } from '@/utils/wording/payment-fields';
 import { kindWords } from '@/utils/wording/record-kinds';

@@ -7,8 +7,8 @@ import { useOpenRecord } from '@/hooks/use-open-record';
 import { useScreenWidth } from '@/hooks/use-screen-width';
 import type { LedgerLine } from '@/services/business/method-ledger';
 import { colors, space } from '@/theme';
+import { dotted } from '@/utils/format';
 import { differenceText, entryTitle } from '@/utils/money-text';
-import { dotted } from '@/utils/printout/model';
 import { ledgerWords as words } from '@/utils/wording/money';
 import { toneOfChange } from './tones';
 

@@ -1,8 +1,7 @@
 import { Button, Row } from '@/components/base';
 import { shareAndTell, usePrintActions, type PrintoutSource } from '@/hooks/use-print-actions';
 import type { Paper } from '@/services/device/paper';
-import { shareTextFile } from '@/services/device/share';
-import { CSV_MIME_TYPE } from '@/utils/csv';
+import { shareCsv, type CsvFile } from '@/services/device/share';
 import { printWords } from '@/utils/wording/printout';
 
 interface PrintActionsProps {
@@ -10,7 +9,7 @@ interface PrintActionsProps {
   /** `A4` for statements and reports. Receipts and slips leave it out, and use the device's paper. */
   paper?: Paper;
   /** For tables, which are shared as a spreadsheet in place of text. */
-  csv?: () => { name: string; text: string };
+  csv?: () => CsvFile;
 }
 
 /** Print, share as text or CSV, and share as PDF, in one row. */
@@ -26,7 +25,7 @@ export function PrintActions({ printout, paper, csv }: PrintActionsProps) {
           icon="grid-outline"
           label={printWords.csv}
           spokenLabel={printWords.shareCsv}
-          onPress={() => shareAndTell(() => shareTextFile({ ...csv(), mimeType: CSV_MIME_TYPE }))}
+          onPress={() => shareAndTell(() => shareCsv(csv()))}
         />
       ) : (
         <Button

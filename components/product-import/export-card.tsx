@@ -4,8 +4,7 @@ import { useSession } from '@/contexts/session';
 import { useShop } from '@/contexts/shop';
 import { useAction } from '@/hooks/use-action';
 import { exportProducts } from '@/services/business/product-import';
-import { shareTextFile } from '@/services/device/share';
-import { CSV_MIME_TYPE } from '@/utils/csv';
+import { shareCsv } from '@/services/device/share';
 import { importWords as words } from '@/utils/wording/product-import';
 
 export function ExportCard({ branchId }: { branchId: string }) {
@@ -13,10 +12,9 @@ export function ExportCard({ branchId }: { branchId: string }) {
   const { branchName } = useSession();
   const { today } = useFormat();
   const { run, busy } = useAction(async () =>
-    shareTextFile({
+    shareCsv({
       name: words.exportName(today),
       text: await exportProducts(shop, branchId),
-      mimeType: CSV_MIME_TYPE,
     }),
   );
   return (

@@ -8,8 +8,8 @@ import type { RowMessage } from '@/domain/product-import/rows';
 import { cellAt } from '@/domain/product-import/sheet';
 import { useAction } from '@/hooks/use-action';
 import type { ImportFile } from '@/hooks/use-product-import';
-import { shareTextFile } from '@/services/device/share';
-import { CSV_MIME_TYPE, toCsv } from '@/utils/csv';
+import { shareCsv } from '@/services/device/share';
+import { toCsv } from '@/utils/csv';
 import { importWords as words } from '@/utils/wording/product-import';
 import { MessageRow, PlannedProductRow } from './plan-rows';
 
@@ -56,9 +56,7 @@ export function PlanList({ plan, file, branchId, saved }: PlanListProps) {
   const firstView =
     lists.problems.length > 0 ? 'problems' : (VIEWS.find((each) => lists[each].length > 0) ?? 'new');
   const [{ view, length }, show] = useState({ view: firstView, length: PAGE_SIZE });
-  const share = useAction(() =>
-    shareTextFile({ name: words.listName, text: messagesCsv(plan, nameAt), mimeType: CSV_MIME_TYPE }),
-  );
+  const share = useAction(() => shareCsv({ name: words.listName, text: messagesCsv(plan, nameAt) }));
 
   const problems = plan.problems.length;
   const hasMore = length < lists[view].length;

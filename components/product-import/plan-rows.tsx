@@ -4,7 +4,7 @@ import { useFormat } from '@/contexts/format';
 import type { PlannedRow } from '@/domain/product-import/plan';
 import type { RowMessage } from '@/domain/product-import/rows';
 import { space } from '@/theme';
-import type { Formatter } from '@/utils/format';
+import { dotted, type Formatter } from '@/utils/format';
 import { importWords as words } from '@/utils/wording/product-import';
 
 /** What the row saves: `Cost 1,500` for a new product, `Price 2,000 → 2,200` for a known one. */
@@ -50,7 +50,7 @@ export function MessageRow({ message, name }: { message: RowMessage; name?: stri
   return (
     <Stack gap="xs" style={styles.message}>
       <Text variant="strong" numberOfLines={1}>
-        {[words.row(message.row), name].filter(Boolean).join(' · ')}
+        {dotted(words.row(message.row), name)}
       </Text>
       <Text variant="detail">{message.message}</Text>
     </Stack>

@@ -6,7 +6,7 @@ import type { Product } from '@/domain/edits';
 import { useOpenRecord } from '@/hooks/use-open-record';
 import { useScreenWidth } from '@/hooks/use-screen-width';
 import type { Movement } from '@/services/business/product-history';
-import { dotted } from '@/utils/printout/model';
+import { dotted } from '@/utils/format';
 import { productDetailWords as words } from '@/utils/wording/products';
 import { adjustmentReasonWords, kindWords } from '@/utils/wording/record-kinds';
 

@@ -2,7 +2,7 @@ import { Badge, EmptyState, ListRow } from '@/components/base';
 import { useFormat } from '@/contexts/format';
 import { isLow } from '@/domain/low-stock';
 import type { StockedProduct } from '@/services/database/repositories/products';
-import { dotted } from '@/utils/printout/model';
+import { dotted } from '@/utils/format';
 import { productWords } from '@/utils/wording/products';
 
 interface ProductRowProps {

@@ -6,7 +6,7 @@ import { useSession } from '@/contexts/session';
 import { extend, type Money } from '@/domain/money';
 import { useOpenRecord } from '@/hooks/use-open-record';
 import type { ProductInFull } from '@/services/business/product-history';
-import { dotted } from '@/utils/printout/model';
+import { dotted } from '@/utils/format';
 import {
   productDetailWords as words,
   productFormWords as labels,

@@ -5,7 +5,7 @@ import { useSession } from '@/contexts/session';
 import { useOpenRecord } from '@/hooks/use-open-record';
 import { useScreenWidth } from '@/hooks/use-screen-width';
 import type { ListedPurchase } from '@/services/business/purchases';
-import { dotted } from '@/utils/printout/model';
+import { dotted } from '@/utils/format';
 import { common } from '@/utils/wording/common';
 import { purchaseWords as words } from '@/utils/wording/purchases';
 

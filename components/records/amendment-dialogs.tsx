@@ -7,7 +7,7 @@ import type { Posting } from '@/domain/posting';
 import { refusalMessages } from '@/domain/refusal';
 import { useCancelForm, useCorrectionForm, useVoidForm } from '@/hooks/use-amendment-forms';
 import { routeText } from '@/utils/describe/description';
-import { dotted } from '@/utils/printout/model';
+import { dotted } from '@/utils/format';
 import { factWords, recordWords } from '@/utils/wording/records';
 import { voidWords } from '@/utils/wording/sales';
 

@@ -7,7 +7,7 @@ import { amendable, type PaymentOf } from '@/domain/operations/amendable';
 import { useNav } from '@/hooks/use-nav';
 import type { RecordDetails } from '@/services/business/record-details';
 import { routeText } from '@/utils/describe/description';
-import { dotted } from '@/utils/printout/model';
+import { dotted } from '@/utils/format';
 import { kindWords } from '@/utils/wording/record-kinds';
 import { recordWords } from '@/utils/wording/records';
 import { returnWords, voidWords } from '@/utils/wording/sales';

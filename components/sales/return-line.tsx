@@ -8,7 +8,7 @@ import type { RecordForm } from '@/hooks/use-record-form';
 import type { ReturnableLine, ReturnValues } from '@/hooks/use-return-form';
 import { useTypedValues } from '@/hooks/use-typed-values';
 import { space } from '@/theme';
-import { dotted } from '@/utils/printout/model';
+import { dotted } from '@/utils/format';
 import { factWords } from '@/utils/wording/records';
 import { returnWords } from '@/utils/wording/sales';
 

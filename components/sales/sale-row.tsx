@@ -5,7 +5,7 @@ import { useFormat } from '@/contexts/format';
 import { useSession } from '@/contexts/session';
 import { useOpenRecord } from '@/hooks/use-open-record';
 import type { ListedDocument } from '@/services/business/document-lists';
-import { dotted } from '@/utils/printout/model';
+import { dotted } from '@/utils/format';
 import { common } from '@/utils/wording/common';
 import { kindWords } from '@/utils/wording/record-kinds';
 import { salesWords } from '@/utils/wording/sales';

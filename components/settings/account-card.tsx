@@ -8,7 +8,7 @@ import { newPassword } from '@/domain/protocol';
 import { useLeaving } from '@/hooks/use-leaving';
 import { useRecordForm } from '@/hooks/use-record-form';
 import { changePassword } from '@/services/business/administration';
-import { dotted } from '@/utils/printout/model';
+import { dotted } from '@/utils/format';
 import { settingsWords as words } from '@/utils/wording/settings';
 
 function PasswordDialog({ onClose }: { onClose: () => void }) {

@@ -6,7 +6,7 @@ import { useLiveQuery } from '@/hooks/use-live-query';
 import { useObserved } from '@/hooks/use-observed';
 import { namesOfContacts } from '@/services/business/contacts';
 import type { Till } from '@/services/business/till';
-import type { Formatter } from '@/utils/format';
+import { dotted, type Formatter } from '@/utils/format';
 import { tillWords as words } from '@/utils/wording/till';
 
 const confirmClearing = (cart: Cart, format: Formatter) =>
@@ -77,9 +77,7 @@ export function HeldCarts({ till, onClose }: { till: Till; onClose: () => void }
               <ListRow
                 key={id}
                 title={title}
-                detail={[words.items(lines.length), heldAt && format.when(heldAt)]
-                  .filter(Boolean)
-                  .join(' · ')}
+                detail={dotted(words.items(lines.length), heldAt !== undefined && format.when(heldAt))}
                 value={format.amount(billOf(cart, format.currency).total)}
                 onPress={() => {
                   till.hold(cart);

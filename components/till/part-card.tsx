@@ -1,7 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { Card, Chip, IconButton, IconDisc, Input, Row, Text } from '@/components/base';
-import { Labelled, methodLooks } from '@/components/form';
-import { ProviderChips, ReferenceWarning } from '@/components/form/payment-route';
+import { Labelled, methodLooks, ProviderChips, ReferenceWarning } from '@/components/form';
 import { useFormat } from '@/contexts/format';
 import { likelyCash } from '@/domain/cash';
 import { takesReference, type PartFigures } from '@/domain/payment-parts';

@@ -24,7 +24,7 @@ const schema = z.strictObject({
 
 type CashUp = z.output<typeof schema>;
 
-export const countedByMethod = (rows: CashUp['rows']): { method: Method; counted: Money }[] =>
+const countedByMethod = (rows: CashUp['rows']): { method: Method; counted: Money }[] =>
   METHODS.flatMap((method) => {
     const own = rows.filter((row) => row.method === method);
     return own.length > 0 ? [{ method, counted: sum(own, (row) => row.amount) }] : [];

@@ -9,7 +9,7 @@ import { requireContact, type ContactType } from './facts';
 import { stamp, type OperationKind } from './kind';
 
 /** Only the fields that change are given. Null clears one. */
-export const contactFields = z
+const contactFields = z
   .strictObject({
     name: fields.name,
     phone: fields.text(LIMITS.phone).nullable(),

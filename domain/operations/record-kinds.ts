@@ -38,7 +38,7 @@ export const isCancellable = (path: string): boolean =>
   isRecordPath(path) && path !== 'void' && path !== 'return';
 
 /** Moves and cash-ups change balances too, but are not trade. */
-export const CASH_FLOW_PATHS = [
+const CASH_FLOW_PATHS = [
   'sale',
   'void',
   'return',

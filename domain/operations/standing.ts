@@ -9,7 +9,7 @@ export const cancellationOf = (family: readonly Operation[]): OperationOf<'cance
 export const voidOf = (family: readonly Operation[]): OperationOf<'void'> | undefined =>
   family.find((operation) => operation.path === 'void');
 
-export const returnsOf = (family: readonly Operation[]): OperationOf<'return'>[] =>
+const returnsOf = (family: readonly Operation[]): OperationOf<'return'>[] =>
   family.filter((operation) => operation.path === 'return');
 
 /** How much of each sale line has come back, by the line's position. */

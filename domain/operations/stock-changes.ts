@@ -23,7 +23,7 @@ const stockRules = {
 
 const noted = z.strictObject({ ...datedStamp, note: fields.note.optional() });
 
-export const ADJUSTMENT_REASONS = ['damage', 'count', 'other'] as const;
+const ADJUSTMENT_REASONS = ['damage', 'count', 'other'] as const;
 
 const adjustmentSchema = noted.extend({
   lines: fields.lines(z.strictObject({ productId: fields.recordId, qty: fields.signedQuantity })),

@@ -52,7 +52,7 @@ const migrations: string[][] = [
   ],
 ];
 
-export const DATABASE_VERSION = migrations.length;
+const DATABASE_VERSION = migrations.length;
 
 export const newEpoch = (): string => randomBytes(9).toString('base64url');
 

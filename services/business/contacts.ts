@@ -6,6 +6,7 @@ import type { ContactType } from '@/domain/operations/facts';
 import { postFamily } from '@/domain/posting';
 import { refuse, Refusal } from '@/domain/refusal';
 import { searchTerms } from '@/domain/search';
+import { contactFormWords } from '@/utils/wording/contacts';
 import type { Sql } from '../database/database';
 import {
   chargesCovering,
@@ -42,7 +43,7 @@ export function changeContactType(
   return shop.db.transaction(async (tx) => {
     const before = (await contactById(tx, id)) ?? refuse('unknown_record');
     if (before.entries > 0) {
-      throw new Refusal('invalid_input', 'This cannot change once there are records.', 'type');
+      throw new Refusal('invalid_input', contactFormWords.typeFixed, 'type');
     }
     await recordIn(shop, tx, 'contact', { contactId: id, type: before.type, set: { archived: true } });
     const { name, phone, note } = before;

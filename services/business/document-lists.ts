@@ -30,7 +30,7 @@ export interface DocumentFilter extends Partial<DayRange> {
   label?: string;
 }
 
-export const DOCUMENTS_PER_PAGE = 50;
+const DOCUMENTS_PER_PAGE = 50;
 
 async function withPayments(shop: Shop, sql: Sql, rows: DocumentRow[]): Promise<ListedDocument[]> {
   const ids = rows.map(({ id }) => id);

@@ -1,9 +1,8 @@
 import { dayOf } from '@/domain/calendar';
 import { plainAmount } from '@/domain/typed-numbers';
 import { toCsv, type CsvCell } from '@/utils/csv';
-import { formatTime } from '@/utils/format';
+import { dotted, formatTime } from '@/utils/format';
 import { entryTitle } from '@/utils/money-text';
-import { dotted } from '@/utils/printout/model';
 import { ledgerWords as words } from '@/utils/wording/money';
 import { statusWords } from '@/utils/wording/record-kinds';
 import { ledgerLines, ledgerSummary, type LedgerLine, type LedgerQuery } from './method-ledger';

@@ -2,6 +2,7 @@ import type { Instant } from '@/domain/calendar';
 import { changedFields, type Product } from '@/domain/edits';
 import type { Money, Quantity } from '@/domain/money';
 import { refuse, Refusal } from '@/domain/refusal';
+import { productFormWords } from '@/utils/wording/products';
 import { productsByCode, productsById, type StockedProduct } from '../database/repositories/products';
 import { recordIn } from './recording';
 import { branchesIn, type BranchScope, type Shop } from './shop';
@@ -31,7 +32,7 @@ export function saveProduct(shop: Shop, id: string | undefined, changes: Product
     const claimedCode = set.code === undefined && set.archived === false ? before?.code : set.code;
     const holder =
       claimedCode && (await productsByCode(tx, claimedCode, [])).find((other) => other.id !== productId);
-    if (holder) throw new Refusal('duplicate_code', `${holder.name} already has this code.`, 'set.code');
+    if (holder) throw new Refusal('duplicate_code', productFormWords.codeTaken(holder.name), 'set.code');
     if (stock)
       await recordIn(shop, tx, 'count', { branchId: stock.branchId, lines: [{ productId, qty: stock.qty }] });
     return productId;

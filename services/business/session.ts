@@ -1,5 +1,6 @@
 import type { EntryReply, Profile } from '@/domain/protocol';
 import { Observable } from '@/utils/observable';
+import { entryWords } from '@/utils/wording/entry';
 import { clearDrafts } from '../database/repositories/drafts';
 import { clearQueue, requeueDelivered } from '../database/repositories/queue';
 import type { Ports } from '../ports';
@@ -22,12 +23,9 @@ import { isLeaving, saveCredentials, type Credentials, type SignedOutReason } fr
 export type SessionState = { signedIn: true } | { signedIn: false; reason?: SignedOutReason };
 
 /** The last member's unsent items have nowhere to go, and signing in would destroy them. */
-export class StrandedItemsError extends Error {
+class StrandedItemsError extends Error {
   constructor({ me, business }: Profile) {
-    super(
-      `This device holds unsent records of ${me.displayName} at ${business.name}. ` +
-        'A member of that business must sign in first, so that they are sent.',
-    );
+    super(entryWords.stranded(me.displayName, business.name));
     this.name = 'StrandedItemsError';
   }
 }

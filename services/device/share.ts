@@ -12,18 +12,16 @@ import { printOptions } from './print';
  */
 export type ShareOutcome = 'shared' | 'cancelled' | 'copied' | 'downloaded' | 'print_dialog';
 
-export interface TextFile {
+export interface CsvFile {
   /** With its extension: `Products.csv`. */
   name: string;
   text: string;
-  mimeType: 'text/csv' | 'text/plain';
 }
 
 /** iOS names file types its own way. */
 const APPLE_TYPES = {
   'application/pdf': 'com.adobe.pdf',
   'text/csv': 'public.comma-separated-values-text',
-  'text/plain': 'public.plain-text',
 };
 
 // The file stays in the cache, which the system clears: the receiving app may read it much later.
@@ -45,9 +43,9 @@ export async function sharePdf(printable: Printable): Promise<ShareOutcome> {
   return handOver(named, 'application/pdf');
 }
 
-export async function shareTextFile({ name, text, mimeType }: TextFile): Promise<ShareOutcome> {
+export async function shareCsv({ name, text }: CsvFile): Promise<ShareOutcome> {
   const file = new File(Paths.cache, safeFileName(name));
   file.create({ overwrite: true });
   file.write(text);
-  return handOver(file, mimeType);
+  return handOver(file, 'text/csv');
 }

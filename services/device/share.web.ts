@@ -35,8 +35,8 @@ export const sharePdf: typeof Phone.sharePdf = async (printable) => {
   return 'print_dialog';
 };
 
-export const shareTextFile: typeof Phone.shareTextFile = async ({ name, text, mimeType }) => {
-  const file = new File([text], safeFileName(name), { type: mimeType });
+export const shareCsv: typeof Phone.shareCsv = async ({ name, text }) => {
+  const file = new File([text], safeFileName(name), { type: 'text/csv' });
   // A computer's share sheet has no "save", which is what an export is for there.
   const handheld = window.matchMedia('(pointer: coarse)').matches;
   return (handheld ? await openShareSheet({ files: [file] }) : undefined) ?? download(file);

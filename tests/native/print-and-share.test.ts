@@ -2,7 +2,7 @@ import { File, Paths } from 'expo-file-system';
 import { Share } from 'react-native';
 import { pickFile } from '@/services/device/pick-file';
 import { printDocument } from '@/services/device/print';
-import { sharePdf, shareText, shareTextFile } from '@/services/device/share';
+import { sharePdf, shareText, shareCsv } from '@/services/device/share';
 import { native } from './support/native-modules';
 
 const receipt = { name: 'Receipt A-3-000125', html: '<p>Café &lt;Bora&gt;</p>', paper: '58mm' };
@@ -57,8 +57,8 @@ describe('sharing', () => {
     ['../../up.csv', 'up.csv'],
     [`${'ü'.repeat(200)}.csv`, `${'ü'.repeat(60)}.csv`],
   ])("a user's text makes a harmless file name (%#)", async (name, expected) => {
-    await shareTextFile({ name, text: 'a,b\n', mimeType: 'text/csv' });
-    expect(lastShared()).toMatchObject({ name: expected, text: 'a,b\n', mimeType: 'text/csv' });
+    await shareCsv({ name, text: 'a,b\n' });
+    expect(lastShared()).toMatchObject({ name: expected, text: 'a,b\n' });
   });
 
   test('text goes to the share sheet as a message, and backing out is reported', async () => {

@@ -1,8 +1,9 @@
 import type { CashUpFinding, Expectation } from '@/domain/cash-up-findings';
 import type { Money } from '@/domain/money';
 import { netOf, type Breakdown, type Subtotal } from '@/domain/money-flow';
+import { dotted } from '../format';
 import { differenceText } from '../money-text';
-import { dotted, type PrintLine, type PrintSection } from '../printout/model';
+import type { PrintLine, PrintSection } from '../printout/model';
 import { cashUpWords } from '../wording/cash-up';
 import { common } from '../wording/common';
 import { ledgerWords, sourceWords } from '../wording/money';

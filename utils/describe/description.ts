@@ -1,8 +1,8 @@
 import type { PaymentRoute, Tender } from '@/domain/methods';
 import type { Money, Quantity } from '@/domain/money';
 import type { InputOf, Path, StoredOf } from '@/domain/operations/registry';
-import type { Formatter } from '../format';
-import { dotted, type PrintLine, type PrintSection } from '../printout/model';
+import { dotted, type Formatter } from '../format';
+import type { PrintLine, PrintSection } from '../printout/model';
 import { common } from '../wording/common';
 import { factWords } from '../wording/records';
 

@@ -1,4 +1,5 @@
-import { dotted, lineIf } from '../printout/model';
+import { dotted } from '../format';
+import { lineIf } from '../printout/model';
 import { contactTypeWords, kindWords } from '../wording/record-kinds';
 import { factWords } from '../wording/records';
 import { nameOf, noteSection, routeText, type Describer, type Description } from './description';

@@ -1,6 +1,7 @@
 import { extend, type Quantity } from '@/domain/money';
 import { purchaseTotal } from '@/domain/operations/purchase';
-import { dotted, lineIf, type PrintLine, type PrintSection } from '../printout/model';
+import { dotted } from '../format';
+import { lineIf, type PrintLine, type PrintSection } from '../printout/model';
 import { common } from '../wording/common';
 import { adjustmentReasonWords, contactTypeWords, kindWords } from '../wording/record-kinds';
 import { factWords } from '../wording/records';

@@ -1,6 +1,7 @@
 import type { PaymentRoute } from '@/domain/methods';
 import { sum } from '@/domain/money';
-import { dotted, lineIf, type PrintLine } from '../printout/model';
+import { dotted } from '../format';
+import { lineIf, type PrintLine } from '../printout/model';
 import { common } from '../wording/common';
 import { contactTypeWords, kindWords } from '../wording/record-kinds';
 import { factWords } from '../wording/records';

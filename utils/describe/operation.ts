@@ -1,5 +1,5 @@
 import type { Extract, Path } from '@/domain/operations/registry';
-import { dotted } from '../printout/model';
+import { dotted } from '../format';
 import { kindWords } from '../wording/record-kinds';
 import { factWords } from '../wording/records';
 import { nameOf, type Describer, type Description, type Naming } from './description';

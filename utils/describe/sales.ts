@@ -1,7 +1,8 @@
 import { sum, type Money } from '@/domain/money';
 import { saleTotals } from '@/domain/sale-totals';
 import { settle, type Settlement } from '@/domain/split';
-import { dotted, lineIf, type PrintLine, type PrintTable } from '../printout/model';
+import { dotted } from '../format';
+import { lineIf, type PrintLine, type PrintTable } from '../printout/model';
 import { common } from '../wording/common';
 import { kindWords } from '../wording/record-kinds';
 import { factWords } from '../wording/records';

@@ -2,15 +2,8 @@ import type { Ageing } from '@/domain/ageing';
 import { sum } from '@/domain/money';
 import type { BusinessSettings } from '@/domain/operations/settings';
 import type { AccountLine, Statement } from '@/domain/statement';
-import { formatDay, formatDayRange, type Formatter } from '../format';
-import {
-  dotted,
-  letterheadOf,
-  lineIf,
-  type PrintLine,
-  type Printout,
-  type PrintTable,
-} from '../printout/model';
+import { dotted, formatDay, formatDayRange, type Formatter } from '../format';
+import { letterheadOf, lineIf, type PrintLine, type Printout, type PrintTable } from '../printout/model';
 import { common } from '../wording/common';
 import { contactPickerWords } from '../wording/contact-picker';
 import { accountWords, statementWords as words } from '../wording/contacts';

@@ -1,4 +1,5 @@
 import type { BusinessSettings } from '@/domain/operations/settings';
+import { dotted } from '../format';
 
 /** A label with its figure or fact on the right. */
 export interface PrintLine {
@@ -45,10 +46,6 @@ export const letterheadOf = (settings: BusinessSettings, branchName = ''): strin
 /** A line for a fact that may be missing: spread it into a list. */
 export const lineIf = (label: string, value: string | undefined | null | false): PrintLine[] =>
   value ? [{ label, value }] : [];
-
-/** Joins the parts that are there: `M-Pesa · QK71`. */
-export const dotted = (...parts: (string | undefined | null | false)[]): string =>
-  parts.filter(Boolean).join(' · ');
 
 export const filledSections = (sections: readonly PrintSection[]): PrintSection[] =>
   sections.filter(({ lines, table, note }) => lines?.length || table || note);

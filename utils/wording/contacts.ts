@@ -29,6 +29,7 @@ export const contactWords = {
 };
 
 export const contactFormWords = {
+  typeFixed: 'This cannot change once there are records.',
   edit: { customer: 'Edit customer', supplier: 'Edit supplier' },
   opening: 'Opening balance',
   openingHint: 'What was owed before you started recording here.',

@@ -45,6 +45,9 @@ export const entryWords = {
   branchName: 'First branch',
   firstBranch: 'Main',
   create: 'Create business',
+  stranded: (person: string, business: string) =>
+    `This device holds unsent records of ${person} at ${business}. ` +
+    'A member of that business must sign in first, so that they are sent.',
 };
 
 export const startUpWords = {

@@ -45,6 +45,7 @@ export const productWords = {
 };
 
 export const productFormWords = {
+  codeTaken: (holder: string) => `${holder} already has this code.`,
   editTitle: 'Edit product',
   name: 'Name',
   kind: 'Kind',

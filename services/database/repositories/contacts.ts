@@ -35,7 +35,7 @@ export type ContactRow = Omit<ContactWithBalance, 'archived'> & { archived: numb
 export const CONTACT_COLUMNS = `id, type, name, phone, note, archived, created_at AS createdAt,
   COALESCE(balance, 0) AS balance, COALESCE(paid, 0) AS paid, COALESCE(entries, 0) AS entries`;
 export const WITH_BALANCES = 'contacts LEFT JOIN contact_balances ON contact_id = id';
-export const SELECT_CONTACTS = `SELECT ${CONTACT_COLUMNS} FROM ${WITH_BALANCES}`;
+const SELECT_CONTACTS = `SELECT ${CONTACT_COLUMNS} FROM ${WITH_BALANCES}`;
 
 export const toContact = (row: ContactRow): ContactWithBalance => ({ ...row, archived: row.archived === 1 });
 
