@@ -50,6 +50,11 @@ const reactAndExpo = {
   message: 'This code runs in plain Node too, without React or Expo.',
 };
 const nodeOnly = { regex: '^node:', message: 'This code runs on phones and in browsers too.' };
+const repositories = {
+  regex: '/repositories/',
+  allowTypeImports: true,
+  message: 'Screens and hooks ask a business service.',
+};
 const within = (folders) => folders.map((path) => (path.endsWith('.ts') ? path : `${path}/**`));
 
 module.exports = defineConfig([
@@ -75,6 +80,10 @@ module.exports = defineConfig([
   {
     files: within([...headlessServices, 'services/ports.ts', 'domain']),
     rules: { 'no-restricted-imports': ['error', { patterns: [reactAndExpo, nodeOnly] }] },
+  },
+  {
+    files: within(['app', 'components', 'hooks', 'contexts']),
+    rules: { 'no-restricted-imports': ['error', { patterns: [nodeOnly, repositories] }] },
   },
   { files: ['server/**'], rules: { 'no-restricted-imports': ['error', { patterns: [reactAndExpo] }] } },
   {

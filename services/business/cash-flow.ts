@@ -3,8 +3,8 @@ import { perMethod, type Method } from '@/domain/methods';
 import { flowOf, subtotalsBy, type Flow, type Subtotal } from '@/domain/money-flow';
 import { isCashFlow } from '@/domain/operations/record-kinds';
 import type { Path } from '@/domain/operations/registry';
-import { moneyMovedBySpan, type MoneyMoved } from '../database/repositories/money-figures';
-import { timeZoneOf, type Shop } from './shop';
+import { moneyMoved, moneyMovedBySpan, type MoneyMoved } from '../database/repositories/money-figures';
+import { branchesIn, spanOfDays, timeZoneOf, type FigureQuery, type Shop } from './shop';
 import { readInSlices, type SlicedQuery } from './slices';
 
 interface Flows {
@@ -39,4 +39,12 @@ export async function cashFlow(shop: Shop, query: SlicedQuery): Promise<CashFlow
       (row) => row.source,
     ),
   };
+}
+
+/** In one read, without the days. */
+export async function moneyFlow(shop: Shop, query: FigureQuery): Promise<Record<Method, Flow>> {
+  const rows = await shop.db.read((sql) =>
+    moneyMoved(sql, branchesIn(shop, query.scope), spanOfDays(shop, query)),
+  );
+  return flowsOf(rows).methods;
 }

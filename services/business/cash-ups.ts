@@ -8,7 +8,7 @@ import type { Sql } from '../database/database';
 import { cashUpBefore, cashUpEntries } from '../database/repositories/cash-ups';
 import { balancesAt, entryGroups, stretchOf } from '../database/repositories/method-ledger';
 import type { ListPosition } from '../database/repositories/document-lists';
-import { firstEntryTime } from '../database/repositories/money-records';
+import { firstEntryTime } from '../database/repositories/money-figures';
 import { listDocuments, type ListedDocument } from './document-lists';
 import { branchesIn, type BranchScope, type Shop } from './shop';
 

@@ -1,13 +1,8 @@
 import type { OperationOf } from '@/domain/operations/registry';
 import { searchKey } from '@/domain/search';
-import {
-  expensesByCategory,
-  recentCategories,
-  type CategoryTotal,
-} from '../database/repositories/money-records';
+import { expensesByCategory, recentCategories, type CategoryTotal } from '../database/repositories/expenses';
 import { recordIn, type Entered } from './recording';
-import { branchesIn, spanOfDays, type Shop } from './shop';
-import type { FigureQuery } from './trade-figures';
+import { branchesIn, spanOfDays, type FigureQuery, type Shop } from './shop';
 
 export const spentByCategory = (shop: Shop, query: FigureQuery): Promise<CategoryTotal[]> =>
   shop.db.read((sql) => expensesByCategory(sql, branchesIn(shop, query.scope), spanOfDays(shop, query)));

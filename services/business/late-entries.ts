@@ -1,6 +1,6 @@
 import type { Day } from '@/domain/calendar';
 import { countingOf, type Counting, type Touched } from '@/domain/late-entry';
-import { standingOperations } from '../database/repositories/money-records';
+import { standingOperations } from '../database/repositories/document-lists';
 import { spanOfDays, type Shop } from './shop';
 
 /** The cash-ups and stock counts of a day that a record would change, oldest first. */

@@ -6,21 +6,16 @@ import { entryTitle } from '@/utils/money-text';
 import { ledgerWords as words } from '@/utils/wording/money';
 import { statusWords } from '@/utils/wording/record-kinds';
 import { ledgerLines, ledgerSummary, type LedgerLine, type LedgerQuery } from './method-ledger';
-import { timeZoneOf, type Shop } from './shop';
+import { timeZoneOf, type Directory, type Shop } from './shop';
 
 // Read in pages, so that a long export does not hold up the till.
 const LINES_AT_ONCE = 5000;
-
-export interface Names {
-  branchName(id: string): string;
-  personName(uid: string): string;
-}
 
 /** The entries that the query finds, oldest first, between the opening and the closing balance. */
 export async function ledgerCsv(
   shop: Shop,
   query: LedgerQuery,
-  { branchName, personName }: Names,
+  { branchName, personName }: Directory,
 ): Promise<string> {
   const { opening, closing } = await ledgerSummary(shop, query);
   const lines: LedgerLine[] = [];

@@ -3,8 +3,12 @@ import { perMethod, type Method } from '@/domain/methods';
 import { sum, type Money } from '@/domain/money';
 import { flowOf, netOf, type Flow } from '@/domain/money-flow';
 import { totalOwed } from '../database/repositories/contacts';
-import { balancesByMethod, collectedFromCustomers, moneyMoved } from '../database/repositories/money-figures';
-import { hasOpened } from '../database/repositories/money-records';
+import {
+  balancesByMethod,
+  collectedFromCustomers,
+  hasOpened,
+  moneyMoved,
+} from '../database/repositories/money-figures';
 import { documentTotals } from '../database/repositories/sales-figures';
 import { branchesIn, spanOfDays, type BranchScope, type Shop } from './shop';
 

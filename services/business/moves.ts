@@ -1,7 +1,7 @@
 import type { Instant } from '@/domain/calendar';
 import { METHODS, type Method } from '@/domain/methods';
 import type { Money } from '@/domain/money';
-import { firstEntryTime } from '../database/repositories/money-records';
+import { firstEntryTime } from '../database/repositories/money-figures';
 import { recordAll, type NewOperation } from './recording';
 import type { Shop } from './shop';
 

@@ -45,9 +45,20 @@ export const ALL_BRANCHES = 'all';
 /** A branch's id, or `ALL_BRANCHES` for all of the member's, archived ones included. */
 export type BranchScope = string;
 
+/** Days that are left out are open-ended. */
+export interface FigureQuery extends Partial<DayRange> {
+  scope: BranchScope;
+}
+
 export function branchesIn(shop: Shop, scope: BranchScope): string[] {
   const { branches, access } = workplaceOf(shop).profile;
   return branches
     .map(({ id }) => id)
     .filter((id) => inBranch(access, id) && (scope === ALL_BRANCHES || scope === id));
+}
+
+/** How an export or a report names branches and members. */
+export interface Directory {
+  branchName(id: string): string;
+  personName(uid: string): string;
 }

@@ -1,5 +1,5 @@
 import { readFileSync } from 'node:fs';
-import { moneyBalances } from '@/services/business/money-figures';
+import { moneyBalances } from '../support/device-figures';
 import { expect, goOffline, goOnline, test, TillPage } from './support';
 
 const SOAP = { name: 'Soap', price: 2000, stock: 10 };

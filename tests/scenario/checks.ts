@@ -1,11 +1,12 @@
 import { perMethod } from '@/domain/methods';
 import { heldItems, queueCounts } from '@/services/business/attention';
+import { moneyFlow } from '@/services/business/cash-flow';
 import { getContact } from '@/services/business/contacts';
 import { homeFigures } from '@/services/business/home';
-import { moneyBalances, moneyFlow } from '@/services/business/money-figures';
 import { getProduct } from '@/services/business/products';
+import { profitFigures } from '@/services/business/profit';
 import { branchesIn } from '@/services/business/shop';
-import { profitFigures, salesFigures } from '@/services/business/trade-figures';
+import { moneyBalances, salesFigures } from '../support/device-figures';
 import { amount, quantity } from './figures';
 
 const known = (found, name) => {

@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { cancelRecord, correctPayment } from '@/services/business/amendments';
 import { listDocuments } from '@/services/business/document-lists';
-import { moneyBalances } from '@/services/business/money-figures';
 import { record } from '@/services/business/recording';
+import { moneyBalances } from '../support/device-figures';
 import { addSoap, sellSoap } from '../support/everyday';
 import { FakeServer } from '../support/fake-server';
 import { fill, press, renderApp } from '../support/render-app';

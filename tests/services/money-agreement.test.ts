@@ -8,8 +8,8 @@ import { cashFlow } from '@/services/business/cash-flow';
 import { cashUpFindings, expectedAt, listCashUps } from '@/services/business/cash-ups';
 import { ledgerLines, ledgerSubtotal, ledgerSummary } from '@/services/business/method-ledger';
 import { moneyOnDay } from '@/services/business/money-day';
-import { moneyBalances } from '@/services/business/money-figures';
 import { branchesIn, timeZoneOf, today } from '@/services/business/shop';
+import { moneyBalances } from '../support/device-figures';
 import { Dice } from '../support/dice';
 import { tradedShop } from '../support/random-history';
 

@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { notifyManager } from '@tanstack/react-query';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { VirtualizedList } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Root } from '@/app/root';
 import { serverAddress } from '@/services/device/server-address';
@@ -14,6 +15,12 @@ const phone = {
 
 // Live queries answer on a timer, outside whatever the test is doing.
 notifyManager.setNotifyFunction((notify) => act(notify));
+
+// So do long lists, when they work out which rows to draw.
+const { setState } = VirtualizedList.prototype;
+VirtualizedList.prototype.setState = function (...args) {
+  act(() => setState.apply(this, args));
+};
 
 const opened = [];
 afterEach(async () => {

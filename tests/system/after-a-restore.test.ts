@@ -4,7 +4,7 @@ import { restoreBackup } from '@/server/backup/restore';
 import { withStorage } from '@/server/storage/storage';
 import { voidSale } from '@/services/business/amendments';
 import { heldItems, queueCounts } from '@/services/business/attention';
-import { salesFigures } from '@/services/business/trade-figures';
+import { salesFigures } from '../support/device-figures';
 import { addSoap, sellSoap, unitsInStock } from '../support/everyday';
 import { realServerForEachTest } from '../support/real-server';
 

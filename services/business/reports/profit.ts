@@ -8,10 +8,10 @@ import { chartOverTime } from '@/utils/report/charts';
 import { figure, tableOf, type FigureGroup, type Report } from '@/utils/report/model';
 import { profitReportWords as words, reportWords } from '@/utils/wording/reports';
 import { stockDifferences } from '../../database/repositories/report-figures';
-import { moneyFlow } from '../money-figures';
+import { moneyFlow } from '../cash-flow';
+import { profitFigures } from '../profit';
 import { currencyOf, spanOfDays, type Shop } from '../shop';
 import { eachSlice, readInSlices, type SlicedQuery } from '../slices';
-import { profitFigures } from '../trade-figures';
 import { readDocuments, totalsOf } from './documents';
 import { netSalesLines, salesOf } from './sales';
 

@@ -1,6 +1,6 @@
-import type { Names } from '../ledger-export';
+import type { Directory } from '../shop';
 import type { SlicedQuery } from '../slices';
 
 export interface ReportQuery extends SlicedQuery {
-  names: Names;
+  names: Directory;
 }

@@ -1,9 +1,12 @@
 import type { Instant, TimeSpan } from '@/domain/calendar';
 import type { Money } from '@/domain/money';
 import type { RecordPath } from '@/domain/operations/record-kinds';
+import type { Operation } from '@/domain/operations/registry';
 import type { RecordStatus } from '@/domain/posting';
 import type { Sql } from '../database';
+import { LIST } from './bulk';
 import { COUNTS } from './documents';
+import { toOperation, type OperationRow } from './operations';
 
 export interface DocumentRow {
   id: string;
@@ -107,4 +110,20 @@ export async function salesAndReturns(
   );
   const [sales, returns] = ['sale', 'return'].map((path) => rows.find((row) => row.path === path));
   return { count: sales?.count ?? 0, sold: sales?.total ?? 0, returned: returns?.total ?? 0 };
+}
+
+/** The cash-ups or stock counts that stand in a span, oldest first. */
+export async function standingOperations(
+  sql: Sql,
+  path: RecordPath,
+  branchIds: readonly string[],
+  span: TimeSpan,
+): Promise<Operation[]> {
+  const rows = await sql.all<OperationRow>(
+    `SELECT seq, id, operations.path, operations.author, payload FROM documents CROSS JOIN operations USING (seq)
+     WHERE documents.path = ? AND documents.at >= ? AND documents.at < ? AND branch_id IN ${LIST} AND status = 'standing'
+     ORDER BY documents.at, seq`,
+    [path, span.start, span.end, JSON.stringify(branchIds)],
+  );
+  return rows.map(toOperation);
 }

@@ -1,4 +1,4 @@
-import type { TimeSpan } from '@/domain/calendar';
+import type { Instant, TimeSpan } from '@/domain/calendar';
 import { METHODS, type Method } from '@/domain/methods';
 import type { Money } from '@/domain/money';
 import type { Path } from '@/domain/operations/registry';
@@ -66,4 +66,22 @@ export async function collectedFromCustomers(
     [span.start, span.end, JSON.stringify(branchIds)],
   );
   return row?.total ?? 0;
+}
+
+/** Whether a move or a cash-up has said what these branches hold, beside what they took in trade. */
+export async function hasOpened(sql: Sql, branchIds: readonly string[]): Promise<boolean> {
+  const found = await sql.first(
+    `SELECT 1 FROM documents WHERE path IN ('move', 'cash_up') AND branch_id IN ${LIST} AND ${COUNTS} LIMIT 1`,
+    [JSON.stringify(branchIds)],
+  );
+  return found !== undefined;
+}
+
+export async function firstEntryTime(sql: Sql, branchId: string): Promise<Instant | null> {
+  const row = await sql.first<{ at: Instant | null }>(
+    `SELECT MIN((SELECT MIN(at) FROM money_entries WHERE branch_id = account.branch_id AND method = account.method)) AS at
+     FROM money_balances AS account WHERE branch_id = ?`,
+    [branchId],
+  );
+  return row?.at ?? null;
 }
