@@ -1,11 +1,7 @@
-import { expect, goOffline, test, TillPage } from './support';
+import { expect, fill, goOffline, pick, press, shown, test, TillPage } from './support';
 
 const DAY = 86_400_000;
 
-const press = (page, name) => page.getByRole('button', { name, exact: true }).click();
-const pick = (page, name) => page.getByRole('radio', { name, exact: true }).click();
-const fill = (page, label, text) => page.getByRole('textbox', { name: label, exact: true }).fill(text);
-const shown = (page, testId) => page.getByTestId(testId).filter({ visible: true });
 const clipboard = (page) => page.evaluate(() => navigator.clipboard.readText());
 
 async function saveAndReturn(page, button, onSlip) {

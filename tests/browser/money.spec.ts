@@ -1,12 +1,9 @@
 import { readFileSync } from 'node:fs';
 import { moneyBalances } from '../support/device-figures';
-import { expect, goOffline, goOnline, test, TillPage } from './support';
+import { expect, fill, goOffline, goOnline, pick, press, shown, test, TillPage } from './support';
 
 const SOAP = { name: 'Soap', price: 2000, stock: 10 };
 
-const press = (page, name, role = 'button') => page.getByRole(role, { name, exact: true }).click();
-const fill = (page, label, text) => page.getByRole('textbox', { name: label, exact: true }).fill(text);
-const shown = (page, testId) => page.getByTestId(testId).filter({ visible: true });
 const heading = (page, name) =>
   expect(page.getByRole('heading', { level: 1, name, exact: true })).toBeVisible();
 
@@ -59,7 +56,7 @@ test('an offline day ends in a cash-up that is short through a wrong method, unt
     await page.goto('/expenses');
     await press(page, 'New expense');
     await fill(page, 'Amount', '1500');
-    await press(page, 'Transport', 'radio');
+    await pick(page, 'Transport');
     await press(page, 'Save expense');
     await expect(shown(page, 'expenses-total')).toHaveText(/1 expenseTZS\s1,500/);
     await page.goto('/money');
@@ -79,7 +76,7 @@ test('an offline day ends in a cash-up that is short through a wrong method, unt
       await fill(page, `Drawer: how many of ${note}`, count);
     await fill(page, 'Drawer: anything else', '100');
     await expect(shown(page, 'count-cash')).toContainText('Counted25,500Expected33,500ResultShort by 8,000');
-    await press(page, 'Count mobile money', 'switch');
+    await page.getByRole('switch', { name: 'Count mobile money', exact: true }).click();
     await press(page, 'Save cash-up');
     await expect(page.getByText('Enter what you counted, or 0 if there is nothing.')).toBeVisible();
     await fill(page, 'M-Pesa', '8000');
@@ -97,8 +94,8 @@ test('an offline day ends in a cash-up that is short through a wrong method, unt
     await shown(page, 'outcome-cash').getByRole('button', { name: 'Find 8,000' }).click();
     await shown(page, 'ledger-row').filter({ hasText: 'Sale A-2-000003' }).click();
     await page.getByRole('button', { name: /Correct payment/ }).click();
-    await press(page, 'Mobile money', 'radio');
-    await press(page, 'M-Pesa', 'radio');
+    await pick(page, 'Mobile money');
+    await pick(page, 'M-Pesa');
     await fill(page, 'Reference', 'QK71AB23CD');
     await press(page, 'Save correction');
     await expect(page.getByRole('dialog')).toBeHidden();
@@ -175,7 +172,7 @@ test('a cashier counts blind while offline, and a late expense explains the shor
   await fill(owner, 'Amount', '700');
   await fill(owner, 'Category', 'Tea');
   await expect(owner.getByText(/^Before or after the cash-up at/)).toBeVisible();
-  await press(owner, 'Before it', 'radio');
+  await pick(owner, 'Before it');
   await press(owner, 'Save expense');
   await expect(owner.getByText('Expense saved')).toBeVisible();
   await owner.goto('/cash-ups');

@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { productsInUse } from '../support/everyday';
-import { expect, test } from './support';
+import { chip, expect, test } from './support';
 
 const LIST = `\ufeffOrodha ya bei
 
@@ -13,7 +13,6 @@ Sabuni;0099;2.200;;50
 `;
 
 const button = (page, name) => page.getByRole('button', { name });
-const chip = (page, name) => page.getByRole('radio', { name, exact: true });
 
 async function pick(page, label, buffer) {
   const chooser = page.waitForEvent('filechooser');

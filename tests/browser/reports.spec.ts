@@ -1,10 +1,8 @@
 import { readFileSync } from 'node:fs';
 import { addDays } from '@/domain/calendar';
 import { today } from '@/services/business/shop';
-import { expect, goOffline, test } from './support';
+import { expect, goOffline, pick, press, test } from './support';
 
-const press = (page, name) => page.getByRole('button', { name, exact: true }).click();
-const pick = (page, name) => page.getByRole('radio', { name, exact: true }).click();
 const expectFigure = (page, label, value) =>
   expect(page.getByTestId(`figure: ${label}`).getByText(value, { exact: true })).toBeVisible();
 const rowsOf = (page, name) => page.getByRole('table', { name, exact: true }).getByRole('row');

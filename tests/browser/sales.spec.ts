@@ -3,9 +3,8 @@ import { addContact } from '@/services/business/contacts';
 import { makeSale } from '@/services/business/selling';
 import { productsById } from '@/services/database/repositories/products';
 import { HeadlessDevice } from '../support/headless-device';
-import { expect, goOffline, goOnline, test } from './support';
+import { expect, goOffline, goOnline, press, test } from './support';
 
-const press = (scope, name) => scope.getByRole('button', { name, exact: typeof name === 'string' }).click();
 const paper = (page) => page.getByTestId('printout').filter({ visible: true });
 
 async function stockOf(office, product) {

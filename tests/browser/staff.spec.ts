@@ -3,6 +3,7 @@ import { record } from '@/services/business/recording';
 import { OWNER_ACCESS } from '@/domain/access';
 import { HeadlessDevice, PASSWORD } from '../support/headless-device';
 import {
+  button,
   expect,
   expectSignedIn,
   goOffline,
@@ -14,7 +15,6 @@ import {
   TillPage,
 } from './support';
 
-const button = (page, name) => page.getByRole('button', { name, exact: typeof name === 'string' });
 const field = (page, label) => page.getByLabel(label, { exact: true });
 const shown = (page, text) => page.getByText(text).filter({ visible: true });
 

@@ -1,11 +1,17 @@
 import { cancelRecord } from '@/services/business/amendments';
-import { createBusiness, expect, goOffline, plugInCamera, test } from './support';
+import {
+  button,
+  createBusiness,
+  expect,
+  field,
+  goOffline,
+  pick,
+  plugInCamera,
+  press,
+  shown,
+  test,
+} from './support';
 
-const button = (page, name) => page.getByRole('button', { name, exact: typeof name === 'string' });
-const press = (page, name) => button(page, name).click();
-const pick = (page, name) => page.getByRole('radio', { name, exact: typeof name === 'string' }).click();
-const field = (page, label) => page.getByRole('textbox', { name: label, exact: true });
-const shown = (page, testId) => page.getByTestId(testId).filter({ visible: true });
 const expectStock = (page, qty) => expect(shown(page, 'stock').getByText(qty, { exact: true })).toBeVisible();
 
 async function addLine(page, name, qty) {

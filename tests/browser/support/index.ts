@@ -7,6 +7,7 @@
 //
 // Run one file at one width: npm run test:browser -- till --project phone
 export { expect } from '@playwright/test';
+export { button, chip, field, fill, pick, press, shown } from './controls';
 export { plugInCamera } from './fake-camera';
 export { goOffline, goOnline } from './network';
 export { OWNER_EMAIL } from './office';

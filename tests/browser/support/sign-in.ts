@@ -1,10 +1,10 @@
 import { expect, type Page } from '@playwright/test';
 import { PASSWORD } from '../../support/headless-device';
+import { press } from './controls';
 
 export const expectSignedIn = (page: Page) => expect(page.getByLabel('Main menu')).toBeVisible();
 
 const fill = (page: Page, label: string, text: string) => page.getByLabel(label, { exact: true }).fill(text);
-const press = (page: Page, name: string) => page.getByRole('button', { name, exact: true }).click();
 
 async function submitSignIn(page: Page, email: string) {
   if (page.url() === 'about:blank') await page.goto('/');

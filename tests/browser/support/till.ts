@@ -1,4 +1,5 @@
 import { expect, type Page } from '@playwright/test';
+import { button } from './controls';
 
 const METHODS = { cash: 'Cash', mobile: 'Mobile money', card: 'Card', bank: 'Bank', credit: 'Credit' };
 
@@ -30,7 +31,7 @@ export class TillPage {
   }
 
   button(name: string | RegExp) {
-    return this.page.getByRole('button', { name, exact: true });
+    return button(this.page, name);
   }
 
   /** A product on the shelf. */
