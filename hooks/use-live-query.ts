@@ -1,5 +1,11 @@
 import { useIsFocused } from '@react-navigation/native';
-import { keepPreviousData, useInfiniteQuery, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import {
+  keepPreviousData,
+  useInfiniteQuery,
+  useQuery,
+  useQueryClient,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 import { useShop } from '@/contexts/shop';
 import type { Shop } from '@/services/business/shop';
 import type { Topic } from '@/services/database/database';
@@ -25,6 +31,23 @@ function live<T>(
   return { data, error, loading: isPending, outdated: isPlaceholderData, retry: () => void refetch() };
 }
 
+const queryOf = <T>(shop: Shop, key: Key, topics: readonly Topic[], read: Read<T>) => ({
+  queryKey: key,
+  // The library takes undefined for "no answer yet", so the answer travels in a box.
+  queryFn: async (reading: { signal: AbortSignal }) => ({ answer: await read(shop, reading) }),
+  meta: { topics },
+});
+
+const READ_AHEAD_KEPT_MS = 1000;
+
+/** Answers a live query of the next screen, which then opens without a loading state. Never rejects. */
+export function useReadAhead() {
+  const shop = useShop();
+  const client = useQueryClient();
+  return <T>(key: Key, topics: readonly Topic[], read: Read<T>): Promise<void> =>
+    client.prefetchQuery({ ...queryOf(shop, key, topics, read), gcTime: READ_AHEAD_KEPT_MS });
+}
+
 /** A live query for the app's frame, which is outside any screen and always on show. */
 export function useStandingQuery<T>(
   key: Key,
@@ -35,11 +58,8 @@ export function useStandingQuery<T>(
   const shop = useShop();
   return live(
     useQuery({
-      queryKey: key,
-      // The library takes undefined for "no answer yet", so the answer travels in a box.
-      queryFn: async (reading) => ({ answer: await read(shop, reading) }),
+      ...queryOf(shop, key, topics, read),
       select: ({ answer }) => answer,
-      meta: { topics },
       placeholderData: keepPreviousData,
       enabled,
     }),

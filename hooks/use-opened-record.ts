@@ -1,9 +1,12 @@
 import { openOperation } from '@/services/business/record-details';
+import type { Shop } from '@/services/business/shop';
 import { useLiveQuery } from './use-live-query';
 
-export const useOpenedRecord = (id: string) =>
-  useLiveQuery(
+export const openedRecordQuery = (id: string) =>
+  [
     ['opened-record', id],
     ['documents', 'debts', 'money', 'stock', 'contacts', 'products'],
-    (shop) => openOperation(shop, id),
-  );
+    (shop: Shop) => openOperation(shop, id),
+  ] as const;
+
+export const useOpenedRecord = (id: string) => useLiveQuery(...openedRecordQuery(id));

@@ -18,6 +18,8 @@ import { useObserved } from './use-observed';
 const SCANNER_ECHO_MS = 250;
 /** Longer than a scanner leaves between keys, so that the shelf is not searched and redrawn for each of them. */
 const TYPING_PAUSE_MS = 90;
+/** A name is typed by a person, who waits for the answer. */
+const pauseAfter = (typed: string) => (/^\S*\d/.test(typed) ? TYPING_PAUSE_MS : 0);
 
 /** Something that was scanned or entered, and is not in the cart. */
 export interface Miss {
@@ -35,7 +37,7 @@ function useSearchText() {
     return text.subscribe((typed) => {
       clearTimeout(pause);
       if (typed === '') setSearched('');
-      else pause = setTimeout(() => setSearched(typed), TYPING_PAUSE_MS);
+      else pause = setTimeout(() => setSearched(typed), pauseAfter(typed));
     });
   }, [text]);
   return { text, searched };
@@ -47,15 +49,20 @@ export function useProductEntry(till: Till, onScanned: () => void) {
   const format = useFormat();
   const { add } = useCartEdits(till);
   const { branchId } = till;
-  const cartId = useObserved(till.state).cart.id;
+  const { cart, selling } = useObserved(till.state);
+  const cartId = cart.id;
   const { text, searched } = useSearchText();
   const [arrowedTo, setArrowedTo] = useState<number>();
   const [miss, setMiss] = useState<Miss>();
   const lookups = useRef<Promise<unknown>>(Promise.resolve());
   const codeEnteredAt = useRef(0);
 
-  const shelf = useLivePages<ShelfProduct>(['shelf', branchId, searched], ['products', 'stock'], (_, page) =>
-    browseShelf(shop, { branchId, text: searched, ...page }),
+  const shelf = useLivePages<ShelfProduct>(
+    ['shelf', branchId, searched],
+    ['products', 'stock'],
+    (_, page) => browseShelf(shop, { branchId, text: searched, ...page }),
+    // The receipt is read first.
+    { enabled: !selling },
   );
   const products = shelf.data ?? [];
 

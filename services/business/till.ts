@@ -70,8 +70,14 @@ export class Till {
     this.store(emptyCart(id));
   }
 
-  /** Sells the cart, or throws and keeps it. Gives nothing for the second of two taps. */
-  async sell(tenders: Tender[]): Promise<OperationOf<'sale'> | undefined> {
+  /**
+   * Sells the cart, or throws and keeps it. Gives nothing for the second of two taps. The next cart starts
+   * after `onSaved`, whether or not that succeeds.
+   */
+  async sell(
+    tenders: Tender[],
+    onSaved?: (sale: OperationOf<'sale'>) => Promise<void>,
+  ): Promise<OperationOf<'sale'> | undefined> {
     const { cart, bill } = this.state.get();
     if (this.sale || cart.lines.length === 0) return undefined;
     const { customerId, when } = cart;
@@ -80,7 +86,10 @@ export class Till {
     const making = makeSale(this.shop, entered, cart.id);
     this.sale = making
       .then(
-        () => this.billed(emptyCart(this.shop.newId())),
+        async (sale) => {
+          await onSaved?.(sale).catch(() => {});
+          return this.billed(emptyCart(this.shop.newId()));
+        },
         () => ({}),
       )
       .then((next) => {
