@@ -1,0 +1,36 @@
+import { syncWords } from '@/utils/wording/shell';
+import { expect, OWNER_EMAIL, signIn, test } from './support';
+
+const PRODUCTS = 1200;
+
+test('a first download shows its progress, and carries on where a break left it', async ({
+  office,
+  page,
+}) => {
+  const names = Array.from({ length: PRODUCTS }, (_, index) => `Item ${index + 1}`);
+  const products = await office.addProducts(names.map((name) => ({ name, price: 2000 })));
+  await office.sell([[products.at(-1), 3]], { cash: 6000 });
+  const banner = page.getByTestId('sync-banner').filter({ visible: true });
+
+  // The line drops after the first page, and until then the second one is on its way.
+  const cursors = [];
+  let dropLine;
+  const dropped = new Promise((resolve) => (dropLine = resolve));
+  await page.context().route('**/changes?*', async (route) => {
+    if (cursors.push(new URL(route.request().url()).searchParams.get('since')) === 1) return route.continue();
+    await dropped;
+    return route.abort();
+  });
+  await signIn(page, OWNER_EMAIL);
+  await expect(banner).toContainText('Downloading your records: 41%');
+  dropLine();
+  await expect(banner).toContainText(syncWords.downloadPaused);
+
+  await page.context().unrouteAll({ behavior: 'wait' });
+  const resumed = page.waitForRequest('**/changes?*');
+  await page.reload();
+  expect(cursors[1]).not.toBeNull();
+  expect(new URL((await resumed).url()).searchParams.get('since')).toBe(cursors[1]);
+  await expect(page.getByRole('button', { name: /^Sales today: (TZS\s)?6,000/ })).toBeVisible();
+  await expect(banner).toBeHidden();
+});
