@@ -3,7 +3,8 @@ import { Button, Card, Divided, FigureTile, Grid, KeyValue, ListRow, Notice, Tex
 import { useBranch } from '@/contexts/branch';
 import { useFormat } from '@/contexts/format';
 import { useSession } from '@/contexts/session';
-import { extend, type Money } from '@/domain/money';
+import type { Money } from '@/domain/money';
+import { stockValue } from '@/domain/stock-value';
 import { useOpenRecord } from '@/hooks/use-open-record';
 import type { ProductInFull } from '@/services/business/product-history';
 import { dotted } from '@/utils/format';
@@ -56,6 +57,8 @@ export function ProductFacts({ product }: SummaryProps) {
   const { can, branchName, personName } = useSession();
   const openRecord = useOpenRecord();
   const { kind, code, cost, qty, unit, branches, costs } = product;
+  const { branch } = useBranch('view');
+  const levels = branch || kind === 'service' ? [qty] : branches.map((held) => held.qty);
   const [showsCosts, setShowsCosts] = useState(false);
   const costText = (amount: Money | null) => (amount === null ? words.unknown : format.amount(amount));
   return (
@@ -65,8 +68,12 @@ export function ProductFacts({ product }: SummaryProps) {
         <KeyValue label={labels.kind} value={labels.kinds[kind]} />
         {code !== null && <KeyValue label={labels.code} value={code} />}
         {can('view_cost') && <KeyValue label={labels.cost} value={costText(cost)} />}
-        {cost !== null && qty > 0 && (
-          <KeyValue label={words.stockValue} value={format.amount(extend(qty, cost, format.currency))} />
+        {cost !== null && levels.some((level) => level > 0) && (
+          <KeyValue
+            testID="stock-value"
+            label={words.stockValue}
+            value={format.amount(stockValue(levels, cost, format.currency))}
+          />
         )}
         {costs.length > 1 && (
           <Button

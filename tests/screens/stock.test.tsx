@@ -5,6 +5,7 @@ import { productCounts } from '@/services/business/product-list';
 import { getProduct, saveProduct } from '@/services/business/products';
 import { record } from '@/services/business/recording';
 import { askToNotify, notify } from '@/services/device/notifications';
+import { FakeServer } from '../support/fake-server';
 import { fill, press, renderApp } from '../support/render-app';
 
 jest.mock('@/services/device/notifications', () => ({
@@ -100,4 +101,21 @@ test('with alerts turned off, a crossing gives neither a notification nor a badg
   await waitFor(async () => expect(await productCounts(shop, 'A')).toMatchObject({ low: 1, unseen: 0 }));
   expect(notify).not.toHaveBeenCalled();
   await act(async () => preference.result.current[1](true));
+});
+
+test('stock below zero in one branch takes nothing off the value of another’s', async () => {
+  const server = new FakeServer();
+  server.profile.branches.push({ id: 'B', name: 'Kariakoo', archived: false });
+  await renderApp({
+    server,
+    async seed(shop) {
+      await seed(shop);
+      const lines = [{ productId: soap, qty: -3000 }];
+      await record(shop, 'adjustment', { branchId: 'B', reason: 'other', lines });
+    },
+  });
+  await press('Branch: Main');
+  await press('All branches', 'radio');
+  await openSoap();
+  expect(await screen.findByTestId('stock-value')).toHaveTextContent(/10,500$/);
 });

@@ -1,7 +1,8 @@
 import { can } from '@/domain/access';
 import { groupedBy } from '@/domain/grouping';
-import { extend, sum, type Money, type Quantity } from '@/domain/money';
+import { sum, type Money, type Quantity } from '@/domain/money';
 import { marginOf } from '@/domain/profit';
+import { stockValue } from '@/domain/stock-value';
 import { rankedChart } from '@/utils/report/charts';
 import { figure, tableOf, type ColumnOf, type Report } from '@/utils/report/model';
 import { productReportWords as words, reportWords } from '@/utils/wording/reports';
@@ -43,13 +44,11 @@ async function soldByProduct(shop: Shop, query: SlicedQuery): Promise<Map<string
   return products;
 }
 
-/** Valued branch by branch, so that stock below zero in one takes nothing off another's. */
 function stockOf({ levels, cost }: Pick<ProductStock, 'levels' | 'cost'>, currency: string) {
-  const onShelves = (levels ?? []).filter((qty) => qty > 0);
   return {
     stock: levels && sum(levels, (qty) => qty),
-    held: onShelves.length > 0,
-    value: levels && cost !== null ? sum(onShelves, (qty) => extend(qty, cost, currency)) : null,
+    held: (levels ?? []).some((qty) => qty > 0),
+    value: levels && cost !== null ? stockValue(levels, cost, currency) : null,
   };
 }
 
