@@ -95,8 +95,9 @@ export function usePayment(till: Till, { onSold, onScan }: PaymentEvents) {
     onAccount,
     /** How much of the customer's credit could pay for this sale, until some is used. */
     creditOffered: onAccount === 0 ? Math.min(credit, total) : 0,
-    /** Whether the customer's credit covers all that goes on their account. */
-    fromCredit: onAccount > 0 && onAccount <= credit,
+    /** Credit is "From credit" while the customer's own credit covers all that goes on their account. */
+    nameOf: (method: TenderMethod) =>
+      method === 'credit' && onAccount > 0 && onAccount <= credit ? words.fromCredit : common.methods[method],
     selling,
     failure,
     choose: (method: TenderMethod) =>

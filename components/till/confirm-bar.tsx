@@ -9,6 +9,8 @@ import { paymentWords as words } from '@/utils/wording/till';
 
 /** This bar appears where Checkout was, so the second half of a double tap would take cash or round the total. */
 const DOUBLE_TAP_MS = 300;
+/** A total of more characters is set smaller, to leave room on a phone for what stands beside it. */
+const LONG_TOTAL = 10;
 
 interface ConfirmBarProps {
   payment: PaymentEntry;
@@ -20,7 +22,7 @@ interface ConfirmBarProps {
 /** The total, the change or what is left, and Confirm or the reason why not. */
 export function ConfirmBar({ payment, onChooseCustomer, children }: ConfirmBarProps) {
   const format = useFormat();
-  const { total, left, change, obstacle, failure } = payment;
+  const { total, left, change, tenders, obstacle, failure } = payment;
   const [settledIn, setSettledIn] = useState(false);
   useEffect(() => {
     const timer = setTimeout(() => setSettledIn(true), DOUBLE_TAP_MS);
@@ -30,20 +32,21 @@ export function ConfirmBar({ payment, onChooseCustomer, children }: ConfirmBarPr
     left > 0
       ? ({ label: words.left, amount: left, tone: 'orange' } as const)
       : ({ label: words.change, amount: change, tone: 'green' } as const);
+  const totalText = format.money(total);
   return (
     <Stack gap="sm" style={[cardSurface, styles.bar]}>
-      <Row spread style={styles.figures}>
-        <View testID="payment-total" accessible style={styles.figure}>
+      <Row wrap style={styles.figures}>
+        <View testID="payment-total" accessible>
           <Text variant="detail">{common.total}</Text>
-          <Text variant="title" style={styles.level}>
-            {format.money(total)}
+          <Text variant={totalText.length > LONG_TOTAL ? 'figure' : 'title'} style={styles.level}>
+            {totalText}
           </Text>
         </View>
         <View
           testID="payment-outcome"
           accessible
           aria-live="polite"
-          style={[styles.figure, !settledIn && styles.deaf]}
+          style={[styles.outcome, !settledIn && styles.deaf]}
         >
           {outcome.amount === 0 ? (
             children
@@ -59,6 +62,12 @@ export function ConfirmBar({ payment, onChooseCustomer, children }: ConfirmBarPr
           )}
         </View>
       </Row>
+      {/* On a phone the later parts are below the fold, and would be confirmed unseen. */}
+      {tenders.length > 1 && obstacle === undefined && (
+        <Text testID="payment-split" variant="detail" numberOfLines={3} style={styles.figures}>
+          {words.split(tenders.map(({ method, amount }) => [payment.nameOf(method), format.amount(amount)]))}
+        </Text>
+      )}
       {failure !== undefined && <Notice kind="failed" message={failure} />}
       {obstacle !== undefined && (
         <Notice
@@ -84,7 +93,7 @@ export function ConfirmBar({ payment, onChooseCustomer, children }: ConfirmBarPr
 const styles = StyleSheet.create({
   bar: { padding: space.sm },
   figures: { paddingHorizontal: space.xs },
-  figure: { flexShrink: 1 },
+  outcome: { marginLeft: 'auto' },
   deaf: { pointerEvents: 'none' },
   level: { lineHeight: 36 },
 });

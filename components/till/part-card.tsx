@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Card, Chip, IconButton, IconDisc, Input, Row, Text } from '@/components/base';
 import { Labelled, methodLooks, ProviderChips, ReferenceWarning } from '@/components/form';
@@ -7,7 +8,6 @@ import { takesReference, type PartFigures } from '@/domain/payment-parts';
 import type { PaymentEntry } from '@/hooks/use-payment';
 import { hasKeyboard } from '@/services/device/keys';
 import { colors, space, typography } from '@/theme';
-import { common } from '@/utils/wording/common';
 import { paymentFieldWords } from '@/utils/wording/payment-fields';
 import { paymentWords as words } from '@/utils/wording/till';
 
@@ -16,11 +16,9 @@ export function PartCard({ part, payment }: { part: PartFigures; payment: Paymen
   const format = useFormat();
   const { parts, editPart, confirm } = payment;
   const { key, method, typed, amount, due, error } = part;
+  const [typing, setTyping] = useState(false);
   const nth = parts.filter((other) => other.method === method).indexOf(part) + 1;
-  const name = words.numbered(
-    method === 'credit' && payment.fromCredit ? words.fromCredit : common.methods[method],
-    nth,
-  );
+  const name = words.numbered(payment.nameOf(method), nth);
   const last = part === parts.at(-1);
   // While a later part takes the rest, more cash would shrink that part instead of making change.
   const offersNotes = method === 'cash' && due > 0 && (last || parts.at(-1)?.typed !== undefined);
@@ -35,12 +33,15 @@ export function PartCard({ part, payment }: { part: PartFigures; payment: Paymen
           <Input
             label={words.amountOf(name)}
             // What is left is not the field's text, so that typing replaces it wherever the caret is.
-            value={typed ?? ''}
+            value={!typing && typed && amount > 0 ? format.amount(amount) : (typed ?? '')}
             placeholder={format.amount(amount)}
             placeholderTextColor={colors.text}
             invalid={error !== undefined}
-            onChangeText={(text) => editPart(key, { typed: text })}
-            onBlur={() => typed && amount > 0 && editPart(key, { typed: format.amount(amount) })}
+            onChangeText={(text) => {
+              setTyping(true);
+              editPart(key, { typed: text });
+            }}
+            onBlur={() => setTyping(false)}
             onSubmitEditing={() => payment.enterAmount(key)}
             blurOnSubmit={false}
             inputMode="decimal"

@@ -250,3 +250,43 @@ test('a whole sale is made from the keyboard', async ({ office, owner: page, isM
   await expectOnReceipt(page, /A-2-000002/, /Cash1,500/);
   expect(await taps()).toBe(0);
 });
+
+test('a total of millions stays on one line, and a long split is in view beside Confirm', async ({
+  office,
+  owner: page,
+}) => {
+  await office.addProduct({ name: 'Roofing', price: 1_564_375 });
+  const till = await openTill(page, 'Roofing');
+  await till.add('Roofing');
+  await till.button('Checkout').click();
+  const total = page.getByTestId('payment-total').getByText(/1,564,375/);
+  await expect(page.getByRole('checkbox', { name: 'Round to 1,564,350' })).toBeVisible();
+  expect((await total.boundingBox()).height).toBeLessThan(40);
+
+  await till.amount('cash').fill('500000');
+  await till.method('mobile').click();
+  await till.amount('mobile').fill('700000');
+  await till.method('card').click();
+  await expect(till.amount('cash')).toHaveValue('500,000');
+  await expect(page.getByTestId('payment-split')).toHaveText(
+    'Cash 500,000 + Mobile money 700,000 + Card 364,375',
+  );
+  await expect(page.getByTestId('payment-split')).toBeInViewport({ ratio: 1 });
+});
+
+test('an amount in a form is grouped, except while it is typed', async ({ office, owner: page }) => {
+  await office.addProduct({ name: 'Roofing', price: 1_485_000 });
+  const till = await openTill(page, 'Roofing');
+  await till.add('Roofing');
+  await till.showCart();
+  await till.button(/^Edit Roofing/).click();
+  const price = page.getByLabel('Price each');
+  await expect(price).toHaveValue('1,485,000');
+  await price.clear();
+  await price.pressSequentially('1400000');
+  await expect(price).toHaveValue('1400000');
+  await price.blur();
+  await expect(price).toHaveValue('1,400,000');
+  await till.button('Done').click();
+  await expect(till.total).toContainText('1,400,000');
+});

@@ -110,6 +110,7 @@ export const paymentWords = {
   willOwe: (name: string, amount: string) => `${name} will owe ${amount} in all.`,
   creditLeft: (name: string, amount: string) => `${name} will have ${amount} credit left.`,
   willOweNothing: (name: string) => `${name} will owe nothing, and have no credit left.`,
+  split: (parts: string[][]) => parts.map((part) => part.join('\u00a0')).join(' + '),
   change: 'Change',
   left: 'Left to pay',
   confirm: 'Confirm payment',
