@@ -4,6 +4,7 @@ import type { ZodType } from 'zod';
 import { IconButton, Input, Text, type InputProps } from '@/components/base';
 import { useFormat } from '@/contexts/format';
 import { parseFields } from '@/domain/fields';
+import { attempt } from '@/domain/refusal';
 import { parseAmount, parseQuantity } from '@/domain/typed-numbers';
 import { space } from '@/theme';
 import { formWords } from '@/utils/wording/common';
@@ -20,6 +21,8 @@ interface TextFieldProps<Values extends FieldValues>
   mayBeBlank?: boolean;
   /** What a screen reader calls it, where several fields share a label. */
   spokenLabel?: string;
+  /** How the text is shown until it is typed in. The form's value stays as it is. */
+  atRest?: (text: string) => string;
 }
 
 /** Required unless `optional`. Its value is exactly what was typed, and Enter submits the form. */
@@ -35,8 +38,10 @@ export function TextField<Values extends FieldValues>(props: TextFieldProps<Valu
     blankMessage,
     mayBeBlank,
     spokenLabel,
+    atRest,
     ...input
   } = props;
+  const [typing, setTyping] = useState(false);
   const { value, onChange, onBlur, focusTarget, error } = useField({ form, name }, (text: string = '') => {
     const blank = text.trim() === '';
     if (blank && (optional || mayBeBlank)) return;
@@ -48,10 +53,16 @@ export function TextField<Values extends FieldValues>(props: TextFieldProps<Valu
       <Input
         ref={focusTarget}
         label={spokenLabel ?? label}
-        value={value ?? ''}
+        value={atRest && !typing ? atRest(value ?? '') : (value ?? '')}
         invalid={error !== undefined}
-        onChangeText={onChange}
-        onBlur={onBlur}
+        onChangeText={(text) => {
+          setTyping(true);
+          onChange(text);
+        }}
+        onBlur={() => {
+          setTyping(false);
+          onBlur();
+        }}
         autoComplete="off"
         {...(!input.multiline && { onSubmitEditing: form.submit, blurOnSubmit: false })}
         {...input}
@@ -93,12 +104,18 @@ export function AmountField<Values extends FieldValues>({
   check,
   ...props
 }: NumberFieldProps<Values> & { positive?: boolean }) {
-  const { currency } = useFormat();
+  const { currency, amount: write } = useFormat();
+  // In shillings, 500000 and 5000000 look alike until their digits are grouped.
+  const grouped = (text: string) => {
+    const read = attempt(() => parseAmount(text, currency));
+    return read.ok ? write(read.value) : text;
+  };
   return (
     <TextField
       {...numeric}
       leading={<Text variant="detail">{currency}</Text>}
       blankMessage={formWords.enterAmount}
+      atRest={grouped}
       check={(text) => {
         const amount = parseAmount(text, currency);
         return positive && amount === 0 ? formWords.aboveZero : check?.(amount);
