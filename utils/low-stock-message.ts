@@ -17,9 +17,12 @@ export function lowStockMessage(crossings: readonly Crossing[], branchName: (id:
   const [name = ''] = names;
   if (names.length === 1) {
     const left = crossings.map(({ qty, unit, branchId }) =>
-      words.left(formatQuantity(qty, { unit: unit ?? '' }), branchName(branchId)),
+      qty > 0
+        ? words.left(formatQuantity(qty, { unit: unit ?? '' }), branchName(branchId))
+        : words.none(branchName(branchId)),
     );
-    return { title: words.one(name), body: left.join(', ') };
+    const someLeft = crossings.some(({ qty }) => qty > 0);
+    return { title: someLeft ? words.one(name) : words.out(name), body: left.join(', ') };
   }
   const shown = names.slice(0, NAMES_SHOWN).join(', ');
   const more = names.length - NAMES_SHOWN;

@@ -246,6 +246,14 @@ test('purchases are listed with their returns, and a cancelled one counts in no 
   });
 });
 
+test('an alert for stock that went below zero says that it has run out', () => {
+  const beef = { name: 'Beef', branchId: 'A', unit: 'kg', qty: -1125 };
+  expect(lowStockMessage([beef], () => 'Main')).toEqual({
+    title: 'Beef has run out',
+    body: 'None left at Main',
+  });
+});
+
 test('many crossings make one notification', () => {
   const crossing = (name, branchId = 'A') => ({ name, branchId, unit: null, qty: 2500 });
   const branchName = (id) => ({ A: 'Main', B: 'Town' })[id];

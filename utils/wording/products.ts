@@ -118,6 +118,8 @@ export const productDetailWords = {
 
 export const lowStockWords = {
   one: (name: string) => `${name} is running low`,
+  out: (name: string) => `${name} has run out`,
+  none: (branch: string) => `None left at ${branch}`,
   many: (count: number) => `${counted(count, 'product')} running low`,
   left: (qty: string, branch: string) => `${qty} left at ${branch}`,
   andMore: (names: string, more: number) => `${names} and ${more.toLocaleString('en-US')} more`,
