@@ -15,7 +15,7 @@ const quantity = (qty) => (qty === undefined ? undefined : Math.round(qty * 1000
  * reached the server when it resolves. For anything else, use `shop` with any service, then `sync()`.
  */
 export class Office {
-  private constructor(readonly device: HeadlessDevice) {}
+  constructor(readonly device: HeadlessDevice) {}
 
   static async found(server: string) {
     return new Office(await (await HeadlessDevice.open({ server })).found({ email: OWNER_EMAIL }));
