@@ -9,6 +9,7 @@ import {
   optionsOf,
   Page,
   SearchBox,
+  Stack,
   Text,
 } from '@/components/base';
 import { AmountField, ChoiceField, FormPage, PaymentRouteFields, TextField } from '@/components/form';
@@ -57,14 +58,14 @@ function ReturnForm({ sale, details }: { sale: OperationOf<'sale'>; details: Rec
   }
 
   const outcome = (
-    <Card>
+    <Stack gap="xs">
       <KeyValue label={words.value(chosen.length)} value={format.amount(value)} />
       {value > paidBack && <KeyValue label={factWords.credited} value={format.amount(value - paidBack)} />}
       <KeyValue strong label={words.payBack} value={format.money(paidBack)} testID="pay-back" />
-    </Card>
+    </Stack>
   );
   return (
-    <FormPage form={form} title={words.title} submitLabel={words.save}>
+    <FormPage form={form} title={words.title} submitLabel={words.save} footer={outcome}>
       {lines.length > LINES_SHOWN && <SearchBox label={words.search} value={text} onChangeText={setText} />}
       <Card
         flush
@@ -80,7 +81,6 @@ function ReturnForm({ sale, details }: { sale: OperationOf<'sale'>; details: Rec
       {shown.length < lines.length && (
         <Text variant="detail">{words.hidden(lines.length - shown.length)}</Text>
       )}
-      {outcome}
       <Card>
         {customerId && (
           <ChoiceField

@@ -28,8 +28,8 @@ export function PurchaseRow({ purchase, namesBranch }: { purchase: ListedPurchas
       {...(!phone && recordLooks[path])}
       title={isReturn ? words.returned(goods) : goods}
       detail={dotted(
-        purchase.contactName,
         format.when(purchase.at),
+        purchase.contactName,
         namesBranch && branchName(purchase.branchId),
       )}
       value={format.amount(isReturn ? -total : total)}

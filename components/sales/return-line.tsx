@@ -29,7 +29,9 @@ export function ReturnLine({ form, item }: { form: RecordForm<ReturnValues>; ite
     <Stack gap="xs" style={styles.line}>
       <Row wrap spread>
         <View style={styles.words}>
-          <Text variant="strong">{name}</Text>
+          <Text variant="strong" numberOfLines={3}>
+            {name}
+          </Text>
           <Text variant="detail">
             {dotted(
               returnWords.sold(format.quantity(sold, unit), format.amount(net)),

@@ -22,7 +22,7 @@ export function SaleOutcome({ details: { record, names, balanceAfter } }: { deta
       ? [receiptWords.giveChange, change]
       : owed > 0
         ? [onAccount, owed]
-        : [receiptWords.noChange, undefined];
+        : [total > 0 && balance === total ? receiptWords.fromCredit : receiptWords.noChange, undefined];
   const figure = amount === undefined ? undefined : format.amount(amount);
   return (
     <Stack gap="xs" role="status" testID="sale-outcome" style={styles.card}>

@@ -53,9 +53,10 @@ function linesTable({ range, opening, lines, closing }: Statement, format: Forma
     narrow: [
       { label: words.broughtForward, value: format.amount(opening) },
       ...lines.map((line) => ({
-        label: dotted(format.date(line.at), lineTitle(line)),
+        label: lineTitle(line),
         value: format.signedAmount(line.change),
         detail: dotted(
+          format.date(line.at),
           line.paid !== 0 && titled(billed, billedBy(line)),
           lineRoute(line) ?? titled(paid, line.paid),
           words.figure(balance, format.amount(line.balance)),

@@ -69,7 +69,7 @@ export const accountWords = {
   lastBought: (day: string) => `Last bought: ${day}`,
   quantity: (qty: string) => `× ${qty}`,
   opening: 'Opening balance',
-  paidOf: (paid: string, total: string) => `${paid} paid of ${total}`,
+  paidOf: (paid: string, total: string) => `${paid} of ${total} paid up front`,
   paidInFull: (total: string) => `${total} paid in full`,
   paidBack: (amount: string) => `${amount} paid back`,
   running: (amount: string) => `Balance ${amount}`,

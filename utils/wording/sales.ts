@@ -7,6 +7,7 @@ export const receiptWords = {
   saved: 'Sale saved',
   giveChange: 'Change to give',
   noChange: 'Paid, no change',
+  fromCredit: 'Paid from credit',
   onAccount: (name: string) => `On the account of ${name}`,
   newSale: 'New Sale',
   showAll: (count: number) => `Show all ${counted(count, 'line')}`,
