@@ -2,6 +2,7 @@ import { Children, Fragment, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View, type ViewProps } from 'react-native';
 import { useScreenWidth } from '@/hooks/use-screen-width';
 import { colors, space } from '@/theme';
+import { SideMargin } from './side-margin';
 
 interface FlowProps extends ViewProps {
   gap?: keyof typeof space;
@@ -58,7 +59,9 @@ export function SummaryBeside({ summary, children }: { summary: ReactNode; child
       <ScrollView tabIndex={0} style={{ flex: 2 }}>
         {summary}
       </ScrollView>
-      <Stack style={{ flex: 3 }}>{children}</Stack>
+      <Stack style={{ flex: 3 }}>
+        <SideMargin value={0}>{children}</SideMargin>
+      </Stack>
     </Row>
   );
 }

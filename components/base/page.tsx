@@ -10,6 +10,7 @@ import { BranchSwitcher } from './branch-switcher';
 import { IconButton } from './button';
 import { cardSurface } from './card';
 import { Row, Stack } from './layout';
+import { ColumnWithMargin } from './side-margin';
 import { SyncBanner } from './sync-banner';
 import { Heading } from './text';
 
@@ -83,7 +84,9 @@ export function Page({
             {children}
           </ScrollView>
         ) : (
-          <View style={[column, styles.content, styles.fill]}>{children}</View>
+          <ColumnWithMargin maxWidth={pageWidths[width]} style={[column, styles.content]}>
+            {children}
+          </ColumnWithMargin>
         )}
         {footer && (
           <Stack gap="sm" style={[column, styles.footer, { paddingBottom: gutter }]}>

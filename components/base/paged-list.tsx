@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useContext, type ReactNode } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import type { LivePages } from '@/hooks/live-result';
 import { colors, radius, space } from '@/theme';
@@ -6,6 +6,7 @@ import { common } from '@/utils/wording/common';
 import { Button } from './button';
 import { Card } from './card';
 import { Divider, Stack } from './layout';
+import { SideMargin } from './side-margin';
 import { Loaded } from './states';
 
 interface PagedListProps<T> {
@@ -20,6 +21,7 @@ interface PagedListProps<T> {
 /** A long list that draws only the rows in view and loads more near its end. It needs `<Page scroll={false}>`. */
 export function PagedList<T>({ query, keyOf, renderRow, empty, header }: PagedListProps<T>) {
   const rows = query.error ? [] : (query.data ?? []);
+  const reach = useContext(SideMargin) + space.xs;
   return (
     <FlatList
       data={rows}
@@ -44,16 +46,16 @@ export function PagedList<T>({ query, keyOf, renderRow, empty, header }: PagedLi
       initialNumToRender={14}
       windowSize={9}
       keyboardShouldPersistTaps="handled"
-      style={styles.list}
-      contentContainerStyle={styles.content}
+      style={[styles.list, { marginHorizontal: -reach }]}
+      contentContainerStyle={[styles.content, { paddingHorizontal: reach }]}
     />
   );
 }
 
 const styles = StyleSheet.create({
   // The list reaches past its column, so that it does not clip shadows and focus rings.
-  list: { flex: 1, margin: -space.xs },
-  content: { padding: space.xs },
+  list: { flex: 1, marginVertical: -space.xs },
+  content: { paddingVertical: space.xs },
   header: { marginBottom: space.md },
   row: { backgroundColor: colors.card, overflow: 'hidden' },
   first: { borderTopLeftRadius: radius.card, borderTopRightRadius: radius.card },

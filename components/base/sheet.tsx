@@ -6,6 +6,7 @@ import { colors, radius, shadows, sizes, space } from '@/theme';
 import { common } from '@/utils/wording/common';
 import { IconButton } from './button';
 import { Row, Stack } from './layout';
+import { SideMargin } from './side-margin';
 import { Heading } from './text';
 
 export interface SheetProps {
@@ -62,7 +63,7 @@ export function Sheet({
               </ScrollView>
             ) : (
               <Stack grow style={styles.body}>
-                {children}
+                <SideMargin value={0}>{children}</SideMargin>
               </Stack>
             )}
             {footer && (
