@@ -5,6 +5,7 @@ import { MONEY_SCALE, type Money } from '@/domain/money';
 import { useScreenWidth } from '@/hooks/use-screen-width';
 import { colors, space, tones, typography, type Tone } from '@/theme';
 import { formatAmount, formatRoughAmount } from '@/utils/format';
+import { inertProps } from './inert';
 import { Text } from './text';
 
 export interface ChartPoint {
@@ -80,7 +81,7 @@ function Plot({
       style={[styles.frame, { height: height + LABELS_HEIGHT }]}
     >
       {width > 0 && points.length > 0 && (
-        <View aria-hidden style={styles.plot}>
+        <View aria-hidden {...inertProps} style={styles.plot}>
           {draw(width, slot, height)}
           {points.map(
             (point, index) =>

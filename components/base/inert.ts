@@ -1,0 +1,2 @@
+/** Props that keep the keyboard out of a drawing. Phones need none. */
+export const inertProps: object = {};
