@@ -134,6 +134,8 @@ export class Session {
   private async pull(call: ServerCall): Promise<boolean> {
     const { sync, replica } = this;
     sync.pulling();
+    // Until the first page arrives, every figure would read as a true zero.
+    if (replica.state.cursor === null) sync.update({ download: { through: 0, head: 0 } });
     const { ended, operations } = await this.puller.pull(call, {
       shouldPause: () => sync.turns.waiting > 0,
       onProgress: (download) => sync.update({ download, online: true }),

@@ -34,3 +34,19 @@ test('a first download shows its progress, and carries on where a break left it'
   await expect(page.getByRole('button', { name: /^Sales today: (TZS\s)?6,000/ })).toBeVisible();
   await expect(banner).toBeHidden();
 });
+
+test('a new device says that its figures are incomplete until the first page arrives', async ({
+  office,
+  page,
+}) => {
+  const soap = await office.addProduct({ name: 'Soap', price: 2000 });
+  await office.sell([[soap, 3]], { cash: 6000 });
+  let deliver;
+  const delivered = new Promise((resolve) => (deliver = resolve));
+  await page.context().route('**/changes?*', (route) => delivered.then(() => route.continue()));
+  await signIn(page, OWNER_EMAIL);
+  await expect(page.getByTestId('sync-banner')).toContainText(syncWords.downloading(0));
+  deliver();
+  await expect(page.getByRole('button', { name: /^Sales today: (TZS\s)?6,000/ })).toBeVisible();
+  await expect(page.getByTestId('sync-banner')).toBeHidden();
+});
