@@ -3,6 +3,7 @@ import { Card, Chip, KeyValue, Notice, optionsOf, Row, Stack, Text } from '@/com
 import { balanceTone } from '@/components/contacts/balance-tone';
 import { WithContact } from '@/components/contacts/with-contact';
 import {
+  AgainNotice,
   AmountField,
   ChoiceField,
   FormPage,
@@ -61,6 +62,7 @@ function AccountForm(start: AccountFormStart) {
         )
       }
     >
+      <AgainNotice start={start} />
       <Card>
         <Stack gap="xs" accessible>
           <Text variant="heading">{contact.name}</Text>

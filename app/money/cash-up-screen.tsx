@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { Button, Card, Notice, Page, Text } from '@/components/base';
-import { FormPage, TextField, WhenField } from '@/components/form';
+import { AgainNotice, FormPage, TextField, WhenField } from '@/components/form';
 import { FreshnessNotice } from '@/components/money/freshness-notice';
 import { MethodCount } from '@/components/money/method-count';
 import { PrintActions } from '@/components/printout/print-actions';
@@ -39,6 +39,7 @@ function CashUpForm({ onSaved, ...start }: FormStart<'cash_up'> & { onSaved: (ca
   );
   return (
     <FormPage form={form} title={words.title} branch={again ? undefined : 'one'} submitLabel={words.save}>
+      <AgainNotice start={start} />
       <FreshnessNotice />
       <Text tone="grey">{words.wholeBranch(branchName(branchId))}</Text>
       {METHODS.map((method) => (

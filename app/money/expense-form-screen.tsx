@@ -1,5 +1,12 @@
 import { Card, Chips } from '@/components/base';
-import { AmountField, FormPage, LateWhenField, PaymentRouteFields, TextField } from '@/components/form';
+import {
+  AgainNotice,
+  AmountField,
+  FormPage,
+  LateWhenField,
+  PaymentRouteFields,
+  TextField,
+} from '@/components/form';
 import { FreshOrAgain } from '@/components/records/fresh-or-again';
 import { toast } from '@/contexts/overlays';
 import * as fields from '@/domain/fields';
@@ -25,6 +32,7 @@ function ExpenseForm(start: FormStart<'expense'>) {
   const offered = categoriesFor(category, [...used, ...words.suggestions]).slice(0, CATEGORIES_OFFERED);
   return (
     <FormPage form={form} title={words.add} branch={start.again ? undefined : 'one'} submitLabel={words.save}>
+      <AgainNotice start={start} />
       <Card>
         <AmountField form={form} name="amount" label={common.amount} positive />
         <TextField form={form} name="category" label={words.category} schema={fields.name} />

@@ -1,5 +1,6 @@
 import { Card, Chips, optionsOf } from '@/components/base';
 import {
+  AgainNotice,
   AmountField,
   ChoiceField,
   FormPage,
@@ -29,6 +30,7 @@ function MoveForm(start: FormStart<'move'>) {
   const ends = (['from', 'to'] as const).filter((end) => endsOf(kind)[end]);
   return (
     <FormPage form={form} title={words.add} branch={start.again ? undefined : 'one'} submitLabel={words.save}>
+      <AgainNotice start={start} />
       <Card>
         <Labelled label={words.kind} hint={words.notTrade}>
           <Chips

@@ -1,22 +1,21 @@
 import { useState } from 'react';
-import { Button, Loaded, Notice, Page, PagedList, Row, Segments } from '@/components/base';
+import { Button, Loaded, Page, PagedList, Row, Segments } from '@/components/base';
+import { AgainNotice } from '@/components/form';
 import { NoProducts } from '@/components/products/product-row';
 import { ProductSearchBox } from '@/components/products/product-search-box';
 import { CountDialog } from '@/components/stock/count-dialog';
 import { CountReview, CountRow } from '@/components/stock/count-review';
 import { StockFormStart } from '@/components/stock/stock-form-start';
 import { useFormat } from '@/contexts/format';
-import { useSession } from '@/contexts/session';
 import type { LinedStart } from '@/hooks/product-lines';
 import { useCountSheet } from '@/hooks/use-count-sheet';
 import { useParams } from '@/hooks/use-nav';
 import { useProductSearch } from '@/hooks/use-product-search';
 import { formWords } from '@/utils/wording/common';
-import { countWords as words, lineWords } from '@/utils/wording/stock';
+import { countWords as words } from '@/utils/wording/stock';
 
 function StockCount({ start }: { start: LinedStart<'count'> }) {
   const format = useFormat();
-  const { branchName } = useSession();
   const { sheet, lines, save, discard } = useCountSheet(start);
   const [counting, setCounting] = useState(start.again ? undefined : start.products[0]);
   const [view, setView] = useState<keyof typeof words.views>(
@@ -36,7 +35,7 @@ function StockCount({ start }: { start: LinedStart<'count'> }) {
       scroll={false}
       toolbar={
         <>
-          {start.again && <Notice message={lineWords.entersAgain(branchName(start.branchId))} />}
+          <AgainNotice start={start} />
           <ProductSearchBox search={search} deaf={counting !== undefined} />
           <Segments
             label={words.title}

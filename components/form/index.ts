@@ -1,3 +1,4 @@
+export { AgainNotice } from './again-notice';
 export { ChoiceField, SwitchField } from './choice-fields';
 export { Labelled, useField, type FieldProps } from './field';
 export { FormDialog, FormPage, SaveBar } from './form-frames';

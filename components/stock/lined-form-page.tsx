@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
-import { Card, Notice } from '@/components/base';
-import { FormPage, LateWhenField, TextField } from '@/components/form';
+import { Card } from '@/components/base';
+import { AgainNotice, FormPage, LateWhenField, TextField } from '@/components/form';
 import { useSession } from '@/contexts/session';
 import * as fields from '@/domain/fields';
 import type { Method } from '@/domain/methods';
@@ -9,7 +9,6 @@ import { kindOf } from '@/domain/operations/registry';
 import { linedPart, type LinedValues, type LinedStart, type LinedPath } from '@/hooks/product-lines';
 import type { RecordForm } from '@/hooks/use-record-form';
 import { common } from '@/utils/wording/common';
-import { lineWords } from '@/utils/wording/stock';
 
 interface TimingProps {
   /** The branches and payment methods that the record changes. */
@@ -37,7 +36,7 @@ interface LinedFormPageProps<Values extends LinedValues> extends Partial<TimingP
 export function LinedFormPage<Values extends LinedValues>(props: LinedFormPageProps<Values>) {
   const { path, start, words, noteExample, branchIds = [start.branchId], methods, children } = props;
   const form = linedPart(props.form);
-  const { access, branchName } = useSession();
+  const { access } = useSession();
   return (
     <FormPage
       form={form}
@@ -45,7 +44,7 @@ export function LinedFormPage<Values extends LinedValues>(props: LinedFormPagePr
       submitLabel={words.save}
       branch={start.again ? undefined : 'one'}
     >
-      {start.again && <Notice message={lineWords.entersAgain(branchName(start.branchId))} />}
+      <AgainNotice start={start} />
       {children}
       <Card>
         {(kindOf(path).enteredLate || access.owner) && (

@@ -68,6 +68,8 @@ export const factWords = {
 };
 
 export const recordWords = {
+  entersAgain: (branch: string) =>
+    `Filled in from the cancelled record at ${branch}. Correct what was wrong, then save.`,
   title: 'Record',
   missing: 'This record is not on this device',
   missingHelp: 'It may not have arrived yet, it may have been refused, or your role may not show it.',

@@ -10,8 +10,6 @@ export const lineWords = {
   quantityOf: (name: string) => `Quantity of ${name}`,
   stockChange: (before: string, after: string) => `Stock ${before} → ${after}`,
   belowZero: 'This takes the stock below zero.',
-  entersAgain: (branch: string) =>
-    `Filled in from the cancelled record at ${branch}. Correct what was wrong, then save.`,
 };
 
 export const adjustWords = {

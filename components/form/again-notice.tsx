@@ -1,0 +1,11 @@
+import { Notice } from '@/components/base';
+import { useSession } from '@/contexts/session';
+import type { RecordPath } from '@/domain/operations/record-kinds';
+import type { FormStart } from '@/hooks/form-start';
+import { recordWords } from '@/utils/wording/records';
+
+/** Says where a form's values came from, and names the branch, which the header then no longer shows. */
+export function AgainNotice<P extends RecordPath>({ start }: { start: FormStart<P> }) {
+  const { branchName } = useSession();
+  return start.again && <Notice message={recordWords.entersAgain(branchName(start.branchId))} />;
+}
