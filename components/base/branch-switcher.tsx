@@ -15,6 +15,8 @@ export function BranchSwitcher({ mode }: { mode: BranchMode }) {
     const id = await choose({ title: shellWords.branch, options, selected: scope });
     if (id) select(id);
   }
+  // Every branch of this member is archived.
+  if (options.length === 0) return null;
   return (
     <Touchable aria-label={`${shellWords.branch}: ${label}`} onPress={open} style={styles.pill}>
       {!phone && <Icon name="storefront-outline" size={16} color={tones.blue.ink} />}

@@ -1,5 +1,6 @@
 import { Button, Card, Divided, EmptyState, Loaded } from '@/components/base';
 import { SaleRow } from '@/components/sales/sale-row';
+import { useMayOpen } from '@/contexts/may-open';
 import { addDays } from '@/domain/calendar';
 import { useLiveQuery } from '@/hooks/use-live-query';
 import { useNav } from '@/hooks/use-nav';
@@ -14,6 +15,7 @@ const RECENT_DAYS = 90;
 
 export function RecentSales({ scope }: { scope: BranchScope }) {
   const nav = useNav();
+  const mayOpen = useMayOpen();
   const sales = useLiveQuery(['recent-sales', scope], ['documents', 'contacts'], (shop) =>
     listSales(shop, { scope, from: addDays(today(shop), -RECENT_DAYS) }, { limit: ROWS }),
   );
@@ -31,7 +33,11 @@ export function RecentSales({ scope }: { scope: BranchScope }) {
       <Loaded
         query={sales}
         empty={
-          <EmptyState icon="receipt-outline" title={homeWords.noSales} message={homeWords.noSalesHelp} />
+          <EmptyState
+            icon="receipt-outline"
+            title={homeWords.noSales}
+            message={mayOpen('Sell') ? homeWords.noSalesHelp : homeWords.othersSales}
+          />
         }
       >
         {(rows) => (

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { Button, Card, Row, Text } from '@/components/base';
+import { Button, Card, Row, Stack, Text } from '@/components/base';
 import { FormDialog, PasswordField } from '@/components/form';
 import { toast } from '@/contexts/overlays';
 import { useSession } from '@/contexts/session';
@@ -43,12 +43,15 @@ function PasswordDialog({ onClose }: { onClose: () => void }) {
 }
 
 export function AccountCard() {
-  const { me } = useSession();
+  const { me, settings } = useSession();
   const { switchUser, signOut } = useLeaving();
   const [changing, setChanging] = useState(false);
   return (
     <Card title={words.account}>
-      <Text tone="grey">{dotted(me.displayName, me.role, me.email)}</Text>
+      <Stack gap="xs">
+        <Text>{dotted(me.displayName, me.email)}</Text>
+        <Text tone="grey">{dotted(me.role, settings.name)}</Text>
+      </Stack>
       <Button variant="secondary" label={words.changePassword} onPress={() => setChanging(true)} />
       <Row>
         <Button

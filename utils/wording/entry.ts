@@ -35,7 +35,7 @@ export const entryWords = {
   haveInviteCode: 'I have an invite code',
   startOwn: 'Start a business of my own',
   chooseTitle: 'Choose a business',
-  otherBusinesses: 'Open a business of mine',
+  otherBusinesses: 'Choose from my businesses',
   useOtherAccount: 'Use another account',
   createTitle: 'Create your business',
   createHelp: 'You can add branches and staff later.',

@@ -10,6 +10,7 @@ export const homeWords = {
   seeAllSales: 'See all sales',
   noSales: 'No sales yet',
   noSalesHelp: 'Add your products, then tap New Sale.',
+  othersSales: 'Sales show here as they are made.',
   newAlerts: (count: number) => `${count} new`,
   low: (count: number) => `${count} low`,
   sales: (count: number) => (count === 1 ? 'sale today' : 'sales today'),

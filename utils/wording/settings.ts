@@ -52,5 +52,5 @@ export const branchWords = {
   restore: 'Restore',
   archiveTitle: (name: string) => `Archive ${name}?`,
   archiveEffect:
-    'No new records can be made there. Its records, stock and money stay in “All branches”, and you can restore it.',
+    'No new records can be made there, so staff who work only there will need another branch. Its records, stock and money stay in “All branches”, and you can restore it.',
 };
