@@ -52,7 +52,8 @@ function AccountForm(start: AccountFormStart) {
       submitLabel={words.save[kind]}
       danger={kind === 'write_off'}
       footer={
-        amount > 0 && (
+        amount > 0 &&
+        !(kind === 'write_off' && beyond > 0) && (
           <KeyValue
             testID="new-balance"
             label={words.newBalance}

@@ -11,6 +11,7 @@ import { mayAddContact } from '@/domain/operations/contact';
 import type { ContactType } from '@/domain/operations/facts';
 import { nameOrPhone } from '@/domain/search';
 import { useLivePages } from '@/hooks/use-live-query';
+import { useOpeningFocus } from '@/hooks/use-opening-focus';
 import { useRecordForm } from '@/hooks/use-record-form';
 import { addContact, searchContacts } from '@/services/business/contacts';
 import type { ContactWithBalance } from '@/services/database/repositories/contacts';
@@ -55,6 +56,8 @@ export function ContactPicker({ type, onPick, onClose }: ContactPickerProps) {
     if (!match && mayAdd) setAdding(true);
   }
 
+  if (adding)
+    return <NewContact type={type} typed={typed} onPick={onPick} onClose={() => setAdding(false)} />;
   return (
     <Dialog
       title={words[type].choose}
@@ -87,7 +90,6 @@ export function ContactPicker({ type, onPick, onClose }: ContactPickerProps) {
           <ListRow title={name} detail={dotted(inWords(balance), phone)} onPress={() => onPick(id)} />
         )}
       />
-      {adding && <NewContact type={type} typed={typed} onPick={onPick} onClose={() => setAdding(false)} />}
     </Dialog>
   );
 }
@@ -100,6 +102,7 @@ function NewContact({ type, typed, onPick, onClose }: ContactPickerProps & { typ
     onSaved: (id) => onPick(id),
     fieldFor: (path) => path.replace('set.', ''),
   });
+  useOpeningFocus(form, 'name');
   return (
     <FormDialog form={form} title={words[type].add} onClose={onClose}>
       <TextField

@@ -1,6 +1,7 @@
 import { FormDialog } from '@/components/form';
 import { useShop } from '@/contexts/shop';
 import { useAction } from '@/hooks/use-action';
+import { useOpeningFocus } from '@/hooks/use-opening-focus';
 import { proposedFrom, useProductForm } from '@/hooks/use-product-form';
 import { getProduct } from '@/services/business/products';
 import type { StockedProduct } from '@/services/database/repositories/products';
@@ -23,6 +24,7 @@ export function NewProductDialog({ searched, branchId, onAdded, onClose }: NewPr
     if (product) onAdded(product);
   });
   const form = useProductForm({ proposed: proposedFrom(searched), onSaved: handOver.run });
+  useOpeningFocus(form, 'name');
   return (
     <FormDialog form={form} title={productWords.create} onClose={onClose}>
       <NameFields isNew form={form} />

@@ -251,6 +251,7 @@ test('a purchase on credit, a return, and a cancelled purchase entered again', a
   await press(owner, 'Add another product');
   await owner.getByRole('searchbox').fill('Tea');
   await press(owner, 'New product');
+  await expect(field(owner, 'Name')).toBeFocused();
   await field(owner, 'Selling price').fill('3000');
   const camera = await plugInCamera(owner);
   await owner.context().grantPermissions(['camera']);

@@ -138,6 +138,7 @@ test('a haggled cart is held, reloaded, and paid from credit and on account', as
     await till.method('credit').click();
     await page.getByRole('searchbox', { name: 'Search by name or phone' }).fill('Juma');
     await till.button('Add “Juma”').click();
+    await expect(page.getByLabel('Name', { exact: true })).toBeFocused();
     await till.button('Save').click();
     await expect(page.getByText('Juma will owe 2,000 in all.')).toBeVisible();
     // A change shows before it is written.
