@@ -1,7 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { notifyManager } from '@tanstack/react-query';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { VirtualizedList } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Root } from '@/app/root';
 import { serverAddress } from '@/services/device/server-address';
@@ -16,11 +15,15 @@ const phone = {
 // Live queries answer on a timer, outside whatever the test is doing.
 notifyManager.setNotifyFunction((notify) => act(notify));
 
-// So do long lists, when they work out which rows to draw.
-const { setState } = VirtualizedList.prototype;
-VirtualizedList.prototype.setState = function (...args) {
-  act(() => setState.apply(this, args));
-};
+// So do long lists, the tab bar and the sync banner. While a `findBy` waits, React expects no `act`.
+for (const name of ['setTimeout', 'setInterval']) {
+  const schedule = globalThis[name];
+  globalThis[name] = (fire, delay, ...args) =>
+    schedule(
+      () => (globalThis.IS_REACT_ACT_ENVIRONMENT ? act(() => void fire(...args)) : fire(...args)),
+      delay,
+    );
+}
 
 const opened = [];
 afterEach(async () => {
