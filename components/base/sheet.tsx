@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useFocusReturn } from '@/hooks/use-focus-return';
 import { useScreenWidth } from '@/hooks/use-screen-width';
 import { colors, radius, shadows, sizes, space } from '@/theme';
 import { common } from '@/utils/wording/common';
@@ -31,6 +32,7 @@ export function Sheet({
 }: SheetProps & { above?: ReactNode }) {
   const phone = useScreenWidth() === 'phone';
   const insets = useSafeAreaInsets();
+  useFocusReturn();
   return (
     <Modal
       transparent
