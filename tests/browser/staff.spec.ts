@@ -1,3 +1,4 @@
+import { editBranch } from '@/services/business/administration';
 import { queueCounts, refusedItems } from '@/services/business/attention';
 import { record } from '@/services/business/recording';
 import { OWNER_ACCESS } from '@/domain/access';
@@ -179,4 +180,47 @@ test('settings reach the receipt, the currency is fixed by a record, and signing
   await expect(button(owner, 'Sign in')).toBeVisible();
   await goOnline(owner);
   await signIn(owner, OWNER_EMAIL);
+});
+
+test('someone in two businesses chooses one, and sees only its records', async ({
+  office,
+  member,
+  server,
+}) => {
+  await office.addProduct({ name: 'Soap', price: 2000 });
+  const page = await member();
+  const other = await HeadlessDevice.open({ server: server.url });
+  await other.found({ email: 'zuhura@example.com', name: 'Spices' });
+  const { code } = await other.invite('neema@example.com');
+  await (await HeadlessDevice.open({ server: server.url })).signIn('neema@example.com', { code });
+
+  for (const [business, soaps] of [
+    ['Spices', 0],
+    ['Duka', 1],
+  ]) {
+    await page.goto('/settings');
+    await button(page, 'Switch user').click();
+    await field(page, 'E-mail').fill('neema@example.com');
+    await field(page, 'Password').fill(PASSWORD);
+    await button(page, 'Sign in').click();
+    await button(page, new RegExp(business)).click();
+    await expectSignedIn(page);
+    await page.goto('/products');
+    await expect(shown(page, soaps ? 'Soap' : /^No products/)).toBeVisible();
+    await page.goto('/settings');
+    await expect(shown(page, `Cashier · ${business}`)).toBeVisible();
+  }
+});
+
+test('a member whose only branch is archived is told so, and has no branch to choose', async ({
+  office,
+  member,
+}) => {
+  const town = await office.addBranch('Town');
+  const page = await member({ branchIds: [town.id] });
+  await expect(button(page, 'Branch: Town')).toBeVisible();
+  await editBranch(office.shop, town.id, { archived: true });
+  await expect(button(page, /^Branch:/)).toBeHidden();
+  await button(page, 'New Sale').click();
+  await expect(shown(page, 'You have no open branch')).toBeVisible();
 });
