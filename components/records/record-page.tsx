@@ -8,6 +8,7 @@ import { useMayOpen } from '@/contexts/may-open';
 import { useSession } from '@/contexts/session';
 import { useEnterAgain } from '@/hooks/use-enter-again';
 import { useNextSale } from '@/hooks/use-next-sale';
+import { useOpenRecord } from '@/hooks/use-open-record';
 import { useRecordPrintout } from '@/hooks/use-record-printout';
 import type { RecordDetails } from '@/services/business/record-details';
 import { kindWords } from '@/utils/wording/record-kinds';
@@ -21,6 +22,8 @@ export function RecordPage({ details, justSold }: { details: RecordDetails; just
   const { operation, source, status } = details.record;
   const { printout, error } = useRecordPrintout(details);
   const { access } = useSession();
+  const { replacementId } = details;
+  const openRecord = useOpenRecord();
   const enterAgain = useEnterAgain();
   const [amending, setAmending] = useState<Amending>();
   const nextSale = useNextSale({ justSold, listening: amending === undefined });
@@ -36,7 +39,24 @@ export function RecordPage({ details, justSold }: { details: RecordDetails; just
         <PrintActions printout={() => printout} />
       </Stack>
       {again && (
-        <Button icon="refresh" label={recordWords.enterAgain} onPress={() => enterAgain(operation)} />
+        <>
+          {replacementId && (
+            <Notice
+              kind="warning"
+              message={recordWords.enteredAgain}
+              action={{
+                label: recordWords.openReplacement,
+                onPress: () => openRecord(replacementId, source),
+              }}
+            />
+          )}
+          <Button
+            icon="refresh"
+            variant={replacementId ? 'secondary' : 'primary'}
+            label={recordWords.enterAgain}
+            onPress={() => enterAgain(operation)}
+          />
+        </>
       )}
       {sells && !again && (
         <Button

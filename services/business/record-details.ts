@@ -1,4 +1,5 @@
 import type { Money } from '@/domain/money';
+import type { Stamped } from '@/domain/operations/kind';
 import { familyOf, kindOf, type Operation } from '@/domain/operations/registry';
 import { postFamily, type Posting } from '@/domain/posting';
 import type { Names } from '@/utils/describe/description';
@@ -8,6 +9,7 @@ import type { Sql } from '../database/database';
 import { recordsWithFamilies } from '../database/repositories/operations';
 import {
   balancesAround,
+  recordInPlaceOf,
   recordTitles,
   stockChangesOf,
   subjectNames,
@@ -54,6 +56,8 @@ export interface RecordDetails {
   /** The balance of the record's contact now, and just after the record. */
   balance?: Money;
   balanceAfter?: Money;
+  /** For a cancelled record: one that was since entered at its time, as entering it again does. */
+  replacementId?: string;
 }
 
 export type Opened = RecordDetails | { subject: 'product' | 'contact'; id: string };
@@ -76,7 +80,20 @@ export function openOperation(shop: Shop, id: string): Promise<Opened | null> {
     const position = { at: record.at, seq: record.operation.seq };
     const balances = contactId === undefined ? undefined : await balancesAround(sql, contactId, position);
     const names = await readNames(sql, [record.operation]);
-    return { record, family, postings, names, balance: balances?.now, balanceAfter: balances?.after };
+    const { branchId = '' }: Stamped = record.operation.payload;
+    const replacementId =
+      record.status === 'cancelled'
+        ? await recordInPlaceOf(sql, { ...position, path: record.source, branchId })
+        : undefined;
+    return {
+      record,
+      family,
+      postings,
+      names,
+      replacementId,
+      balance: balances?.now,
+      balanceAfter: balances?.after,
+    };
   });
 }
 

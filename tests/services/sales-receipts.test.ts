@@ -303,3 +303,13 @@ test('a held item is shown only once it has been checked', async () => {
     'There is no such kind of operation.',
   ]);
 });
+
+test('a cancelled record leads to the one entered in its place', async () => {
+  const mistaken = await sell([cash(6000)]);
+  await sell([cash(6000)]);
+  await cancelRecord(shop, mistaken.id);
+  expect((await detailsOf(mistaken.id)).replacementId).toBeUndefined();
+
+  const { id } = await sell([cash(6000)], { when: mistaken.payload.at });
+  expect((await detailsOf(mistaken.id)).replacementId).toBe(id);
+});

@@ -94,4 +94,6 @@ export const recordWords = {
     'It will count nowhere: not in stock, money, debts or reports. It stays visible, and you can enter it again. This cannot be undone.',
   cancelled: 'Record cancelled',
   enterAgain: 'Enter again',
+  enteredAgain: 'A record has already been entered in its place.',
+  openReplacement: 'Open',
 };

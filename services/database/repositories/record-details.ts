@@ -55,3 +55,17 @@ export function stockChangesOf(
     [JSON.stringify(keys), seq],
   );
 }
+
+/** The latest record of a kind that was entered after another, for the same branch and instant. */
+export async function recordInPlaceOf(
+  sql: Sql,
+  { path, branchId, at, seq }: { path: string; branchId: string; at: Instant; seq: number },
+): Promise<string | undefined> {
+  const row = await sql.first<{ id: string }>(
+    `SELECT id FROM documents CROSS JOIN operations USING (seq)
+     WHERE documents.path = ? AND documents.at = ? AND seq > ? AND branch_id = ? AND payload ->> 'when' = documents.at
+     ORDER BY seq DESC LIMIT 1`,
+    [path, at, seq, branchId],
+  );
+  return row?.id;
+}
