@@ -1,6 +1,6 @@
 import './support/native-sqlite';
 import './support/native-views';
-import { render, screen } from '@testing-library/react-native';
+import { fireEvent, render, screen } from '@testing-library/react-native';
 import { StartUp } from '@/app/start-up';
 import { openApp } from '@/services/business/open-app';
 import { FakeServer } from '../support/fake-server';
@@ -43,7 +43,8 @@ test("a first start on the phone's own ports: type the server's address, sign in
   await press('Save');
   await fill('E-mail', 'owner@example.com');
   await fill('Password', 'a long enough password');
-  await press('Sign in');
+  // Not `press`: the sync that this starts must run while the test waits, not between two steps.
+  fireEvent.press(screen.getByRole('button', { name: 'Sign in' }));
 
   expect(await screen.findByRole('heading', { name: 'Home' })).toBeOnTheScreen();
   expect([...origins]).toEqual(['https://shop.example.com']);

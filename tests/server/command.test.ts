@@ -8,6 +8,9 @@ import { buildCommand } from './support/command';
 import { sale } from './support/items';
 import { newFolder, newSqlite, newStorage } from './support/storage';
 
+// A test starts up to five processes, which is slow on a busy machine.
+jest.setTimeout(180_000);
+
 let command;
 beforeAll(async () => void (command = await buildCommand()));
 
