@@ -39,7 +39,7 @@ function useToday(timeZone: string) {
 /** Everything that the screens of a signed-in member read. */
 export function WorkplaceProviders({ workplace, children }: { workplace: Workplace; children: ReactNode }) {
   const shop = useShop();
-  const { db, clock } = shop;
+  const { db, replica, clock } = shop;
   const [openTill] = useState(() => tillOpener(shop));
   const { currency } = workplace.profile.business;
   const { timeZone } = workplace.settings;
@@ -52,13 +52,13 @@ export function WorkplaceProviders({ workplace, children }: { workplace: Workpla
 
   const [client] = useState(createQueryClient);
   useEffect(() => {
-    const refresher = queryRefresher(client);
+    const refresher = queryRefresher(client, () => replica.state.downloading);
     const unsubscribe = db.changes.subscribe(refresher.announce);
     return () => {
       unsubscribe();
       refresher.stop();
     };
-  }, [client, db]);
+  }, [client, db, replica]);
   // Any query may depend on the day, the time zone or the member's branches.
   useEffect(() => void client.invalidateQueries(), [client, workplace, today]);
 

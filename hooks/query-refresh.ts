@@ -15,12 +15,15 @@ export const createQueryClient = (): QueryClient =>
   });
 
 const BURST_MS = 250;
+/** On a slow phone, redrawing the screen four times a second would take most of a download's time. */
+const DOWNLOAD_MS = 2000;
 
 /** Refreshes the queries on the announced topics: at once, and then at intervals while changes keep coming. */
-export function queryRefresher(client: QueryClient) {
+export function queryRefresher(client: QueryClient, isDownloading = () => false) {
   const pending = new Set<string>();
   const waiting = new Set<Query>();
   let pause: ReturnType<typeof setTimeout> | undefined;
+  let wasDownloading = false;
 
   async function refresh(query: Query) {
     if (waiting.has(query)) return;
@@ -34,7 +37,9 @@ export function queryRefresher(client: QueryClient) {
   }
 
   function flush() {
-    pause = pending.size > 0 ? setTimeout(flush, BURST_MS) : undefined;
+    clearTimeout(pause);
+    wasDownloading = isDownloading();
+    pause = pending.size > 0 ? setTimeout(flush, wasDownloading ? DOWNLOAD_MS : BURST_MS) : undefined;
     const touched = ({ meta }: Query) => (meta?.topics as string[]).some((topic) => pending.has(topic));
     client.getQueryCache().findAll({ predicate: touched }).forEach(refresh);
     pending.clear();
@@ -43,7 +48,7 @@ export function queryRefresher(client: QueryClient) {
   return {
     announce(topics: Iterable<string>) {
       for (const topic of topics) pending.add(topic);
-      if (pause === undefined) flush();
+      if (pause === undefined || wasDownloading !== isDownloading()) flush();
     },
     stop: () => clearTimeout(pause),
   };

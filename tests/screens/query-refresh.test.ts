@@ -5,7 +5,7 @@ beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
 
 /** Watches a stock figure whose read sees the value at its start, and answers 20 ms later. */
-function watchStock() {
+function watchStock(isDownloading = undefined) {
   const client = createQueryClient();
   const stock = { qty: 1, reads: 0 };
   const observer = new QueryObserver(client, {
@@ -17,7 +17,7 @@ function watchStock() {
     },
   });
   observer.subscribe(() => {});
-  return { stock, shown: () => observer.getCurrentResult().data, ...queryRefresher(client) };
+  return { stock, shown: () => observer.getCurrentResult().data, ...queryRefresher(client, isDownloading) };
 }
 
 test('a change during the first read is not missed', async () => {
@@ -38,6 +38,19 @@ test('a burst costs a few reads and ends on the last value', async () => {
   await jest.advanceTimersByTimeAsync(500);
   expect(shown()).toBe(100);
   expect(stock.reads).toBeLessThanOrEqual(5);
+});
+
+test('a download refreshes seldom, and its end at once', async () => {
+  let downloading = true;
+  const { stock, shown, announce } = watchStock(() => downloading);
+  for (let page = 1; page <= 30; page++) {
+    stock.qty = page;
+    downloading = page < 30;
+    announce(['stock']);
+    await jest.advanceTimersByTimeAsync(100);
+  }
+  expect(shown()).toBe(30);
+  expect(stock.reads).toBeLessThanOrEqual(4);
 });
 
 test('another topic causes no read', async () => {
