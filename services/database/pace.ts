@@ -3,6 +3,8 @@ import type { Database, Transaction } from './database';
 /** A sale waits while a batch is written, and should not wait longer than this. */
 const BATCH_MS = 200;
 const SMALLEST_BATCH = 50;
+/** Where the commit alone is slow, smaller batches than this only make the job longer. */
+const WORTH_A_COMMIT = 200;
 
 /** Sizes the batches of a long job, such as a download or an import, to the speed of the device at hand. */
 export class Pace {
@@ -24,7 +26,7 @@ export class Pace {
     });
     const fitting = (items * BATCH_MS) / Math.max(1, performance.now() - started);
     // The time of a few items is mostly that of the commit, and says nothing about a full batch.
-    if (items >= SMALLEST_BATCH) this.resize(fitting);
+    if (items >= SMALLEST_BATCH) this.resize(Math.max(fitting, WORTH_A_COMMIT));
   }
 
   resize(size: number): void {

@@ -60,10 +60,10 @@ test('batches are sized to take 200 ms, within bounds, and a few items teach not
     await pace.write(db, items, async () => jest.advanceTimersByTime(ms));
     return pace.size;
   };
-  expect(await sizeAfter(250, 500)).toBe(100);
-  expect(await sizeAfter(3, 100)).toBe(100);
-  expect(await sizeAfter(100, 5)).toBe(1000);
-  expect(await sizeAfter(1000, 60_000)).toBe(50);
+  expect(await sizeAfter(250, 125)).toBe(400);
+  expect(await sizeAfter(3, 100)).toBe(400);
+  expect(await sizeAfter(400, 5)).toBe(1000);
+  expect(await sizeAfter(1000, 60_000)).toBe(200);
   jest.useRealTimers();
   await db.close();
 });
