@@ -56,8 +56,6 @@ export function ContactPicker({ type, onPick, onClose }: ContactPickerProps) {
     if (!match && mayAdd) setAdding(true);
   }
 
-  if (adding)
-    return <NewContact type={type} typed={typed} onPick={onPick} onClose={() => setAdding(false)} />;
   return (
     <Dialog
       title={words[type].choose}
@@ -90,6 +88,7 @@ export function ContactPicker({ type, onPick, onClose }: ContactPickerProps) {
           <ListRow title={name} detail={dotted(inWords(balance), phone)} onPress={() => onPick(id)} />
         )}
       />
+      {adding && <NewContact type={type} typed={typed} onPick={onPick} onClose={() => setAdding(false)} />}
     </Dialog>
   );
 }

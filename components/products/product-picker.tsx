@@ -24,16 +24,6 @@ export function ProductPicker({ branchId, goodsOnly, offersNew, onPick, onClose 
   const { can } = useSession();
   const [adding, setAdding] = useState(false);
   const search = useProductSearch({ scope: branchId, filter: goodsOnly ? 'goods' : 'all', onFound: onPick });
-  if (adding) {
-    return (
-      <NewProductDialog
-        searched={search.text}
-        branchId={branchId}
-        onAdded={onPick}
-        onClose={() => setAdding(false)}
-      />
-    );
-  }
   return (
     <Dialog
       title={productWords.choose}
@@ -51,13 +41,21 @@ export function ProductPicker({ branchId, goodsOnly, offersNew, onPick, onClose 
         )
       }
     >
-      <ProductSearchBox search={search} autoFocus={hasKeyboard()} />
+      <ProductSearchBox search={search} autoFocus={hasKeyboard()} deaf={adding} />
       <PagedList
         query={search.results}
         keyOf={({ id }) => id}
         renderRow={(product) => <ProductRow plain product={product} onPress={() => onPick(product)} />}
         empty={<NoProducts text={search.text} />}
       />
+      {adding && (
+        <NewProductDialog
+          searched={search.text}
+          branchId={branchId}
+          onAdded={onPick}
+          onClose={() => setAdding(false)}
+        />
+      )}
     </Dialog>
   );
 }
