@@ -10,6 +10,7 @@ import {
   press,
   shown,
   test,
+  TillPage,
 } from './support';
 
 const expectStock = (page, qty) => expect(shown(page, 'stock').getByText(qty, { exact: true })).toBeVisible();
@@ -24,8 +25,7 @@ async function addLine(page, name, qty) {
 /** A scanner that acts as a keyboard. */
 async function scan(page, code) {
   await page.evaluate(() => (document.activeElement as HTMLElement).blur());
-  await page.keyboard.type(code);
-  await page.keyboard.press('Enter');
+  await new TillPage(page).scan(code);
 }
 
 test('acceptance checks 1, 2 and 3: an empty start, a product without cost, and a purchase that adds stock', async ({
