@@ -306,12 +306,17 @@ test('a purchase on credit, a return, and a cancelled purchase entered again', a
   await expect(field(clerk, 'Unit cost of Soap')).toHaveCount(0);
 });
 
-test('a product added for an unknown scan lands in the sale', async ({ owner }) => {
-  await owner.goto('/products/form?code=0042');
-  await expect(field(owner, 'SKU or barcode')).toHaveValue('0042');
+test('a product added for an unknown scan lands in the sale', async ({ office, owner }) => {
+  await office.addProduct({ name: 'Soap', price: 2000 });
+  await new TillPage(owner).open();
+  await expect(owner.getByTestId('shelf')).toContainText('Soap');
+  await scan(owner, '00420042');
+  await expect(owner.getByText(/no product has the code 00420042/)).toBeVisible();
+  await press(owner, 'Add product');
+  await expect(field(owner, 'Barcode')).toHaveValue('00420042');
   await field(owner, 'Name').fill('Matches');
   await field(owner, 'Selling price').fill('200');
-  await press(owner, 'Save');
+  await press(owner, 'Save and add to cart');
   await press(owner, /^Checkout/);
   await press(owner, /^Confirm/);
   await expect(owner).toHaveURL(/receipt/);
