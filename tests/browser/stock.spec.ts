@@ -25,6 +25,8 @@ async function addLine(page, name, qty) {
 /** A scanner that acts as a keyboard. */
 async function scan(page, code) {
   await page.evaluate(() => (document.activeElement as HTMLElement).blur());
+  // Without a person's pause, the last key typed would count as the start of the code.
+  await page.waitForTimeout(300);
   await new TillPage(page).scan(code);
 }
 
