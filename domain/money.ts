@@ -46,10 +46,6 @@ export const extend = (qty: Quantity, price: Money, currency: string): Money =>
 export const proportion = (amount: Money, part: number, whole: number, currency: string): Money =>
   roundRatio(BigInt(amount) * BigInt(part), BigInt(whole), currency);
 
-/** The quantity that an amount buys at a price, to the nearest thousandth. */
-export const quantityFor = (amount: Money, price: Money): Quantity =>
-  Number(divideHalfUp(exactAmount(amount), BigInt(price)));
-
 /**
  * Shares out `total` where share i is exactly `dividends[i] ÷ divisor` hundredths: each is rounded down,
  * and the units left over go to the largest fractions, earlier first.

@@ -4,7 +4,6 @@ import {
   extend,
   MONEY_LIMIT,
   proportion,
-  quantityFor,
   spreadExact,
   spreadInProportion,
 } from '@/domain/money';
@@ -44,9 +43,6 @@ test('proportions and quantities round half up', () => {
     proportion(100_00, 2, 3, 'TZS'),
     proportion(5_00, 1, 2, 'RWF'),
   ]).toEqual([33_33, 66_67, 3_00]);
-  expect([quantityFor(1000_00, 3000_00), quantityFor(2000_00, 3000_00), quantityFor(1_00, 2000_00)]).toEqual([
-    333, 667, 1,
-  ]);
 });
 
 test('left-over units go to the largest fractions, and to the earlier line on a tie', () => {
