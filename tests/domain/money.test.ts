@@ -37,7 +37,7 @@ test('a line amount is the nearest minor unit to the exact product, and a half g
   );
 });
 
-test('proportions and quantities round half up', () => {
+test('proportions round half up', () => {
   expect([
     proportion(100_00, 1, 3, 'TZS'),
     proportion(100_00, 2, 3, 'TZS'),
