@@ -26,9 +26,11 @@ test('a first download shows its progress, and carries on where a break left it'
   dropLine();
   await expect(banner).toContainText(syncWords.downloadPaused);
 
+  // The app is closed before the line is back, or its own retry could get in first.
+  await page.goto('about:blank');
   await page.context().unrouteAll({ behavior: 'wait' });
   const resumed = page.waitForRequest('**/changes?*');
-  await page.reload();
+  await page.goto('/');
   expect(cursors[1]).not.toBeNull();
   expect(new URL((await resumed).url()).searchParams.get('since')).toBe(cursors[1]);
   await expect(page.getByRole('button', { name: /^Sales today: (TZS\s)?6,000/ })).toBeVisible();
