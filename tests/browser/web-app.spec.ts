@@ -29,6 +29,8 @@ test("the app starts although the last page's worker still holds the database", 
 }) => {
   // What a page leaves behind for a few seconds when it is reloaded in the middle of a long query.
   const holder = await context.newPage();
+  // An empty page of the app's origin, without the security policy that forbids it a worker.
+  await context.route('**/health', (route) => route.fulfill({ contentType: 'text/html', body: '' }));
   await holder.goto('/health');
   await owner.goto('/health');
   await holder.evaluate(async () => {
