@@ -21,7 +21,7 @@ async function readSubjects({ db, businessId }: BusinessWrite, ids: string[]): P
   const rows = await inChunks(ids, (chunk) =>
     db
       .selectFrom('subjects')
-      .selectAll()
+      .select(['id', 'kind', 'kind_at', 'used'])
       .where('business_id', '=', businessId)
       .where('id', 'in', chunk)
       .execute(),

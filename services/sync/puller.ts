@@ -7,7 +7,7 @@ import { Pace } from '../database/pace';
 import { copiesLeftBehind, forgetSentBefore, markLoggedAsSent } from '../database/repositories/queue';
 import type { Clock } from './clock';
 import type { Replica } from './replica';
-import { ServerError, UnreachableError, type ServerCall } from './server-calls';
+import { letLeave, ServerError, UnreachableError, type ServerCall } from './server-calls';
 
 const FIRST_PAGE = 500;
 
@@ -41,11 +41,7 @@ export class Puller {
         return { ended: 'blocked', operations };
       }
       const next = page.more && !watcher.shouldPause() ? this.fetchPage(call, page.cursor) : undefined;
-      if (next) {
-        next.catch(() => undefined);
-        // Lets the request leave, and the screen draw, before this page is written.
-        await new Promise((resolve) => setTimeout(resolve));
-      }
+      if (next) await letLeave(next);
       await this.store(page);
       operations += page.operations.length;
       if (!page.more) return { ended: 'complete', operations };

@@ -11,13 +11,17 @@ import {
 } from '../database/repositories/queue';
 import type { Clock } from './clock';
 import type { Replica } from './replica';
-import { ServerError, UnreachableError, type ServerCall } from './server-calls';
+import { letLeave, ServerError, UnreachableError, type ServerCall } from './server-calls';
+
+type Sent = { operation: Operation; loggedSeq: number };
 
 const asItem = ({ id, path, payload }: Operation) => ({ id, path, payload });
 
 /** Sends the queue in order. An item stays pending until a reply names it. */
 export class Sender {
   private batchSize: number = LIMITS.batchItems;
+  /** The last reply, which is written down while the server works on the next batch. Losing it only repeats a send. */
+  private answered?: { last?: Operation; sent: Sent[]; failed: FailedItem[] };
 
   constructor(
     private readonly replica: Replica,
@@ -27,14 +31,18 @@ export class Sender {
   async sendAll(call: ServerCall): Promise<void> {
     const { db, profile } = this.replica;
     const isOwn = (operation: Operation) => operation.by === profile.me.uid;
-    for (;;) {
-      const batch = await db.read((sql) => pendingItems(sql, this.batchSize));
-      const [first] = batch;
-      if (!first) return;
-      // After a restore the queue can hold an earlier member's items, which must not go out under this name.
-      const end = batch.findIndex((operation) => isOwn(operation) !== isOwn(first));
-      const run = end < 0 ? batch : batch.slice(0, end);
-      await this.attempt(run, () => (isOwn(first) ? this.send(call, run) : this.handIn(call, run)));
+    try {
+      for (;;) {
+        const batch = await db.read((sql) => pendingItems(sql, this.batchSize, this.answered?.last));
+        const [first] = batch;
+        if (!first) return;
+        // After a restore the queue can hold an earlier member's items, which must not go out under this name.
+        const end = batch.findIndex((operation) => isOwn(operation) !== isOwn(first));
+        const run = end < 0 ? batch : batch.slice(0, end);
+        await this.attempt(run, () => (isOwn(first) ? this.send(call, run) : this.handIn(call, run)));
+      }
+    } finally {
+      await this.noteAnswers();
     }
   }
 
@@ -66,11 +74,16 @@ export class Sender {
   }
 
   private async send(call: ServerCall, batch: readonly Operation[]): Promise<void> {
-    const reply = await call<Partial<SyncReply> | null>('POST', '/sync', batch.map(asItem));
+    const replying = call<Partial<SyncReply> | null>('POST', '/sync', batch.map(asItem));
+    if (this.answered) {
+      await letLeave(replying);
+      await this.noteAnswers();
+    }
+    const reply = await replying;
     const results = new Map(
       Array.isArray(reply?.results) ? reply.results.map((result) => [result.id, result]) : [],
     );
-    const sent: { operation: Operation; loggedSeq: number }[] = [];
+    const sent: Sent[] = [];
     const failed: FailedItem[] = [];
     for (const operation of batch) {
       const result = results.get(operation.id);
@@ -86,6 +99,15 @@ export class Sender {
     if (sent.length + failed.length === 0 || reply?.serverTime === undefined) throw new ServerError(200);
 
     this.clock.heardFromServer(reply.serverTime);
+    this.answered = { last: batch.at(-1), sent, failed };
+    // Items that the reply left out must go again before any later one.
+    if (sent.length + failed.length < batch.length) await this.noteAnswers();
+  }
+
+  private async noteAnswers(): Promise<void> {
+    if (!this.answered) return;
+    const { sent, failed } = this.answered;
+    this.answered = undefined;
     await this.replica.db.transaction(async (tx) => {
       await markSent(tx, sent, this.clock.now());
       await markFailed(tx, failed);

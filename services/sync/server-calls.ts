@@ -52,3 +52,9 @@ export const callsWith =
     if (!succeeded) throw new ServerError(reply.status, reply.body);
     return reply.body as Reply;
   };
+
+/** Lets a request leave, and the screen draw, before other work takes the thread. Its caller still awaits it. */
+export function letLeave(request: Promise<unknown>): Promise<void> {
+  request.catch(() => undefined);
+  return new Promise((resolve) => setTimeout(resolve));
+}

@@ -75,6 +75,20 @@ describe('sending', () => {
     expect(shop.session.sync.state.get().failing).toEqual(expect.any(String));
   });
 
+  test('what was acknowledged stays sent when the next batch fails', async () => {
+    const { server, device, shop, soap } = await openTill();
+    for (let sale = 0; sale < 502; sale++) await sellSoap(shop, soap);
+    server.intercept = ({ path, body }) =>
+      path === '/sync' && body.length === 2 ? { status: 503 } : undefined;
+    await device.sync();
+    expect(await queueCounts(shop)).toEqual({ pending: 2, failed: 0 });
+
+    server.intercept = () => undefined;
+    await device.sync();
+    expect(server.received).toHaveLength(502);
+    expect(await unitsInStock(shop, soap)).toBe(-502);
+  });
+
   test('a batch that is too large is halved until it fits', async () => {
     const { server, device, shop, soap } = await openTill();
     for (let sale = 0; sale < 9; sale++) await sellSoap(shop, soap);

@@ -35,10 +35,10 @@ export function dequeue(tx: Transaction, operations: readonly Operation[]): Prom
   return queueTable.remove(tx, operations);
 }
 
-export async function pendingItems(sql: Sql, limit = -1): Promise<Operation[]> {
+export async function pendingItems(sql: Sql, limit = -1, after?: Operation): Promise<Operation[]> {
   const rows = await sql.all<OperationRow>(
-    `SELECT ${AS_OPERATION} FROM queue WHERE ${PENDING} ORDER BY position LIMIT ?`,
-    [limit],
+    `SELECT ${AS_OPERATION} FROM queue WHERE ${PENDING} AND position > ? ORDER BY position LIMIT ?`,
+    [after ? positionOf(after) : 0, limit],
   );
   return rows.map(toOperation);
 }
