@@ -49,7 +49,7 @@ test('a refused record shows why and what was entered, and can be retried or dis
 
   await press('Dismiss: Expense');
   await press('Dismiss it');
-  await waitFor(() => expect(screen.queryByText('Rent')).toBeNull());
+  await waitFor(() => expect(screen.queryAllByText('Rent').length).toBe(0));
   await press('What was entered');
   expect(screen.getByText('3 × 2,000')).toBeTruthy();
 
