@@ -6,11 +6,11 @@ import { METHODS, perMethod, type Method } from '@/domain/methods';
 import type { OperationOf } from '@/domain/operations/registry';
 import { Refusal } from '@/domain/refusal';
 import { plainAmount } from '@/domain/typed-numbers';
-import { record } from '@/services/business/recording';
+import { recordIn } from '@/services/business/recording';
 import { cashUpWords as words } from '@/utils/wording/cash-up';
 import type { FormStart } from './form-start';
+import { useDraftedForm } from './use-drafted-form';
 import { useProviders } from './use-providers';
-import { useRecordForm } from './use-record-form';
 import { useTypedValues } from './use-typed-values';
 
 export interface CountRow extends TypedCount {
@@ -57,10 +57,12 @@ export function useCashUpForm(
     return filled.map((row) => ({ method, label: row.label, amount: amountCounted(row, currency) }));
   }
 
-  return useRecordForm<CashUpValues, OperationOf<'cash_up'>>({
+  return useDraftedForm<CashUpValues, OperationOf<'cash_up'>>({
+    path: 'cash_up',
+    start: { branchId, again },
     defaults: { ...perMethod(startOf), when: again?.at ?? null, note: again?.entered.note ?? '' },
-    save: async (values) =>
-      record(shop, 'cash_up', {
+    save: (values, tx) =>
+      recordIn(shop, tx, 'cash_up', {
         branchId,
         rows: METHODS.filter((method) => values[method].counting).flatMap((method) =>
           rowsOf(method, values[method].rows),

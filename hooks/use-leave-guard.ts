@@ -1,6 +1,8 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import type { FieldValues } from 'react-hook-form';
 import { confirm } from '@/contexts/overlays';
 import { formWords } from '@/utils/wording/common';
+import type { RecordForm } from './use-record-form';
 import { useUnloadWarning } from './use-unload-warning';
 
 export const confirmDiscard = (): Promise<boolean> =>
@@ -12,11 +14,15 @@ export const confirmDiscard = (): Promise<boolean> =>
     danger: true,
   });
 
+type Guarded = Pick<RecordForm<FieldValues>, 'dirty' | 'isSaved' | 'discard'>;
+
 /** Asks before the screen is left with unsaved input. */
-export function useLeaveGuard({ dirty, isSaved }: { dirty: boolean; isSaved?: () => boolean }): void {
+export function useLeaveGuard({ dirty, isSaved, discard }: Guarded): void {
   const navigation = useNavigation();
   useUnloadWarning(dirty);
   usePreventRemove(dirty, async ({ data }) => {
-    if (isSaved?.() || (await confirmDiscard())) navigation.dispatch(data.action);
+    if (!isSaved() && !(await confirmDiscard())) return;
+    discard?.();
+    navigation.dispatch(data.action);
   });
 }

@@ -6,12 +6,13 @@ import type { Money } from '@/domain/money';
 import { purchaseTotal } from '@/domain/operations/purchase';
 import { Refusal } from '@/domain/refusal';
 import { plainAmount } from '@/domain/typed-numbers';
-import { record } from '@/services/business/recording';
+import { recordIn } from '@/services/business/recording';
 import { purchaseFormWords } from '@/utils/wording/purchases';
 import { linedDefaults, linedEntry, type LinedValues, type LinedStart } from './product-lines';
 import { routeFrom, routeValues, type RouteValues } from './route-values';
+import { useDraftedForm } from './use-drafted-form';
 import { useNav } from './use-nav';
-import { useRecordForm, type RecordForm } from './use-record-form';
+import type { RecordForm } from './use-record-form';
 import { useTypedValues } from './use-typed-values';
 
 export type PurchasePath = 'purchase' | 'purchase_return';
@@ -49,9 +50,11 @@ export function usePurchaseForm(path: PurchasePath, start: LinedStart<PurchasePa
   const typed = useTypedValues();
   const { currency } = useFormat();
   const words = purchaseFormWords[path];
-  return useRecordForm<PurchaseValues>({
+  return useDraftedForm<PurchaseValues>({
+    path,
+    start,
     defaults: defaultsOf(path, start, supplierId),
-    save(values) {
+    save(values, tx) {
       const entry = linedEntry(values, ({ qty, unitCost }) => ({
         qty: typed.quantity(qty),
         unitCost: typed.optionalAmount(unitCost),
@@ -60,7 +63,7 @@ export function usePurchaseForm(path: PurchasePath, start: LinedStart<PurchasePa
       const amount = paidOf(values.settlement, total, () => typed.amount(values.paid));
       // Above the button, since the supplier's field may have scrolled out of view.
       if (amount < total && !values.supplierId) throw new Refusal('supplier_required', words.needsSupplier);
-      return record(shop, path, {
+      return recordIn(shop, tx, path, {
         ...entry,
         branchId: start.branchId,
         supplierId: values.supplierId || undefined,

@@ -6,16 +6,25 @@ import {
   type Path,
   type UseFormReturn,
 } from 'react-hook-form';
+import type { Instant } from '@/domain/calendar';
 import { messageOf } from '@/utils/errors';
 import { formWords } from '@/utils/wording/common';
 
-interface RecordFormOptions<Values extends FieldValues, Result> {
+export interface RecordFormOptions<Values extends FieldValues, Result> {
   defaults: DefaultValues<Values>;
   /** Runs once every field is valid. Whatever it throws is shown, and what was typed stays. */
   save: (values: Values) => Promise<Result>;
   onSaved?: (result: Result, values: Values) => void;
   /** The form's field for a refusal's payload path, where their names differ. */
   fieldFor?: (path: string) => string | undefined;
+}
+
+/** What was typed into a form on an earlier visit, and neither saved nor discarded. */
+export interface Unfinished {
+  id: string;
+  savedAt: Instant;
+  resume: () => void;
+  discard: () => void;
 }
 
 export interface RecordForm<Values extends FieldValues> extends UseFormReturn<Values> {
@@ -28,6 +37,10 @@ export interface RecordForm<Values extends FieldValues> extends UseFormReturn<Va
   isSaved: () => boolean;
   /** A field calls this while it is on screen, and so can show a refusal. */
   showField: (name: string) => () => void;
+  /** Only from `useDraftedForm`, as is `discard`. */
+  unfinished?: Unfinished[];
+  /** Forgets the kept copy of what is typed. */
+  discard?: () => void;
 }
 
 /** A second tap this soon after a save, with nothing edited, is the same tap. */

@@ -4,11 +4,11 @@ import { useShop } from '@/contexts/shop';
 import { directed, IN, OUT } from '@/domain/effects';
 import type { StoredOf } from '@/domain/operations/registry';
 import { Refusal } from '@/domain/refusal';
-import { record } from '@/services/business/recording';
+import { recordIn } from '@/services/business/recording';
 import { adjustWords, transferWords } from '@/utils/wording/stock';
 import { linedDefaults, linedEntry, type LinedValues, type LinedStart } from './product-lines';
+import { useDraftedForm } from './use-drafted-form';
 import { useNav } from './use-nav';
-import { useRecordForm } from './use-record-form';
 import { useTypedValues } from './use-typed-values';
 
 export const DIRECTIONS = { out: OUT, in: IN } as const;
@@ -23,20 +23,22 @@ export function useAdjustmentForm(start: LinedStart<'adjustment'>) {
   const nav = useNav();
   const typed = useTypedValues();
   const before = start.again?.entered;
-  return useRecordForm<AdjustmentValues>({
+  return useDraftedForm<AdjustmentValues>({
+    path: 'adjustment',
+    start,
     defaults: {
       ...linedDefaults(start),
       direction: before?.lines.some(({ qty }) => qty > 0) ? 'in' : 'out',
       reason: before?.reason,
     },
-    save(values) {
+    save(values, tx) {
       const { direction, reason } = values;
       if (reason === 'damage' && direction === 'in')
         throw new Refusal('invalid_input', adjustWords.damageGoesOut);
       const entry = linedEntry(values, ({ qty }) => ({
         qty: directed(DIRECTIONS[direction], typed.quantity(qty)),
       }));
-      return record(shop, 'adjustment', { branchId: start.branchId, reason, ...entry });
+      return recordIn(shop, tx, 'adjustment', { branchId: start.branchId, reason, ...entry });
     },
     onSaved() {
       toast(adjustWords.saved);
@@ -50,13 +52,15 @@ export function useTransferForm(start: LinedStart<'transfer'>, proposedBranchId 
   const nav = useNav();
   const typed = useTypedValues();
   const { branchName } = useSession();
-  return useRecordForm<LinedValues & { toBranchId: string }>({
+  return useDraftedForm<LinedValues & { toBranchId: string }>({
+    path: 'transfer',
+    start,
     defaults: {
       ...linedDefaults(start),
       toBranchId: start.again?.entered.toBranchId ?? proposedBranchId,
     },
-    save: (values) =>
-      record(shop, 'transfer', {
+    save: (values, tx) =>
+      recordIn(shop, tx, 'transfer', {
         branchId: start.branchId,
         toBranchId: values.toBranchId,
         ...linedEntry(values, ({ qty }) => ({ qty: typed.quantity(qty) })),

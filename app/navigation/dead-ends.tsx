@@ -1,4 +1,4 @@
-import { Component, type ReactNode } from 'react';
+import { Component, useState, type ReactNode } from 'react';
 import { Card, EmptyState, Page, type IconName } from '@/components/base';
 import { useMayOpen } from '@/contexts/may-open';
 import { useNav, type ScreenName, type TabName } from '@/hooks/use-nav';
@@ -48,6 +48,15 @@ export const NotAllowedScreen = () => (
   />
 );
 
+const TakenAwayScreen = () => (
+  <DeadEnd
+    heading={shellWords.notAllowed}
+    icon="lock-closed-outline"
+    title={shellWords.takenAwayTitle}
+    message={shellWords.takenAwayHelp}
+  />
+);
+
 class CrashBoundary extends Component<{ children: ReactNode }, { error?: unknown }> {
   override state: { error?: unknown } = {};
 
@@ -69,6 +78,8 @@ class CrashBoundary extends Component<{ children: ReactNode }, { error?: unknown
 
 /** Stands around every screen: it keeps out those who may not open it, and contains a crash. */
 export function ScreenGate({ name, children }: { name: ScreenName | TabName; children: ReactNode }) {
-  const mayOpen = useMayOpen();
-  return mayOpen(name) ? <CrashBoundary>{children}</CrashBoundary> : <NotAllowedScreen />;
+  const allowed = useMayOpen()(name);
+  const [wasAllowed] = useState(allowed);
+  if (allowed) return <CrashBoundary>{children}</CrashBoundary>;
+  return wasAllowed ? <TakenAwayScreen /> : <NotAllowedScreen />;
 }

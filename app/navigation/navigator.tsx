@@ -13,6 +13,7 @@ import { enableScreens, screensEnabled } from 'react-native-screens';
 import { HomeScreen } from '@/app/home/home-screen';
 import { MayOpenContext } from '@/contexts/may-open';
 import { useSession } from '@/contexts/session';
+import { useAccessNotice } from '@/hooks/use-access-notice';
 import { useLowStockAlerts } from '@/hooks/use-low-stock-alerts';
 import type { ScreenName, ScreenParams, TabName, TabParams } from '@/hooks/use-nav';
 import { useScreenWidth } from '@/hooks/use-screen-width';
@@ -56,6 +57,7 @@ function TabScreens() {
 export function Navigator({ atHome }: { atHome: boolean }) {
   const { access, settings } = useSession();
   useLowStockAlerts();
+  useAccessNotice();
   const width = useScreenWidth();
   const container = useNavigationContainerRef<ScreenParams>();
   const [place, setPlace] = useState<{ tab?: string; screen?: string }>({});

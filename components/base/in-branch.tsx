@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { Fragment, useState, type ReactNode } from 'react';
 import { useBranch } from '@/contexts/branch';
 import type { Branch } from '@/domain/protocol';
 import { shellWords } from '@/utils/wording/shell';
@@ -11,7 +11,13 @@ import { EmptyState } from './states';
 /** Wraps a screen that works in one real branch. While "All branches" is chosen, it asks which. */
 export function InBranch({ title, children }: { title: string; children: (branch: Branch) => ReactNode }) {
   const { branch, open, select } = useBranch('one');
-  if (branch) return children(branch);
+  // What is typed follows a switch of branch, but must not slide into another because its own was taken away.
+  const [shown, setShown] = useState({ id: branch?.id, losses: 0 });
+  if (branch && branch.id !== shown.id) {
+    const lost = !open.some(({ id }) => id === shown.id);
+    setShown({ id: branch.id, losses: shown.losses + Number(lost) });
+  }
+  if (branch) return <Fragment key={shown.losses}>{children(branch)}</Fragment>;
   return (
     <Page title={title} width="narrow">
       {open.length === 0 ? (

@@ -4,6 +4,7 @@ import { Button, Dialog, Notice, Page, type PageProps } from '@/components/base'
 import { confirmDiscard, useLeaveGuard } from '@/hooks/use-leave-guard';
 import type { RecordForm } from '@/hooks/use-record-form';
 import { common } from '@/utils/wording/common';
+import { UnfinishedOffer } from './unfinished-offer';
 
 interface SaveProps<Values extends FieldValues> {
   form: RecordForm<Values>;
@@ -28,7 +29,7 @@ export function SaveBar<Values extends FieldValues>({ form, submitLabel, danger 
 
 /** A page that saves from its footer, and asks before unsaved input is left. */
 export function FormPage<Values extends FieldValues>(props: SaveProps<Values> & PageProps) {
-  const { form, submitLabel, danger, footer, ...page } = props;
+  const { form, submitLabel, danger, footer, children, ...page } = props;
   useLeaveGuard(form);
   return (
     <Page
@@ -40,7 +41,12 @@ export function FormPage<Values extends FieldValues>(props: SaveProps<Values> & 
           <SaveBar form={form} submitLabel={submitLabel} danger={danger} />
         </>
       }
-    />
+    >
+      {form.unfinished?.map((unfinished) => (
+        <UnfinishedOffer key={unfinished.id} {...unfinished} />
+      ))}
+      {children}
+    </Page>
   );
 }
 

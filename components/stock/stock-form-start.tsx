@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { Loaded, Page } from '@/components/base';
 import { FreshOrAgain } from '@/components/records/fresh-or-again';
+import { useSession } from '@/contexts/session';
 import type { FormStart } from '@/hooks/form-start';
 import { linesBefore, type LinedPath, type LinedStart } from '@/hooks/product-lines';
 import { useLiveQuery } from '@/hooks/use-live-query';
@@ -20,9 +21,10 @@ function WithProducts<P extends LinedPath>({
   children,
 }: StartProps<P> & { start: FormStart<P> }) {
   const { branchId } = start;
+  const seesCosts = useSession().can('view_cost');
   const proposed = params?.productId ? [params.productId] : [];
   const ids = start.again ? linesBefore(start.again).map(({ productId }) => productId) : proposed;
-  const query = useLiveQuery(['form-products', ids, branchId], [], (shop) =>
+  const query = useLiveQuery(['form-products', ids, branchId, seesCosts], [], (shop) =>
     getProducts(shop, ids, branchId),
   );
   if (query.data) return children({ ...start, products: query.data });
@@ -35,8 +37,10 @@ function WithProducts<P extends LinedPath>({
 
 /** Starts a form of product lines: empty, for one product, or from a cancelled record. */
 export function StockFormStart<P extends LinedPath>(props: StartProps<P>) {
+  // Lines hold buying prices, so the form starts over, from its draft, for a member who may no longer see them.
+  const seesCosts = useSession().can('view_cost');
   return (
-    <FreshOrAgain title={props.title} path={props.path} againId={props.params?.again}>
+    <FreshOrAgain key={String(seesCosts)} title={props.title} path={props.path} againId={props.params?.again}>
       {(start) => <WithProducts {...props} start={start} />}
     </FreshOrAgain>
   );

@@ -1,4 +1,4 @@
-import { accessKey, inBranch } from '@/domain/access';
+import { accessKey, can, inBranch } from '@/domain/access';
 import { settingsFrom } from '@/domain/edits';
 import { SETTINGS_FAMILY, startingSettings, type BusinessSettings } from '@/domain/operations/settings';
 import type { Profile } from '@/domain/protocol';
@@ -7,6 +7,7 @@ import { applyOperations, type OperationChanges } from '../database/apply-operat
 import type { Database, Sql, Transaction } from '../database/database';
 import { loadDeviceState, saveDeviceState, type DeviceState } from '../database/repositories/device-state';
 import { clearDownload } from '../database/repositories/download';
+import { removeCostsFromDrafts } from '../database/repositories/drafts';
 import { forgetLowStock } from '../database/repositories/low-stock';
 import { familyMembers } from '../database/repositories/operations';
 import { pendingItems, requeueDelivered } from '../database/repositories/queue';
@@ -105,6 +106,7 @@ export class Replica {
     if (wasRestored(before, profile)) await requeueDelivered(tx);
     if (restarts) {
       await this.dropDownload(tx);
+      if (!can(profile.access, 'view_cost')) await removeCostsFromDrafts(tx);
       await this.apply(tx, profile, { put: await pendingItems(tx) });
     } else if (watchedBranches(before).join() !== watchedBranches(profile).join()) {
       // A new branch has nothing in stock, which is no reason for a thousand alerts.

@@ -48,13 +48,21 @@ export async function renderApp({
     await device.signIn('owner@example.com');
   }
   await seed(device.shop);
-  render(
-    <SafeAreaProvider initialMetrics={phone}>
-      <Root shop={device.shop} />
-    </SafeAreaProvider>,
-  );
-  await screen.findByRole('heading', { name: role ? 'Home' : 'Sign in' });
-  return { device, server, shop: device.shop, sync: () => act(() => device.sync()) };
+  async function start() {
+    render(
+      <SafeAreaProvider initialMetrics={phone}>
+        <Root shop={device.shop} />
+      </SafeAreaProvider>,
+    );
+    await screen.findByRole('heading', { name: role ? 'Home' : 'Sign in' });
+  }
+  await start();
+  /** Throws away all that the screens hold, as a crash does. */
+  async function reopen() {
+    screen.unmount();
+    await start();
+  }
+  return { device, server, shop: device.shop, sync: () => act(() => device.sync()), reopen };
 }
 
 /** Presses a control once it is there. A string must be its whole name. */

@@ -53,4 +53,10 @@ export const formWords = {
   discardMessage: 'It has not been saved.',
   discard: 'Discard',
   keepEditing: 'Keep editing',
+  unfinished: 'You left one unfinished',
+  resume: 'Continue it',
+  discardUnfinished: 'Discard it',
+  interrupted:
+    'A form that was open has not been saved. An unfinished purchase, stock change or cash-up is offered when you next open its form.',
+  notKept: 'This device could not store what you typed. It may be full. Keep this page open.',
 };

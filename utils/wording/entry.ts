@@ -1,3 +1,5 @@
+import { formWords } from './common';
+
 export const entryWords = {
   tagline: 'Sales, stock and debts, even offline',
   signIn: 'Sign in',
@@ -9,7 +11,7 @@ export const entryWords = {
   switching: 'The till is locked. Sign in to take it over.',
   passwordSet: 'Your password is set. Sign in with it.',
   lockedTitle: 'Sign in again',
-  lockedHelp: 'This device was signed out. Records that were not sent yet are safe.',
+  lockedHelp: `This device was signed out. Records that were not sent yet are safe. ${formWords.interrupted}`,
   deactivated: 'Your access to this business has ended, so its records were cleared from this device.',
   haveResetCode: 'I have a reset code',
   resetTitle: 'Choose a new password',

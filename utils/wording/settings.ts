@@ -21,7 +21,7 @@ export const settingsWords = {
   switchUser: 'Switch user',
   signOut: 'Sign out',
   signOutTitle: 'Sign out of this device?',
-  signOutEffect: 'The business’s data and any unfinished carts are cleared from it.',
+  signOutEffect: 'The business’s data and any unfinished carts, counts and forms are cleared from it.',
   switchTitle: 'Switch user while offline?',
   offlineWarning: 'You are offline, and nobody can sign in until the connection is back.',
   unsent: (count: number) => `${counted(count, 'unsent record')} will be sent first, under your name.`,

@@ -1,4 +1,4 @@
-import { counted } from './common';
+import { counted, formWords } from './common';
 
 export const shellWords = {
   mainMenu: 'Main menu',
@@ -13,6 +13,9 @@ export const shellWords = {
   notAllowed: 'Not allowed',
   notAllowedTitle: 'Your role does not include this',
   notAllowedHelp: 'Ask the owner if you need it.',
+  accessChanged: 'Your role or your branches have just been changed.',
+  takenAwayTitle: 'Your role has changed, and no longer includes this',
+  takenAwayHelp: `Ask the owner if you need it. ${formWords.interrupted}`,
   notFound: 'Not found',
   notFoundTitle: 'There is no page at this address',
   notFoundHelp: 'Check the link, or start from Home.',

@@ -39,6 +39,24 @@ export async function deleteDrafts(tx: Transaction, kind: string, branchId: stri
   await tx.run('DELETE FROM drafts WHERE kind = ? AND branch_id = ?', [kind, branchId]);
 }
 
+export const formDraftKind = (uid: string, form: string): string => `form ${uid} ${form}`;
+
+/** Where a form's values hold buying prices, each with its blank. */
+const COST_FIELDS = new Map([
+  ['cost', null],
+  ['unitCost', ''],
+]);
+
+export const withoutCosts = <Body>(body: Body): Body =>
+  JSON.parse(JSON.stringify(body), (key, value) => (COST_FIELDS.has(key) ? COST_FIELDS.get(key) : value));
+
+export async function removeCostsFromDrafts(tx: Transaction): Promise<void> {
+  const rows = await tx.all<SavedDraft<string> & { kind: string }>(
+    "SELECT kind, id, branch_id AS branchId, body, saved_at AS savedAt FROM drafts WHERE kind GLOB 'form *'",
+  );
+  for (const row of rows) await saveDraft(tx, row.kind, { ...row, body: withoutCosts(JSON.parse(row.body)) });
+}
+
 export async function clearDrafts(tx: Transaction): Promise<void> {
   tx.announce('drafts');
   await tx.run('DELETE FROM drafts');

@@ -1,0 +1,24 @@
+import { Button, Card, IconDisc, Row, Stack, Text } from '@/components/base';
+import { useFormat } from '@/contexts/format';
+import type { Unfinished } from '@/hooks/use-record-form';
+import { formWords } from '@/utils/wording/common';
+
+/** It is offered rather than filled in, since yesterday's figures must not pass for today's. */
+export function UnfinishedOffer({ savedAt, resume, discard }: Unfinished) {
+  const format = useFormat();
+  return (
+    <Card>
+      <Row role="status" gap="md">
+        <IconDisc name="create-outline" tone="orange" />
+        <Stack grow gap="xs">
+          <Text variant="strong">{formWords.unfinished}</Text>
+          <Text variant="detail">{format.when(savedAt)}</Text>
+        </Stack>
+      </Row>
+      <Row wrap>
+        <Button grow variant="quiet" label={formWords.discardUnfinished} onPress={discard} />
+        <Button grow variant="secondary" label={formWords.resume} onPress={resume} />
+      </Row>
+    </Card>
+  );
+}
