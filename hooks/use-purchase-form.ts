@@ -4,7 +4,6 @@ import { toast } from '@/contexts/overlays';
 import { useShop } from '@/contexts/shop';
 import type { Money } from '@/domain/money';
 import { purchaseTotal } from '@/domain/operations/purchase';
-import { Refusal } from '@/domain/refusal';
 import { plainAmount } from '@/domain/typed-numbers';
 import { recordIn } from '@/services/business/recording';
 import { purchaseFormWords } from '@/utils/wording/purchases';
@@ -61,8 +60,6 @@ export function usePurchaseForm(path: PurchasePath, start: LinedStart<PurchasePa
       }));
       const total = purchaseTotal(entry.lines, currency) ?? typed.amount(values.total);
       const amount = paidOf(values.settlement, total, () => typed.amount(values.paid));
-      // Above the button, since the supplier's field may have scrolled out of view.
-      if (amount < total && !values.supplierId) throw new Refusal('supplier_required', words.needsSupplier);
       return recordIn(shop, tx, path, {
         ...entry,
         branchId: start.branchId,
@@ -75,7 +72,11 @@ export function usePurchaseForm(path: PurchasePath, start: LinedStart<PurchasePa
       toast(words.saved);
       nav.back();
     },
-    fieldFor: (field) => (field === 'payment.amount' ? 'paid' : field.replace('payment.', 'route.')),
+    fieldFor(field) {
+      // No field has this name, so it shows above the button: the supplier may have scrolled out of view.
+      if (field === 'supplierId') return 'footer';
+      return field === 'payment.amount' ? 'paid' : field.replace('payment.', 'route.');
+    },
   });
 }
 

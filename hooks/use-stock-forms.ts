@@ -3,7 +3,6 @@ import { useSession } from '@/contexts/session';
 import { useShop } from '@/contexts/shop';
 import { directed, IN, OUT } from '@/domain/effects';
 import type { StoredOf } from '@/domain/operations/registry';
-import { Refusal } from '@/domain/refusal';
 import { recordIn } from '@/services/business/recording';
 import { adjustWords, transferWords } from '@/utils/wording/stock';
 import { linedDefaults, linedEntry, type LinedValues, type LinedStart } from './product-lines';
@@ -33,8 +32,6 @@ export function useAdjustmentForm(start: LinedStart<'adjustment'>) {
     },
     save(values, tx) {
       const { direction, reason } = values;
-      if (reason === 'damage' && direction === 'in')
-        throw new Refusal('invalid_input', adjustWords.damageGoesOut);
       const entry = linedEntry(values, ({ qty }) => ({
         qty: directed(DIRECTIONS[direction], typed.quantity(qty)),
       }));

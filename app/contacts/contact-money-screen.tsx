@@ -41,8 +41,6 @@ function AccountForm(start: AccountFormStart) {
   const warning = paysBack
     ? type === 'customer' && words.beyondCredit
     : kind !== 'write_off' && words.beyond[type];
-  const withinDebt = (figure: Money) =>
-    figure > whole && (whole > 0 ? words.moreThanOwed(format.amount(whole)) : words.nothingOwed);
 
   return (
     <FormPage
@@ -82,14 +80,7 @@ function AccountForm(start: AccountFormStart) {
             segmented
           />
         )}
-        <AmountField
-          form={form}
-          name="amount"
-          label={common.amount}
-          positive
-          autoFocus={hasKeyboard()}
-          check={kind === 'write_off' ? withinDebt : undefined}
-        />
+        <AmountField form={form} name="amount" label={common.amount} positive autoFocus={hasKeyboard()} />
         {whole > 0 && (
           <Row>
             <Chip
@@ -110,7 +101,6 @@ function AccountForm(start: AccountFormStart) {
             label={words.settles}
             hint={words.settlesHint(format.amount(proposedSettlement(amount, balance)))}
             optional
-            check={(settles) => settles > amount && words.settlesTooMuch}
           />
         )}
       </Card>

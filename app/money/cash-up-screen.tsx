@@ -12,6 +12,7 @@ import { METHODS } from '@/domain/methods';
 import type { OperationOf } from '@/domain/operations/registry';
 import { postFamily } from '@/domain/posting';
 import type { FormStart } from '@/hooks/form-start';
+import { mayBackdate } from '@/domain/operations/admission';
 import { useCashUpForm } from '@/hooks/use-cash-up-form';
 import { useLiveQuery } from '@/hooks/use-live-query';
 import { useNaming } from '@/hooks/use-naming';
@@ -53,7 +54,7 @@ function CashUpForm({ onSaved, ...start }: FormStart<'cash_up'> & { onSaved: (ca
         />
       ))}
       <Card>
-        {access.owner && <WhenField form={form} name="when" label={lateWords.when} />}
+        {mayBackdate(access, 'cash_up') && <WhenField form={form} name="when" label={lateWords.when} />}
         <TextField form={form} name="note" label={common.note} optional schema={fields.note} />
       </Card>
     </FormPage>

@@ -5,7 +5,7 @@ import { confirm, toast } from '@/contexts/overlays';
 import { useSession } from '@/contexts/session';
 import { useShop } from '@/contexts/shop';
 import { seesDebts } from '@/domain/access';
-import { mayRecordOnAccount } from '@/domain/operations/contact-money';
+import { mayRecordOnAccount, mostToWriteOff } from '@/domain/operations/contact-money';
 import { useAction } from '@/hooks/use-action';
 import { useNav } from '@/hooks/use-nav';
 import { shareAndTell } from '@/hooks/use-print-actions';
@@ -53,7 +53,7 @@ export function AccountActions({ contact }: ActionProps) {
     },
     owesUs && { icon: 'chatbubble-outline', label: words.remind, onPress: remind },
     recording('refund', 'arrow-undo-outline'),
-    owesUs && recording('write_off', 'remove-circle-outline'),
+    mostToWriteOff(contact) > 0 && recording('write_off', 'remove-circle-outline'),
   ];
   const actions = offered.filter((action) => action !== false);
   if (actions.length === 0) return null;

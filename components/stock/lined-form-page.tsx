@@ -5,7 +5,7 @@ import { AgainNotice, FormPage, LateWhenField, TextField } from '@/components/fo
 import { useSession } from '@/contexts/session';
 import * as fields from '@/domain/fields';
 import type { Method } from '@/domain/methods';
-import { kindOf } from '@/domain/operations/registry';
+import { mayBackdate } from '@/domain/operations/admission';
 import { linedPart, type LinedValues, type LinedStart, type LinedPath } from '@/hooks/product-lines';
 import type { RecordForm } from '@/hooks/use-record-form';
 import { common } from '@/utils/wording/common';
@@ -47,9 +47,7 @@ export function LinedFormPage<Values extends LinedValues>(props: LinedFormPagePr
       <AgainNotice start={start} />
       {children}
       <Card>
-        {(kindOf(path).enteredLate || access.owner) && (
-          <When form={form} branchIds={branchIds} methods={methods} />
-        )}
+        {mayBackdate(access, path) && <When form={form} branchIds={branchIds} methods={methods} />}
         <TextField
           optional
           form={form}

@@ -31,12 +31,16 @@ export function parseSubmission({
   return { id, path, input };
 }
 
+/** Whether the member may give this kind of record an earlier time. */
+export const mayBackdate = (access: Access, path: Path): boolean =>
+  kindOf(path).enteredLate === true || access.owner;
+
 export function isPermitted({ path, input }: Omit<Submission, 'id'>, access: Access): boolean {
   const kind = kindOf(path);
   return (
     kind.permits(input, access) &&
     (input.branchId === undefined || inBranch(access, input.branchId)) &&
-    (input.when === undefined || kind.enteredLate === true || access.owner)
+    (input.when === undefined || mayBackdate(access, path))
   );
 }
 

@@ -88,7 +88,7 @@ export const refund: OperationKind<Refund> = {
       throw new Refusal('invalid_input', 'Choose how the money is paid back.', 'method');
     }
     if (checkAmount(input.settles ?? 0, facts.currency, 'settles') > input.amount) {
-      refuse('overpayment', 'settles');
+      throw new Refusal('overpayment', 'This cannot be more than the refund.', 'settles');
     }
     return accountRules.complete(input, facts);
   },
@@ -104,11 +104,25 @@ export const refund: OperationKind<Refund> = {
   },
 };
 
+/** Only a customer's debt can be given up. */
+export const mostToWriteOff = ({ type, balance }: { type: ContactType; balance: Money }): Money =>
+  type === 'customer' ? Math.max(0, balance) : 0;
+
+/** For the device that makes the write-off. The server does not ask: the balance may change while a device is offline. */
+export function checkWriteOff(amount: Money, account: Parameters<typeof mostToWriteOff>[0]): void {
+  if (amount > mostToWriteOff(account))
+    throw new Refusal('overpayment', 'That is more than is owed.', 'amount');
+}
+
 /** We give up a bad debt. */
 export const writeOff: OperationKind<OnAccount> = {
   ...accountRules,
   schema: onAccount,
   permits: (input, access) => mayRecordOnAccount(access, 'write_off', input.contactType),
+  complete(input, facts) {
+    if (input.contactType !== 'customer') refuse('wrong_contact_type', 'contactId');
+    return accountRules.complete(input, facts);
+  },
   effects: (stored) => ({
     debts: debtEffects(stored.contactId, -stored.amount, 0),
     summary: summaryOf(stored),

@@ -3,7 +3,7 @@ import { can, inBranch } from '../access';
 import { debtEffects, directed, IN, moneyEffects, OUT, type Direction } from '../effects';
 import * as fields from '../fields';
 import { checkAmount, exactProduct, roundExact, sumExact, type Money, type Quantity } from '../money';
-import { refuse } from '../refusal';
+import { refuse, Refusal, refusalMessages } from '../refusal';
 import { isService, productIdsOf, requireContact, requireProduct, withServices } from './facts';
 import { datedStamp, type OperationKind } from './kind';
 
@@ -32,6 +32,11 @@ export function purchaseTotal(
   return roundExact(sumExact(lines.map(({ qty, unitCost = 0 }) => exactProduct(qty, unitCost))), currency);
 }
 
+const NEEDS_SUPPLIER = {
+  [IN]: refusalMessages.supplier_required,
+  [OUT]: 'Choose the supplier, or have all of it paid to you.',
+};
+
 const purchaseKind = (goods: Direction): OperationKind<Input, Purchase> => ({
   schema,
   permits: (_, access) => can(access, 'purchase'),
@@ -48,7 +53,9 @@ const purchaseKind = (goods: Direction): OperationKind<Input, Purchase> => ({
     checkAmount(total, currency, 'total');
     const paid = checkAmount(input.payment?.amount ?? 0, currency, 'payment.amount');
     if (paid > total) refuse('overpayment', 'payment.amount');
-    if (paid < total && !input.supplierId) refuse('supplier_required', 'supplierId');
+    if (paid < total && !input.supplierId) {
+      throw new Refusal('supplier_required', NEEDS_SUPPLIER[goods], 'supplierId');
+    }
     requireContact(facts, input.supplierId, 'supplier', 'supplierId');
     return { ...withServices(input, facts), total };
   },

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { can, inBranch, type Access } from '../access';
 import * as fields from '../fields';
-import { refuse } from '../refusal';
+import { refuse, Refusal } from '../refusal';
 import { productIdsOf, requireBranch, requireGoods, type Facts } from './facts';
 import { datedStamp, type OperationKind } from './kind';
 
@@ -33,6 +33,12 @@ const adjustmentSchema = noted.extend({
 export const adjustment: OperationKind<z.output<typeof adjustmentSchema>> = {
   ...stockRules,
   schema: adjustmentSchema,
+  complete(input, facts) {
+    if (input.reason === 'damage' && input.lines.some(({ qty }) => qty > 0)) {
+      throw new Refusal('invalid_input', 'Damage takes stock out. To put stock in, choose another reason.');
+    }
+    return stockRules.complete(input, facts);
+  },
   effects: ({ branchId, lines, reason }) => ({
     stock: lines.map(({ productId, qty }) => ({ productId, branchId, change: qty })),
     summary: { total: 0, label: reason },

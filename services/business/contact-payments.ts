@@ -1,4 +1,4 @@
-import { proposedSettlement, type AccountPath } from '@/domain/operations/contact-money';
+import { checkWriteOff, proposedSettlement, type AccountPath } from '@/domain/operations/contact-money';
 import type { OperationOf } from '@/domain/operations/registry';
 import { refuse } from '@/domain/refusal';
 import type { Sql } from '../database/database';
@@ -31,7 +31,10 @@ export function recordRefund(shop: Shop, entered: OnAccount<'refund'>): Promise<
 
 export function writeOffDebt(shop: Shop, entered: OnAccount<'write_off'>): Promise<OperationOf<'write_off'>> {
   return shop.db.transaction(async (tx) => {
-    const { type } = await accountOf(tx, entered.contactId);
-    return recordIn(shop, tx, 'write_off', { ...entered, contactType: type });
+    const account = await accountOf(tx, entered.contactId);
+    const writeOff = await recordIn(shop, tx, 'write_off', { ...entered, contactType: account.type });
+    // Last, so that someone who may not write off at all hears that. A refusal undoes the transaction.
+    checkWriteOff(entered.amount, account);
+    return writeOff;
   });
 }

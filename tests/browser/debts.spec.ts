@@ -76,7 +76,7 @@ test('an old debt is aged, archived and written off; a supplier refunds both way
   await press(page, 'Write off');
   await fill(page, 'Amount', '9000');
   await press(page, 'Write off the debt');
-  await expect(page.getByText('Only 8,000 is owed.')).toBeVisible();
+  await expect(page.getByText('That is more than is owed.')).toBeVisible();
   await press(page, 'All 8,000');
   await saveAndReturn(page, 'Write off the debt', '8,000');
   await press(page, 'Back');

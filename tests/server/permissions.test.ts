@@ -45,7 +45,7 @@ const OPERATIONS = {
   'new product': { by: [['manage_products']], make: () => product() },
   'product edit': { by: [['manage_products']], refers: true, make: () => product({ productId: 'soap' }) },
   'buying price': { by: [['manage_products', 'view_cost']], make: () => product({ cost: 100 }) },
-  adjustment: { by: [['adjust_stock']], refers: true, make: inA('adjustment', { lines, reason: 'damage' }) },
+  adjustment: { by: [['adjust_stock']], refers: true, make: inA('adjustment', { lines, reason: 'other' }) },
   count: { by: [['adjust_stock']], refers: true, make: inA('count', { lines }) },
   transfer: { by: [['adjust_stock']], refers: true, make: inA('transfer', { lines, toBranchId: 'B' }) },
   purchase: { by: [['purchase']], refers: true, make: inA('purchase', purchase) },

@@ -194,7 +194,7 @@ test('every kind of operation is put into words', async () => {
     expense,
     await record(shop, 'move', { branchId, from: { method: 'cash' }, amount: 300_00 }),
     await record(shop, 'cash_up', { branchId, rows: [cash(100), cash(50), { method: 'bank', amount: 0 }] }),
-    await record(shop, 'adjustment', { branchId, lines, reason: 'damage' }),
+    await record(shop, 'adjustment', { branchId, lines: [{ ...lines[0], qty: -1000 }], reason: 'damage' }),
     await record(shop, 'count', { branchId, lines: [...lines, { productId: soap, qty: 0 }] }),
     await record(shop, 'transfer', { branchId, toBranchId: 'B', lines }),
     await record(shop, 'product', { productId: soap, set: { archived: true } }),

@@ -7,7 +7,7 @@ import { Refusal } from '@/domain/refusal';
 import { saleTotals } from '@/domain/sale-totals';
 import { cancelRecord, correctPayment, returnGoods, voidSale } from '@/services/business/amendments';
 import { recordPayment, recordRefund, writeOffDebt } from '@/services/business/contact-payments';
-import { addContact, editContact, searchContacts } from '@/services/business/contacts';
+import { addContact, editContact, getContactBalance, searchContacts } from '@/services/business/contacts';
 import { saveProduct } from '@/services/business/products';
 import { record } from '@/services/business/recording';
 import { getRecord } from '@/services/business/records';
@@ -109,6 +109,15 @@ const onAccount = (service, details) => (counter) => {
   );
 };
 
+async function writeOff({ shop, branchId, contactId, amount, when }) {
+  const id = contactId('customer');
+  const owed = id && (await getContactBalance(shop, id)).balance;
+  return (
+    owed > 0 &&
+    writeOffDebt(shop, { branchId, contactId: id, amount: Math.min(owed, amount()), when: when() })
+  );
+}
+
 const changeStock = (path, details) => (counter) => {
   const { shop, dice, branchId, products, some, qty } = counter;
   const sign = () => (path === 'adjustment' && dice.chance(0.6) ? -1 : 1);
@@ -159,7 +168,7 @@ const TRADE = [
   [2, buy('purchase_return')],
   [5, onAccount(recordPayment, ({ route }) => route())],
   [3, onAccount(recordRefund, ({ dice, route }) => (dice.chance(0.3) ? { method: 'credit' } : route()))],
-  [1, onAccount(writeOffDebt, () => ({}))],
+  [1, writeOff],
   [2, changeStock('adjustment', ({ dice }) => ({ reason: dice.pick(['damage', 'count', 'other']) }))],
   [4, changeStock('count', () => ({}))],
   [2, changeStock('transfer', ({ otherBranchId }) => ({ toBranchId: otherBranchId() }))],

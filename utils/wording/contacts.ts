@@ -106,10 +106,7 @@ export const accountFormWords = {
   },
   settles: 'Part that pays back your overpayment',
   settlesHint: (amount: string) => `Left empty, it is ${amount}. The rest leaves the balance as it is.`,
-  settlesTooMuch: 'This cannot be more than the refund.',
   writeOffHelp: 'This gives up a debt that will not be paid. No money moves.',
-  moreThanOwed: (amount: string) => `Only ${amount} is owed.`,
-  nothingOwed: 'Nothing is owed.',
   newBalance: 'New balance',
   beyond: {
     customer: (amount: string) => `${amount} more than is owed. It becomes credit for a later sale.`,

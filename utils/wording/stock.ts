@@ -18,7 +18,6 @@ export const adjustWords = {
   directions: { out: '− Take out', in: '+ Put in' },
   reason: 'Reason',
   countHint: 'If you know what is on the shelf, Count is safer: it stays right when a sale syncs late.',
-  damageGoesOut: 'Damage takes stock out. To put stock in, choose another reason.',
   save: 'Save adjustment',
   saved: 'Stock adjusted',
 };
