@@ -56,7 +56,7 @@ export function SalesScreen() {
   const filter = { ...range, scope, by };
   const sales = useLivePages<ListedDocument>(
     ['sales', sought || filter],
-    ['documents', 'contacts'],
+    ['documents', 'contacts', 'debts'],
     async (shop, page) => {
       if (!sought) return listSales(shop, filter, page);
       return page.after ? [] : findSales(shop, sought);

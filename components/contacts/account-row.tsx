@@ -1,4 +1,4 @@
-import { Badge, ListRow } from '@/components/base';
+import { ListRow } from '@/components/base';
 import { recordLooks, StatusBadge } from '@/components/records/record-looks';
 import { useFormat } from '@/contexts/format';
 import { settlementOf } from '@/domain/ageing';
@@ -11,8 +11,7 @@ import { dotted, type Formatter } from '@/utils/format';
 import { balanceInWords } from '@/utils/wording/contact-picker';
 import { accountWords as words } from '@/utils/wording/contacts';
 import { balanceTone } from './balance-tone';
-
-const SETTLEMENT_TONES = { unpaid: 'red', part_paid: 'orange', paid: 'green' } as const;
+import { SettlementBadge } from './settlement-badge';
 
 /** The money that moved with a record, where its change to the balance does not tell. */
 function paidOnTheSpot({ change, paid }: AccountLine, format: Formatter): string | undefined {
@@ -49,13 +48,7 @@ export function AccountRow({ line, contact }: { line: AccountLine; contact: Cont
       valueTone={balanceTone(change)}
       valueDetail={struck === null ? running : undefined}
       struck={struck !== null}
-      badge={
-        settlement ? (
-          <Badge label={words.settlements[settlement]} tone={SETTLEMENT_TONES[settlement]} />
-        ) : (
-          <StatusBadge status={status} />
-        )
-      }
+      badge={settlement ? <SettlementBadge settlement={settlement} /> : <StatusBadge status={status} />}
       onPress={line.opens ? () => openRecord(line.recordId, source) : undefined}
     />
   );

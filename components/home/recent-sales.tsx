@@ -16,7 +16,7 @@ const RECENT_DAYS = 90;
 export function RecentSales({ scope }: { scope: BranchScope }) {
   const nav = useNav();
   const mayOpen = useMayOpen();
-  const sales = useLiveQuery(['recent-sales', scope], ['documents', 'contacts'], (shop) =>
+  const sales = useLiveQuery(['recent-sales', scope], ['documents', 'contacts', 'debts'], (shop) =>
     listSales(shop, { scope, from: addDays(today(shop), -RECENT_DAYS) }, { limit: ROWS }),
   );
   const seeAll = (

@@ -1,5 +1,6 @@
 import { memo } from 'react';
 import { Badge, ListRow } from '@/components/base';
+import { SettlementBadge } from '@/components/contacts/settlement-badge';
 import { recordLooks, StatusBadge } from '@/components/records/record-looks';
 import { useFormat } from '@/contexts/format';
 import { useSession } from '@/contexts/session';
@@ -17,21 +18,28 @@ interface SaleRowProps {
   withBranch?: boolean;
 }
 
+function badgeOf({ path, status, balance, settlement }: ListedDocument) {
+  if (path === 'return') return <Badge label={kindWords.return} tone="orange" />;
+  if (settlement) {
+    return (
+      <>
+        <StatusBadge status={status} />
+        <SettlementBadge settlement={settlement} />
+      </>
+    );
+  }
+  if (status !== 'standing') return <StatusBadge status={status} />;
+  return balance > 0 && <Badge label={salesWords.soldOnCredit} tone="violet" />;
+}
+
 export const SaleRow = memo(function SaleRow({ sale, withBranch }: SaleRowProps) {
-  const { id, path, at, label, status, total, balance, contactName, money } = sale;
+  const { id, path, at, label, status, total, contactName, money } = sale;
   const format = useFormat();
   const { branchName } = useSession();
   const openRecord = useOpenRecord();
   const isReturn = path === 'return';
   const undone = status === 'voided' || status === 'cancelled';
   const methods = [...new Set(money.map(({ method }) => common.methods[method]))].join(' + ');
-  const badge = isReturn ? (
-    <Badge label={kindWords.return} tone="orange" />
-  ) : status !== 'standing' ? (
-    <StatusBadge status={status} />
-  ) : (
-    balance > 0 && <Badge label={salesWords.onCredit} tone="violet" />
-  );
   return (
     <ListRow
       {...recordLooks[path]}
@@ -41,7 +49,7 @@ export const SaleRow = memo(function SaleRow({ sale, withBranch }: SaleRowProps)
       value={format.signedAmount(isReturn ? -total : total)}
       valueTone={isReturn ? 'red' : 'green'}
       struck={undone}
-      badge={badge}
+      badge={badgeOf(sale)}
       onPress={() => openRecord(id, path)}
     />
   );

@@ -8,8 +8,8 @@ import { refuse, Refusal } from '@/domain/refusal';
 import { searchTerms } from '@/domain/search';
 import { contactFormWords } from '@/utils/wording/contacts';
 import type { Sql } from '../database/database';
+import { openCharges } from '../database/repositories/charges';
 import {
-  chargesCovering,
   contactById,
   contactNames,
   contactsMatching,
@@ -72,7 +72,7 @@ export interface ContactAccount extends ContactWithBalance {
 export async function readContact(shop: Shop, sql: Sql, id: string): Promise<ContactAccount | null> {
   const contact = await contactById(sql, id);
   if (!contact) return null;
-  const unpaid = unpaidCharges(contact.balance, await chargesCovering(sql, id, contact.balance));
+  const unpaid = unpaidCharges(contact.balance, await openCharges(sql, [id]));
   const postings = postFamily(await recordsWithFamilies(sql, [id]), currencyOf(shop));
   const [opening = null] = postings.flatMap(({ at, effects: { debts = [] } }) =>
     debts.map(({ change }) => ({ amount: change, since: at })),

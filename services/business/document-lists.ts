@@ -1,10 +1,14 @@
+import { settlementOf, unpaidCharges, type Settlement } from '@/domain/ageing';
 import type { DayRange } from '@/domain/calendar';
 import { receiptEnding } from '@/domain/codes';
 import type { MoneyEffect } from '@/domain/effects';
+import { groupedBy } from '@/domain/grouping';
 import type { RecordPath } from '@/domain/operations/record-kinds';
 import type { Operation } from '@/domain/operations/registry';
+import type { Posting } from '@/domain/posting';
 import { referenceKey } from '@/domain/search';
 import type { Sql } from '../database/database';
+import { openCharges } from '../database/repositories/charges';
 import {
   documentsPage,
   salesMatching,
@@ -18,6 +22,8 @@ export interface ListedDocument extends DocumentRow {
   operation: Operation;
   /** Its payments, as corrected. */
   money: MoneyEffect[];
+  /** For a sale that left a debt, as in its customer's ledger. Unknown during a download, which brings payments later. */
+  settlement?: Settlement;
 }
 
 /** Days that are left out are open-ended. */
@@ -32,12 +38,31 @@ export interface DocumentFilter extends Partial<DayRange> {
 
 const DOCUMENTS_PER_PAGE = 50;
 
+/** How far those of the postings that are sales on credit are settled, by id. */
+async function settlementsOf(sql: Sql, postings: readonly Posting[]): Promise<Map<string, Settlement>> {
+  const sales = postings.flatMap(({ source, operation: { id, seq }, at, owed, effects: { debts = [] } }) =>
+    source === 'sale' && owed > 0 ? debts.map((debt) => ({ ...debt, id, seq, at, owed })) : [],
+  );
+  if (sales.length === 0) return new Map();
+  const customerIds = sales.map(({ contactId }) => contactId);
+  const charges = await openCharges(sql, customerIds, Math.min(...sales.map(({ at }) => at)));
+  const unpaid = new Map(
+    [...groupedBy(charges, ({ contactId }) => contactId).values()]
+      .flatMap((own) => unpaidCharges(own[0]?.balance ?? 0, own))
+      .map((charge) => [charge.seq, charge.unpaid]),
+  );
+  return new Map(sales.map((sale) => [sale.id, settlementOf(sale, unpaid.get(sale.seq) ?? 0)]));
+}
+
 async function withPayments(shop: Shop, sql: Sql, rows: DocumentRow[]): Promise<ListedDocument[]> {
   const ids = rows.map(({ id }) => id);
   const postings = await readPostings(shop, sql, ids);
+  const settlements = await settlementsOf(sql, shop.replica.state.downloading ? [] : [...postings.values()]);
   return rows.flatMap((row) => {
     const posting = postings.get(row.id);
-    return posting ? [{ ...row, operation: posting.operation, money: posting.effects.money ?? [] }] : [];
+    if (!posting) return [];
+    const { operation, effects } = posting;
+    return [{ ...row, operation, money: effects.money ?? [], settlement: settlements.get(row.id) }];
   });
 }
 

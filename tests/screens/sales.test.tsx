@@ -1,4 +1,6 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { recordPayment } from '@/services/business/contact-payments';
+import { addContact } from '@/services/business/contacts';
 import { record } from '@/services/business/recording';
 import { makeSale } from '@/services/business/selling';
 import { printDocument } from '@/services/device/print';
@@ -9,11 +11,12 @@ import { press, renderApp } from '../support/render-app';
 jest.mock('@/services/device/print');
 jest.mock('@/services/device/share');
 
-const sellSoap = async (shop) =>
+const sellSoap = async (shop, details = {}) =>
   void (await makeSale(shop, {
     branchId: 'A',
     lines: [{ productId: 'soap', name: 'Soap', qty: 3000, price: 2000_00 }],
     tenders: [{ method: 'cash', amount: 6000_00 }],
+    ...details,
   }));
 
 test('a cashier can reprint a receipt but not amend it, and is offered the PDF when nothing prints', async () => {
@@ -58,4 +61,18 @@ test('a refused record shows why and what was entered, and can be retried or dis
   await sync();
   await screen.findByText('Nothing needs attention');
   expect(server.log.map(({ path }) => path)).toEqual(['sale']);
+});
+
+test('a sale on credit reads Unpaid until its debt is paid', async () => {
+  let contactId;
+  const { shop } = await renderApp({
+    async seed(shop) {
+      contactId = await addContact(shop, 'customer', { name: 'Asha' });
+      await sellSoap(shop, { customerId: contactId, tenders: [{ method: 'credit', amount: 6000_00 }] });
+    },
+  });
+  await screen.findByText('Unpaid');
+  await act(() => recordPayment(shop, { branchId: 'A', contactId, method: 'cash', amount: 6000_00 }));
+  await screen.findByText('Paid');
+  expect(screen.queryByText(/Unpaid|on credit/i)).toBeNull();
 });

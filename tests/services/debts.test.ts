@@ -8,6 +8,7 @@ import { recordPayment } from '@/services/business/contact-payments';
 import { addContact, changeContactType, editContact, getContact } from '@/services/business/contacts';
 import { homeFigures } from '@/services/business/home';
 import { recordAll } from '@/services/business/recording';
+import { listSales } from '@/services/business/sales-list';
 import { ALL_BRANCHES, today, workplaceOf } from '@/services/business/shop';
 import { statementPrintout } from '@/utils/describe/statement';
 import { formatterFor } from '@/utils/format';
@@ -204,4 +205,52 @@ test('a statement past the limit asks for a shorter period', async () => {
   expect((await statementOf(shop, contactId, range)).lines).toHaveLength(STATEMENT_LINES);
   await pay(contactId, 100);
   await expect(statementOf(shop, contactId, range)).rejects.toThrow('Choose a shorter one');
+});
+
+describe('the Sales list', () => {
+  const settlements = async (page = {}) =>
+    (await listSales(shop, { scope: 'A' }, { limit: 50, ...page })).map(({ settlement }) => settlement);
+
+  test('says how far each sale on credit is settled, on any page', async () => {
+    const [asha, juma] = [await customer('Asha', owing(1000_00, 9)), await customer('Juma')];
+    for (const customerId of [asha, juma, asha, asha]) await onCredit(customerId, 1);
+    await onCredit(juma, 1, 500_00);
+    await sellSoap(shop, soap, { customerId: juma });
+    await pay(asha, 3500_00, { branchId: 'B' });
+    expect(await settlements()).toEqual([undefined, 'part_paid', 'unpaid', 'part_paid', 'unpaid', 'paid']);
+
+    const rows = await listSales(shop, { scope: 'A' }, { limit: 3 });
+    expect(await settlements({ after: rows.at(-1), limit: 1 })).toEqual(['part_paid']);
+  });
+
+  test('claims nothing while payments may be yet to download', async () => {
+    await onCredit(await customer('Asha'), 1);
+    await shop.db.transaction((tx) => shop.replica.save(tx, { downloading: true }));
+    expect(await settlements()).toEqual([undefined]);
+  });
+
+  test("agrees with customers' ledgers after random trade", async () => {
+    const dice = new Dice(11);
+    const regulars = [await customer('Asha'), await customer('Juma'), await customer('Neema')];
+    for (let step = 0; step < 200; step++) {
+      await randomTrade(shop, dice);
+      if (dice.chance(0.2)) await onCredit(dice.pick(regulars), dice.between(1, 3), dice.pick([0, 500_00]));
+      if (dice.chance(0.1)) await pay(dice.pick(regulars), dice.between(1, 9) * 1000_00);
+    }
+    const expected = new Map();
+    for (const { id } of await listContacts(shop, { type: 'customer' })) {
+      const { unpaid } = await getContact(shop, id);
+      for (const line of await wholeLedger(id)) {
+        const left = unpaid.find(({ seq }) => seq === line.seq)?.unpaid ?? 0;
+        if (line.source === 'sale' && line.owed > 0) expected.set(line.recordId, settlementOf(line, left));
+      }
+    }
+    const listed = new Map();
+    const pageAfter = (after) => listSales(shop, { scope: ALL_BRANCHES }, { after, limit: 7 });
+    for (let page = await pageAfter(undefined); page.length > 0; page = await pageAfter(page.at(-1))) {
+      for (const { id, settlement } of page) if (settlement) listed.set(id, settlement);
+    }
+    expect(new Set(listed.values()).size).toBe(3);
+    expect(listed).toEqual(expected);
+  });
 });

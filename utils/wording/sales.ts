@@ -23,7 +23,7 @@ export const salesWords = {
   noneHelp: 'Choose other dates, or make a sale.',
   noMatch: 'No receipt found',
   noMatchHelp: 'Type a receipt’s number or its last part, or the start of a payment’s reference.',
-  onCredit: 'On credit',
+  soldOnCredit: 'Sold on credit',
   count: (count: number) => counted(count, 'sale'),
   lessReturns: (amount: string) => `after returns of ${amount}`,
 };

@@ -1,7 +1,8 @@
-import { ALL_TIME, type Instant } from '@/domain/calendar';
+import type { Instant } from '@/domain/calendar';
 import type { Money } from '@/domain/money';
 import type { ContactType } from '@/domain/operations/facts';
 import type { Sql } from '../database';
+import { chargeWalk } from './charges';
 import {
   CONTACT_COLUMNS,
   holdsTerms,
@@ -29,16 +30,7 @@ const ORDERS = {
 export type ContactView = keyof typeof VIEWS;
 export type ContactOrder = keyof typeof ORDERS;
 
-/** Steps back through a contact's charges until they cover the balance, as `unpaidCharges` does. */
-const OWED_SINCE = `(
-  WITH RECURSIVE walk (at, seq, uncovered) AS (
-    SELECT ${ALL_TIME.end}, 0, contact_balances.balance
-    UNION ALL
-    SELECT charge.at, charge.seq, uncovered - charge.owed FROM walk CROSS JOIN debt_entries AS charge
-    WHERE uncovered > 0 AND charge.contact_id = contacts.id AND (charge.at, charge.seq) = (
-      SELECT at, seq FROM debt_entries
-      WHERE contact_id = contacts.id AND owed > 0 AND (at, seq) < (walk.at, walk.seq)
-      ORDER BY at DESC, seq DESC LIMIT 1))
+const OWED_SINCE = `(${chargeWalk('SELECT contacts.id, contact_balances.balance')}
   SELECT MIN(at) FROM walk WHERE seq > 0)`;
 
 export interface ListedContact extends ContactWithBalance {

@@ -1,4 +1,3 @@
-import type { Charge } from '@/domain/ageing';
 import type { Contact } from '@/domain/edits';
 import type { Money } from '@/domain/money';
 import type { ContactType } from '@/domain/operations/facts';
@@ -78,25 +77,4 @@ export async function totalOwed(sql: Sql, type: ContactType): Promise<Money> {
     [type],
   );
   return row?.owed ?? 0;
-}
-
-const CHARGES_AT_ONCE = 50;
-
-/** A contact's newest charges, going back no further than it takes to cover the balance. */
-export async function chargesCovering(
-  sql: Sql,
-  contactId: string,
-  balance: Money,
-): Promise<(Charge & { seq: number })[]> {
-  let charges: (Charge & { seq: number })[] = [];
-  for (let limit = CHARGES_AT_ONCE, covered = 0; covered < balance; limit *= 8) {
-    charges = await sql.all(
-      `SELECT at, seq, owed FROM debt_entries WHERE contact_id = ? AND owed > 0
-       ORDER BY at DESC, seq DESC LIMIT ?`,
-      [contactId, limit],
-    );
-    if (charges.length < limit) break;
-    covered = charges.reduce((total, charge) => total + charge.owed, 0);
-  }
-  return charges;
 }

@@ -1,0 +1,9 @@
+import { Badge } from '@/components/base';
+import type { Settlement } from '@/domain/ageing';
+import { accountWords } from '@/utils/wording/contacts';
+
+const TONES = { unpaid: 'red', part_paid: 'orange', paid: 'green' } as const;
+
+export const SettlementBadge = ({ settlement }: { settlement: Settlement }) => (
+  <Badge label={accountWords.settlements[settlement]} tone={TONES[settlement]} />
+);
