@@ -17,6 +17,11 @@ export interface TimeSpan {
   end: Instant;
 }
 
+/** The span of a day, or of the days from that one on. */
+export interface DaySpan extends TimeSpan {
+  day: Day;
+}
+
 export const DAY_MS = 86_400_000;
 /** The last instant of the year 9999. */
 export const LAST_INSTANT: Instant = 253_402_300_799_999;
@@ -48,13 +53,29 @@ export const spanOf = ({ from, to }: DayRange, timeZone: string): TimeSpan => ({
   end: startOfDay(addDays(to, 1), timeZone),
 });
 
+/** It ends no later than it starts where the two do not meet. */
+export const overlapOf = (a: TimeSpan, b: TimeSpan): TimeSpan => ({
+  start: Math.max(a.start, b.start),
+  end: Math.min(a.end, b.end),
+});
+
+const WEEK_DAYS = 7;
+
 /** Each day of the range with its span, oldest first. */
-export function spansByDay({ from, to }: DayRange, timeZone: string): (TimeSpan & { day: Day })[] {
+export function spansByDay({ from, to }: DayRange, timeZone: string): DaySpan[] {
+  const days = daysBetween(from, to) + 1;
+  const spans: DaySpan[] = [];
   let start = startOfDay(from, timeZone);
-  return Array.from({ length: Math.max(0, daysBetween(from, to) + 1) }, (_, index) => {
-    const day = addDays(from, index);
-    const span = { day, start, end: startOfDay(addDays(day, 1), timeZone) };
-    start = span.end;
-    return span;
-  });
+  // Asking the time zone is slow, so it is asked day by day only in a week in which the clocks changed.
+  while (spans.length < days) {
+    const week = Math.min(WEEK_DAYS, days - spans.length);
+    const isEven = startOfDay(addDays(from, spans.length + week), timeZone) - start === week * DAY_MS;
+    for (let count = 0; count < week; count++) {
+      const day = addDays(from, spans.length);
+      const end = isEven ? start + DAY_MS : startOfDay(addDays(day, 1), timeZone);
+      spans.push({ day, start, end });
+      start = end;
+    }
+  }
+  return spans;
 }

@@ -1,6 +1,6 @@
 import { extend, type Money, type Quantity } from './money';
 
-/** Sale lines that have the same quantity and buying price. Quantity and net are negative for returned lines. */
+/** Sale lines of the same quantity and buying price, or one that stands for several. Returned lines are negative. */
 export interface LikeLines {
   qty: Quantity;
   cost: Money | null;

@@ -1,11 +1,19 @@
-import { addDays, daysBetween, isDay, type Day, type DayRange } from './calendar';
+import {
+  addDays,
+  daysBetween,
+  isDay,
+  spanOf,
+  spansByDay,
+  type Day,
+  type DayRange,
+  type DaySpan,
+} from './calendar';
 import { Refusal } from './refusal';
 
 const MOST_YEARS = 10;
 const MOST_DAYS = MOST_YEARS * 366;
 /** Beyond this, a chart or a table of profit goes by month. */
 const MOST_DAILY_STEPS = 62;
-const SLICE_DAYS = 7;
 
 const daysIn = ({ from, to }: DayRange): number => daysBetween(from, to) + 1;
 
@@ -18,28 +26,24 @@ export function checkReportRange(range: DayRange): void {
   }
 }
 
-function cut(range: DayRange, nextStart: (from: Day) => Day): DayRange[] {
-  const parts: DayRange[] = [];
-  for (let from = range.from, next; from <= range.to; from = next) {
-    next = nextStart(from);
-    parts.push({ from, to: next > range.to ? range.to : addDays(next, -1) });
-  }
-  return parts;
-}
-
-/** The parts in which a range is read, so that a sale never waits long for the database. */
-export const slicesOf = (range: DayRange): DayRange[] => cut(range, (from) => addDays(from, SLICE_DAYS));
-
 export const stepUnitOf = (range: DayRange): 'day' | 'month' =>
   daysIn(range) > MOST_DAILY_STEPS ? 'month' : 'day';
 
 const firstOfMonth = (day: Day): Day => `${day.slice(0, 8)}01`;
 
 /** The days of a short range, or the months of a long one, of which the first and last may be partial. */
-export const stepsOf = (range: DayRange): DayRange[] =>
-  cut(
-    range,
-    stepUnitOf(range) === 'day'
-      ? (from) => addDays(from, 1)
-      : (from) => firstOfMonth(addDays(firstOfMonth(from), 31)),
-  );
+export function stepsOf(range: DayRange): DayRange[] {
+  const daily = stepUnitOf(range) === 'day';
+  const steps: DayRange[] = [];
+  for (let from = range.from, next; from <= range.to; from = next) {
+    next = daily ? addDays(from, 1) : firstOfMonth(addDays(firstOfMonth(from), 31));
+    steps.push({ from, to: next > range.to ? range.to : addDays(next, -1) });
+  }
+  return steps;
+}
+
+/** The span of each step, named by its first day. */
+export const stepSpansOf = (range: DayRange, timeZone: string): DaySpan[] =>
+  stepUnitOf(range) === 'day'
+    ? spansByDay(range, timeZone)
+    : stepsOf(range).map((step) => ({ day: step.from, ...spanOf(step, timeZone) }));

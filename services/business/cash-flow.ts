@@ -1,11 +1,12 @@
 import { spansByDay, type Day } from '@/domain/calendar';
+import { groupedBy } from '@/domain/grouping';
 import { perMethod, type Method } from '@/domain/methods';
 import { flowOf, subtotalsBy, type Flow, type Subtotal } from '@/domain/money-flow';
 import { isCashFlow } from '@/domain/operations/record-kinds';
 import type { Path } from '@/domain/operations/registry';
 import { moneyMoved, moneyMovedBySpan, type MoneyMoved } from '../database/repositories/money-figures';
 import { branchesIn, spanOfDays, timeZoneOf, type FigureQuery, type Shop } from './shop';
-import { readInSlices, type SlicedQuery } from './slices';
+import { eachSlice, readByStep, type SlicedQuery } from './slices';
 
 interface Flows {
   total: Flow;
@@ -13,7 +14,7 @@ interface Flows {
 }
 
 export interface CashFlow extends Flows {
-  /** Every day of the range, oldest first. A void counts on its own day, as `reversed` within `out`. */
+  /** The days that have entries, oldest first. A void counts on its own day, as `reversed` within `out`. */
   days: (Flows & { day: Day })[];
   /** By kind of record. Moves and cash-ups are not cash flow, and are left out. */
   sources: Subtotal<Path>[];
@@ -25,15 +26,14 @@ const flowsOf = (moved: readonly MoneyMoved[]): Flows => ({
 });
 
 export async function cashFlow(shop: Shop, query: SlicedQuery): Promise<CashFlow> {
-  const days = await readInSlices(shop, query, async (sql, branchIds, slice) => {
-    const spans = spansByDay(slice, timeZoneOf(shop));
-    const rows = await moneyMovedBySpan(sql, branchIds, spans);
-    return spans.map(({ day }, index) => ({ day, moved: rows.filter(({ span }) => span === index) }));
-  });
-  const moved = days.flatMap((day) => day.moved);
+  const days = spansByDay(query, timeZoneOf(shop));
+  const slices = await eachSlice(shop, query, (sql, branchIds, slice) =>
+    readByStep(days, slice, (spans) => moneyMovedBySpan(sql, branchIds, spans)),
+  );
+  const moved = slices.flat();
   return {
     ...flowsOf(moved),
-    days: days.map((day) => ({ day: day.day, ...flowsOf(day.moved) })),
+    days: [...groupedBy(moved, ({ day }) => day)].map(([day, own]) => ({ day, ...flowsOf(own) })),
     sources: subtotalsBy(
       moved.filter((row) => isCashFlow(row.source) && row.in + row.out > 0),
       (row) => row.source,

@@ -2,7 +2,7 @@ import { addDays, spansByDay, type Day } from '@/domain/calendar';
 import type { Money } from '@/domain/money';
 import { totalOwed } from '../database/repositories/contacts';
 import { countLowStock } from '../database/repositories/low-stock';
-import { documentTotals } from '../database/repositories/sales-figures';
+import { documentGroups, totalsOf } from '../database/repositories/document-totals';
 import { branchesIn, timeZoneOf, today, type BranchScope, type Shop } from './shop';
 
 export interface HomeFigures {
@@ -22,16 +22,16 @@ export function homeFigures(shop: Shop, scope: BranchScope): Promise<HomeFigures
   const branchIds = branchesIn(shop, scope);
   const days = spansByDay({ from: addDays(today(shop), -6), to: today(shop) }, timeZoneOf(shop));
   return shop.db.read(async (sql) => {
-    const sales = await documentTotals(sql, 'sale', branchIds, days);
-    const returns = await documentTotals(sql, 'return', branchIds, days);
+    const groups = await documentGroups(sql, ['sale', 'return'], branchIds, days);
+    const onDay = (index: number) => groups.filter(({ span }) => span === index);
     const week = days.map(({ day }, index) => ({
       day,
-      salesTotal: (sales[index]?.total ?? 0) - (returns[index]?.total ?? 0),
+      salesTotal: totalsOf(onDay(index), 'sale').total - totalsOf(onDay(index), 'return').total,
     }));
     const { low, unseen } = await countLowStock(sql, branchIds);
     return {
       salesTotal: week.at(-1)?.salesTotal ?? 0,
-      saleCount: sales.at(-1)?.count ?? 0,
+      saleCount: totalsOf(onDay(days.length - 1), 'sale').count,
       lowStock: low,
       unseenAlerts: unseen,
       debtsDue: await totalOwed(sql, 'customer'),

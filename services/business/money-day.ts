@@ -9,7 +9,7 @@ import {
   hasOpened,
   moneyMoved,
 } from '../database/repositories/money-figures';
-import { documentTotals } from '../database/repositories/sales-figures';
+import { documentGroups, totalsOf } from '../database/repositories/document-totals';
 import { branchesIn, spanOfDays, type BranchScope, type Shop } from './shop';
 
 export interface MethodDay extends Flow {
@@ -32,7 +32,7 @@ export function moneyOnDay(shop: Shop, scope: BranchScope, day: Day): Promise<Mo
     const balances = await balancesByMethod(sql, branchIds);
     const during = await moneyMoved(sql, branchIds, span);
     const later = await moneyMoved(sql, branchIds, { start: span.end, end: ALL_TIME.end });
-    const [sales] = await documentTotals(sql, 'sale', branchIds, [span]);
+    const sales = await documentGroups(sql, ['sale'], branchIds, [span]);
     return {
       methods: perMethod((method) => {
         const own = <Row extends { method: Method }>(rows: Row[]) =>
@@ -41,7 +41,7 @@ export function moneyOnDay(shop: Shop, scope: BranchScope, day: Day): Promise<Mo
         return { ...flowOf(own(during)), opening: closing - sum(own(during), netOf), closing };
       }),
       credit: {
-        given: sales?.balance ?? 0,
+        given: totalsOf(sales, 'sale').balance,
         collected: await collectedFromCustomers(sql, branchIds, span),
         owed: await totalOwed(sql, 'customer'),
       },

@@ -1,18 +1,33 @@
 import type { Money } from '@/domain/money';
-import { marginOf, type Margin } from '@/domain/profit';
-import { documentTotals, soldLines } from '../database/repositories/sales-figures';
+import { marginOf, type LikeLines, type Margin } from '@/domain/profit';
+import { documentGroups, totalsOf, type DocumentGroup } from '../database/repositories/document-totals';
+import { soldBySpan } from '../database/repositories/sales-figures';
 import { branchesIn, currencyOf, spanOfDays, type FigureQuery, type Shop } from './shop';
 
-export function profitFigures(
-  shop: Shop,
-  query: FigureQuery,
-): Promise<Margin & { expenses: Money; profit: Money }> {
+export interface Profit extends Margin {
+  expenses: Money;
+  profit: Money;
+}
+
+export function profitOf(
+  sold: readonly LikeLines[],
+  documents: readonly DocumentGroup[],
+  currency: string,
+): Profit {
+  const margin = marginOf(sold, currency);
+  const expenses = totalsOf(documents, 'expense').total;
+  return { ...margin, expenses, profit: margin.revenue - margin.cost - expenses };
+}
+
+/** In one read, without the steps. */
+export function profitFigures(shop: Shop, query: FigureQuery): Promise<Profit> {
   const branchIds = branchesIn(shop, query.scope);
-  const span = spanOfDays(shop, query);
-  return shop.db.read(async (sql) => {
-    const margin = marginOf(await soldLines(sql, branchIds, span), currencyOf(shop));
-    const [spent] = await documentTotals(sql, 'expense', branchIds, [span]);
-    const expenses = spent?.total ?? 0;
-    return { ...margin, expenses, profit: margin.revenue - margin.cost - expenses };
-  });
+  const spans = [spanOfDays(shop, query)];
+  return shop.db.read(async (sql) =>
+    profitOf(
+      await soldBySpan(sql, branchIds, spans),
+      await documentGroups(sql, ['expense'], branchIds, spans),
+      currencyOf(shop),
+    ),
+  );
 }

@@ -2,7 +2,7 @@ import type { DayRange } from '@/domain/calendar';
 import type { Money } from '@/domain/money';
 import { totalOwed } from '../database/repositories/contacts';
 import { productsById } from '../database/repositories/products';
-import { documentTotals } from '../database/repositories/sales-figures';
+import { documentGroups, totalsOf } from '../database/repositories/document-totals';
 import { listDocuments, type ListedDocument } from './document-lists';
 import { branchesIn, spanOfDays, type BranchScope, type Shop } from './shop';
 
@@ -43,10 +43,9 @@ export function purchaseFigures(
   const branchIds = branchesIn(shop, scope);
   const spans = [spanOfDays(shop, days)];
   return shop.db.read(async (sql) => {
-    const [purchases] = await documentTotals(sql, 'purchase', branchIds, spans);
-    const [returns] = await documentTotals(sql, 'purchase_return', branchIds, spans);
+    const groups = await documentGroups(sql, ['purchase', 'purchase_return'], branchIds, spans);
     return {
-      bought: (purchases?.total ?? 0) - (returns?.total ?? 0),
+      bought: totalsOf(groups, 'purchase').total - totalsOf(groups, 'purchase_return').total,
       owed: await totalOwed(sql, 'supplier'),
     };
   });

@@ -1,9 +1,7 @@
 import type { DayRange } from '@/domain/calendar';
-import {
-  salesAndReturns,
-  type ListPosition,
-  type SalesAndReturns,
-} from '../database/repositories/document-lists';
+import type { Money } from '@/domain/money';
+import type { ListPosition } from '../database/repositories/document-lists';
+import { documentGroups, totalsOf } from '../database/repositories/document-totals';
 import { listDocuments, type ListedDocument } from './document-lists';
 import { branchesIn, spanOfDays, type BranchScope, type Shop } from './shop';
 
@@ -25,7 +23,16 @@ export const listSales = (
     page,
   );
 
-export const salesListTotals = (shop: Shop, filter: SalesFilter): Promise<SalesAndReturns> =>
-  shop.db.read((sql) =>
-    salesAndReturns(sql, branchesIn(shop, filter.scope), spanOfDays(shop, filter), filter.by),
+/** What the list adds up to. */
+export async function salesListTotals(
+  shop: Shop,
+  filter: SalesFilter,
+): Promise<{ count: number; sold: Money; returned: Money }> {
+  const { scope, by } = filter;
+  const byAuthor = await shop.db.read((sql) =>
+    documentGroups(sql, ['sale', 'return'], branchesIn(shop, scope), [spanOfDays(shop, filter)], 'author'),
   );
+  const groups = byAuthor.filter(({ key }) => by === undefined || key === by);
+  const { count, total } = totalsOf(groups, 'sale');
+  return { count, sold: total, returned: totalsOf(groups, 'return').total };
+}

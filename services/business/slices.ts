@@ -1,7 +1,7 @@
-import type { DayRange } from '@/domain/calendar';
-import { slicesOf } from '@/domain/report-range';
+import { overlapOf, type DayRange, type DaySpan, type TimeSpan } from '@/domain/calendar';
 import type { Sql } from '../database/database';
-import { branchesIn, type BranchScope, type Shop } from './shop';
+import { sliceStarts } from '../database/repositories/report-figures';
+import { branchesIn, spanOfDays, type BranchScope, type Shop } from './shop';
 
 // Long reads go a part at a time. Each part takes its own turn at the database, so a sale gets in between.
 
@@ -18,27 +18,34 @@ function stopIfAbandoned({ signal }: Stoppable): void {
   if (signal?.aborted) throw new Error('The reading was stopped.');
 }
 
-/** One answer for each slice of the range, oldest first. */
+/** One answer for each slice of the range, oldest first. The more a shop trades, the shorter its slices are. */
 export async function eachSlice<Answer>(
+  shop: Shop,
   query: SlicedQuery,
-  read: (slice: SlicedQuery) => Promise<Answer>,
+  read: (sql: Sql, branchIds: string[], slice: TimeSpan) => Promise<Answer>,
 ): Promise<Answer[]> {
+  const branchIds = branchesIn(shop, query.scope);
+  const span = spanOfDays(shop, query);
+  const starts = await shop.db.read((sql) => sliceStarts(sql, span));
   const answers: Answer[] = [];
-  for (const slice of slicesOf(query)) {
+  for (const [index, start] of starts.entries()) {
     stopIfAbandoned(query);
-    answers.push(await read({ ...query, ...slice }));
+    const slice = { start, end: starts[index + 1] ?? span.end };
+    answers.push(await shop.db.read((sql) => read(sql, branchIds, slice)));
   }
   return answers;
 }
 
-/** The rows of every slice. */
-export async function readInSlices<Row>(
-  shop: Shop,
-  query: SlicedQuery,
-  read: (sql: Sql, branchIds: string[], slice: DayRange) => Promise<Row[]>,
-): Promise<Row[]> {
-  const branchIds = branchesIn(shop, query.scope);
-  return (await eachSlice(query, (slice) => shop.db.read((sql) => read(sql, branchIds, slice)))).flat();
+/** Reads the parts of some days or months that lie in a slice. Each row gets the first day of its own. */
+export async function readByStep<Row extends { span: number }>(
+  steps: readonly DaySpan[],
+  slice: TimeSpan,
+  read: (spans: TimeSpan[]) => Promise<Row[]>,
+): Promise<(Row & Pick<DaySpan, 'day'>)[]> {
+  const parts = steps
+    .map((step) => ({ day: step.day, ...overlapOf(step, slice) }))
+    .filter(({ start, end }) => start < end);
+  return (await read(parts)).map((row) => ({ ...row, day: parts[row.span]!.day }));
 }
 
 /** The rows of every page, for products and contacts. Each page starts after the last id of the one before. */

@@ -62,3 +62,12 @@ test('every instant lies in the span of its day, which is the day that Intl give
     200,
   );
 });
+
+test.each(['Africa/Cairo', 'Africa/Casablanca', 'America/Santiago', 'Australia/Lord_Howe'])(
+  'the days of a long range in %s are those that each has alone',
+  (zone) => {
+    const days = spansByDay({ from: '2010-01-01', to: '2012-12-31' }, zone);
+    expect(days).toHaveLength(1096);
+    expect(days).toEqual(days.map(({ day }) => ({ day, ...spanOf({ from: day, to: day }, zone) })));
+  },
+);

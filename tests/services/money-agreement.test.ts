@@ -58,7 +58,7 @@ test.each(SEEDS)(
         const range = { from: addDays(to, -dice.between(0, 25)), to };
         const { start, end } = spanOf(range, timeZoneOf(shop));
         const report = await cashFlow(shop, { scope, ...range });
-        const someDay = dice.pick(report.days);
+        const someDay = dice.pick(report.days) ?? { day: to, methods: report.methods };
         const [first, last, some] = await Promise.all(
           [range.from, to, someDay.day].map((day) => moneyOnDay(shop, scope, day)),
         );

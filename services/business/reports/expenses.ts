@@ -6,11 +6,11 @@ import { figure, tableOf, type Report } from '@/utils/report/model';
 import { expenseReportWords as words } from '@/utils/wording/reports';
 import { spentByCategory } from '../expenses';
 import type { Shop } from '../shop';
-import { eachSlice, type SlicedQuery } from '../slices';
+import type { SlicedQuery } from '../slices';
 import { largestFirst } from './ranking';
 
 export async function expensesReport(shop: Shop, query: SlicedQuery): Promise<Report> {
-  const parts = (await eachSlice(query, (slice) => spentByCategory(shop, slice))).flat();
+  const parts = await spentByCategory(shop, query);
   const spent = (row: { total: number }) => row.total;
   const count = (row: { count: number }) => row.count;
   // Two offline devices may have typed "rent" and "Rent".

@@ -7,8 +7,8 @@ import { rankedChart } from '@/utils/report/charts';
 import { figure, tableOf, type ColumnOf, type Report } from '@/utils/report/model';
 import { productReportWords as words, reportWords } from '@/utils/wording/reports';
 import { productStocks, type ProductStock } from '../../database/repositories/report-figures';
-import { soldLines } from '../../database/repositories/sales-figures';
-import { branchesIn, currencyOf, spanOfDays, type Shop } from '../shop';
+import { soldByProduct } from '../../database/repositories/sales-figures';
+import { branchesIn, currencyOf, type Shop } from '../shop';
 import { eachSlice, readInPages, type SlicedQuery } from '../slices';
 import { largestFirst } from './ranking';
 
@@ -23,11 +23,10 @@ interface Sold {
 const UNSOLD: Sold = { sold: 0, revenue: 0, margin: null, costUnknown: 0 };
 
 /** Adds up slice by slice, since a year's lines would not fit in a phone's memory. */
-async function soldByProduct(shop: Shop, query: SlicedQuery): Promise<Map<string, Sold>> {
-  const branchIds = branchesIn(shop, query.scope);
+async function salesOfProducts(shop: Shop, query: SlicedQuery): Promise<Map<string, Sold>> {
   const products = new Map<string, Sold>();
-  await eachSlice(query, async (slice) => {
-    const rows = await shop.db.read((sql) => soldLines(sql, branchIds, spanOfDays(shop, slice)));
+  await eachSlice(shop, query, async (sql, branchIds, slice) => {
+    const rows = await soldByProduct(sql, branchIds, slice);
     for (const [id, lines] of groupedBy(rows, (row) => row.productId)) {
       const before = products.get(id) ?? UNSOLD;
       const { revenue, cost, costUnknown } = marginOf(lines, currencyOf(shop));
@@ -44,8 +43,16 @@ async function soldByProduct(shop: Shop, query: SlicedQuery): Promise<Map<string
   return products;
 }
 
-function stockOf({ levels, cost }: Pick<ProductStock, 'levels' | 'cost'>, currency: string) {
+/** Field by field, since spreading takes several times as long over thousands of products. */
+function rowOf({ name, unit, levels, cost }: ProductStock, sales: Sold, currency: string) {
   return {
+    name,
+    unit,
+    cost,
+    sold: sales.sold,
+    revenue: sales.revenue,
+    margin: sales.margin,
+    costUnknown: sales.costUnknown,
     stock: levels && sum(levels, (qty) => qty),
     held: (levels ?? []).some((qty) => qty > 0),
     value: levels && cost !== null ? stockValue(levels, cost, currency) : null,
@@ -53,7 +60,7 @@ function stockOf({ levels, cost }: Pick<ProductStock, 'levels' | 'cost'>, curren
 }
 
 export async function productsReport(shop: Shop, query: SlicedQuery): Promise<Report> {
-  const sales = await soldByProduct(shop, query);
+  const sales = await salesOfProducts(shop, query);
   const branchIds = branchesIn(shop, query.scope);
   const known = await readInPages(shop, query, (sql, afterId) => productStocks(sql, branchIds, afterId));
   // A sale stands even if its product was refused or has not arrived yet.
@@ -63,11 +70,7 @@ export async function productsReport(shop: Shop, query: SlicedQuery): Promise<Re
     .map((id) => ({ id, name: words.unknownProduct, unit: null, cost: null, levels: null }));
   const rows = [...known, ...unknown]
     .filter(({ id, levels }) => sales.has(id) || levels?.some((qty) => qty !== 0))
-    .map((product: ProductStock) => ({
-      ...product,
-      ...(sales.get(product.id) ?? UNSOLD),
-      ...stockOf(product, currencyOf(shop)),
-    }));
+    .map((product) => rowOf(product, sales.get(product.id) ?? UNSOLD, currencyOf(shop)));
   type Row = (typeof rows)[number];
   const total = (valueOf: (row: Row) => number | boolean | null) => sum(rows, (row) => Number(valueOf(row)));
   const seesCosts = can(shop.author().access, 'view_cost');

@@ -1,68 +1,74 @@
-import type { DayRange } from '@/domain/calendar';
-import { METHODS } from '@/domain/methods';
-import { sum } from '@/domain/money';
+import type { DaySpan } from '@/domain/calendar';
+import { groupedBy } from '@/domain/grouping';
+import { flowOf } from '@/domain/money-flow';
 import { marginOf } from '@/domain/profit';
-import { stepsOf, stepUnitOf } from '@/domain/report-range';
+import { stepSpansOf, stepsOf, stepUnitOf } from '@/domain/report-range';
 import { formatDayRange } from '@/utils/format';
 import { chartOverTime } from '@/utils/report/charts';
 import { figure, tableOf, type FigureGroup, type Report } from '@/utils/report/model';
 import { profitReportWords as words, reportWords } from '@/utils/wording/reports';
+import { documentGroups, totalsOf } from '../../database/repositories/document-totals';
+import { moneyMoved } from '../../database/repositories/money-figures';
 import { stockDifferences } from '../../database/repositories/report-figures';
-import { moneyFlow } from '../cash-flow';
-import { profitFigures } from '../profit';
-import { currencyOf, spanOfDays, type Shop } from '../shop';
-import { eachSlice, readInSlices, type SlicedQuery } from '../slices';
-import { readDocuments, totalsOf } from './documents';
+import { soldBySpan } from '../../database/repositories/sales-figures';
+import { profitOf } from '../profit';
+import { currencyOf, timeZoneOf, type Shop } from '../shop';
+import { eachSlice, readByStep, type SlicedQuery } from '../slices';
 import { netSalesLines, salesOf } from './sales';
 
-type Profit = Awaited<ReturnType<typeof profitFigures>>;
-
-function addedUp(parts: readonly Profit[]): Profit {
-  const added = (field: keyof Profit) => sum(parts, (part) => part[field]);
+async function readTrade(shop: Shop, query: SlicedQuery, steps: readonly DaySpan[]) {
+  const slices = await eachSlice(shop, query, async (sql, branchIds, slice) => ({
+    sold: await readByStep(steps, slice, (spans) => soldBySpan(sql, branchIds, spans)),
+    documents: await readByStep(steps, slice, (spans) =>
+      documentGroups(sql, ['sale', 'return', 'expense', 'write_off'], branchIds, spans),
+    ),
+    differences: await stockDifferences(sql, branchIds, slice),
+    cashUps: await moneyMoved(sql, branchIds, slice, 'cash_up'),
+  }));
   return {
-    revenue: added('revenue'),
-    cost: added('cost'),
-    costUnknown: added('costUnknown'),
-    expenses: added('expenses'),
-    profit: added('profit'),
+    sold: slices.flatMap((slice) => slice.sold),
+    documents: slices.flatMap((slice) => slice.documents),
+    differences: slices.flatMap((slice) => slice.differences),
+    cashUps: slices.flatMap((slice) => slice.cashUps),
   };
 }
 
-async function besideProfit(shop: Shop, query: SlicedQuery, writtenOff: number): Promise<FigureGroup> {
-  const differences = await readInSlices(shop, query, (sql, branchIds, slice) =>
-    stockDifferences(sql, branchIds, spanOfDays(shop, slice)),
-  );
+function besideProfit(
+  { documents, differences, cashUps }: Awaited<ReturnType<typeof readTrade>>,
+  currency: string,
+): FigureGroup {
   // Never netted, or a shop's opening stock would hide its losses.
   const valued = (sign: number) =>
     marginOf(
       differences.map((lines) => ({ ...lines, qty: sign * lines.qty })).filter(({ qty }) => qty > 0),
-      currencyOf(shop),
+      currency,
     );
   const [lost, found] = [valued(-1), valued(1)];
-  const flows = await eachSlice(query, (slice) => moneyFlow(shop, slice));
-  const overShort = sum(flows, (flow) => sum(METHODS, (method) => flow[method].overShort));
   return {
     title: words.beside,
     figures: [
       figure.money(words.stockLost, lost.cost),
       ...(lost.costUnknown > 0 ? [figure.count(words.lossesWithoutCost, lost.costUnknown)] : []),
       figure.money(words.stockFound, found.cost),
-      figure.money(words.writtenOff, writtenOff),
-      figure.change(reportWords.overShort, overShort),
+      figure.money(words.writtenOff, totalsOf(documents, 'write_off').total),
+      figure.change(reportWords.overShort, flowOf(cashUps).overShort),
     ],
     note: words.besideNote,
   };
 }
 
 export async function profitReport(shop: Shop, query: SlicedQuery): Promise<Report> {
-  const steps: (Profit & DayRange & { day: string })[] = [];
-  for (const step of stepsOf(query)) {
-    const parts = await eachSlice({ ...query, ...step }, (slice) => profitFigures(shop, slice));
-    steps.push({ ...step, day: step.from, ...addedUp(parts) });
-  }
-  const all = addedUp(steps);
-  const documents = await readDocuments(shop, query, ['sale', 'return', 'write_off'], 'none');
-  const sales = salesOf(documents);
+  const currency = currencyOf(shop);
+  const trade = await readTrade(shop, query, stepSpansOf(query, timeZoneOf(shop)));
+  const sold = groupedBy(trade.sold, ({ day }) => day);
+  const documents = groupedBy(trade.documents, ({ day }) => day);
+  const steps = stepsOf(query).map((step) => ({
+    ...step,
+    day: step.from,
+    ...profitOf(sold.get(step.from) ?? [], documents.get(step.from) ?? [], currency),
+  }));
+  const all = profitOf(trade.sold, trade.documents, currency);
+  const sales = salesOf(trade.documents);
   const unit = stepUnitOf(query);
   const active = steps.filter((step) => step.revenue || step.cost || step.expenses || step.costUnknown);
   return {
@@ -82,7 +88,7 @@ export async function profitReport(shop: Shop, query: SlicedQuery): Promise<Repo
           figure.money(words.profit, all.profit, true),
         ],
       },
-      await besideProfit(shop, query, totalsOf(documents, 'write_off').total),
+      besideProfit(trade, currency),
     ],
     chart: chartOverTime(words.profit, query, steps, (step) => step.profit),
     tables: [

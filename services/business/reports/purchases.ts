@@ -2,20 +2,24 @@ import { groupedBy } from '@/domain/grouping';
 import { rankedChart } from '@/utils/report/charts';
 import { figure, tableOf, type Report } from '@/utils/report/model';
 import { purchaseReportWords as words } from '@/utils/wording/reports';
+import { documentGroups, totalsOf, type DocumentGroup } from '../../database/repositories/document-totals';
 import { namesOfContacts } from '../contacts';
-import type { Shop } from '../shop';
+import { branchesIn, spanOfDays, type Shop } from '../shop';
 import type { SlicedQuery } from '../slices';
-import { readDocuments, totalsOf, type DayGroup } from './documents';
 import { largestFirst } from './ranking';
 
-function purchasesOf(groups: readonly DayGroup[]) {
+function purchasesOf(groups: readonly DocumentGroup[]) {
   const { count, total, balance } = totalsOf(groups, 'purchase');
   const returns = totalsOf(groups, 'purchase_return').total;
   return { count, total, returns, net: total - returns, paid: total - balance, onAccount: balance };
 }
 
 export async function purchasesReport(shop: Shop, query: SlicedQuery): Promise<Report> {
-  const groups = await readDocuments(shop, query, ['purchase', 'purchase_return'], 'contact');
+  const branchIds = branchesIn(shop, query.scope);
+  const spans = [spanOfDays(shop, query)];
+  const groups = await shop.db.read((sql) =>
+    documentGroups(sql, ['purchase', 'purchase_return'], branchIds, spans, 'contact'),
+  );
   const bySupplier = groupedBy(groups, (group) => group.key);
   const names = await namesOfContacts(shop, [...bySupplier.keys()]);
   const rows = [...bySupplier].map(([id, own]) => ({

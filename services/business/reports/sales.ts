@@ -1,13 +1,15 @@
+import { spansByDay } from '@/domain/calendar';
 import { groupedBy } from '@/domain/grouping';
 import { chartOverTime, rankedChart } from '@/utils/report/charts';
 import { figure, tableOf, type FigureGroup, type Report } from '@/utils/report/model';
 import { salesReportWords as words } from '@/utils/wording/reports';
-import type { Shop } from '../shop';
-import { readDocuments, totalsOf, type DayGroup } from './documents';
+import { documentGroups, totalsOf, type DocumentGroup } from '../../database/repositories/document-totals';
+import { spanOfDays, timeZoneOf, type Shop } from '../shop';
+import { eachSlice, readByStep } from '../slices';
 import type { ReportQuery } from './query';
 import { largestFirst } from './ranking';
 
-export function salesOf(groups: readonly DayGroup[]) {
+export function salesOf(groups: readonly DocumentGroup[]) {
   const sold = totalsOf(groups, 'sale');
   const returns = totalsOf(groups, 'return').total;
   return { ...sold, returns, net: sold.total - returns, voided: totalsOf(groups, 'void') };
@@ -28,7 +30,14 @@ export async function salesReport(
   query: ReportQuery,
   by: keyof typeof GROUPINGS,
 ): Promise<Report> {
-  const groups = await readDocuments(shop, query, ['sale', 'return', 'void'], GROUPINGS[by]);
+  const steps =
+    by === 'day' ? spansByDay(query, timeZoneOf(shop)) : [{ day: query.from, ...spanOfDays(shop, query) }];
+  const slices = await eachSlice(shop, query, (sql, branchIds, slice) =>
+    readByStep(steps, slice, (spans) =>
+      documentGroups(sql, ['sale', 'return', 'void'], branchIds, spans, GROUPINGS[by]),
+    ),
+  );
+  const groups = slices.flat();
   const all = salesOf(groups);
   const { branchName, personName } = query.names;
   const nameOf = { day: String, branch: branchName, cashier: personName }[by];

@@ -5,7 +5,6 @@ import type { Operation } from '@/domain/operations/registry';
 import type { RecordStatus } from '@/domain/posting';
 import type { Sql } from '../database';
 import { LIST } from './bulk';
-import { COUNTS } from './documents';
 import { toOperation, type OperationRow } from './operations';
 
 export interface DocumentRow {
@@ -86,30 +85,6 @@ export function salesMatching(
       WHERE reference_key >= ?3 AND reference_key < ?3 || char(0x10FFFF) AND +operations.path IN ('sale', 'return')
       ORDER BY reference_key LIMIT ?1)`;
   return sql.all(newestOf(found), [query.limit, query.receiptEnding ?? null, query.reference]);
-}
-
-export interface SalesAndReturns {
-  count: number;
-  sold: Money;
-  returned: Money;
-}
-
-/** What the Sales list adds up to. */
-export async function salesAndReturns(
-  sql: Sql,
-  branchIds: readonly string[],
-  span: TimeSpan,
-  by?: string,
-): Promise<SalesAndReturns> {
-  const rows = await sql.all<{ path: string; count: number; total: Money }>(
-    `SELECT path, COUNT(*) AS count, SUM(total) AS total FROM documents
-     WHERE path IN ('sale', 'return') AND at >= ?1 AND at < ?2 AND ${COUNTS}
-       AND branch_id IN (SELECT value FROM json_each(?3)) AND (?4 IS NULL OR author = ?4)
-     GROUP BY path`,
-    [span.start, span.end, JSON.stringify(branchIds), by ?? null],
-  );
-  const [sales, returns] = ['sale', 'return'].map((path) => rows.find((row) => row.path === path));
-  return { count: sales?.count ?? 0, sold: sales?.total ?? 0, returned: returns?.total ?? 0 };
 }
 
 /** The cash-ups or stock counts that stand in a span, oldest first. */

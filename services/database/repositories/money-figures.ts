@@ -25,13 +25,18 @@ export interface MoneyMoved {
   out: Money;
 }
 
-/** Money in and out during a span, by method and kind of record. */
-export function moneyMoved(sql: Sql, branchIds: readonly string[], span: TimeSpan): Promise<MoneyMoved[]> {
+/** Money in and out during a span, by method and kind of record, or of one kind only. */
+export function moneyMoved(
+  sql: Sql,
+  branchIds: readonly string[],
+  span: TimeSpan,
+  only?: Path,
+): Promise<MoneyMoved[]> {
   return sql.all<MoneyMoved>(
     `SELECT method, source, ${IN_AND_OUT} FROM money_entries
-     WHERE branch_id IN ${LIST} AND method IN ${LIST} AND at >= ? AND at < ?
+     WHERE branch_id IN ${LIST} AND method IN ${LIST} AND at >= ? AND at < ? AND source = COALESCE(?, source)
      GROUP BY method, source`,
-    [JSON.stringify(branchIds), JSON.stringify(METHODS), span.start, span.end],
+    [JSON.stringify(branchIds), JSON.stringify(METHODS), span.start, span.end, only ?? null],
   );
 }
 
@@ -45,7 +50,7 @@ export function moneyMovedBySpan(
     `SELECT span.key AS span, method, source, ${IN_AND_OUT}
      FROM json_each(?) AS span CROSS JOIN money_entries
        ON branch_id IN ${LIST} AND method IN ${LIST} AND at >= span.value ->> 0 AND at < span.value ->> 1
-     GROUP BY span.key, method, source`,
+     GROUP BY span.key, method, source ORDER BY span.key`,
     [
       JSON.stringify(spans.map(({ start, end }) => [start, end])),
       JSON.stringify(branchIds),

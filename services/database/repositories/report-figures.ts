@@ -1,49 +1,29 @@
-import type { TimeSpan } from '@/domain/calendar';
+import type { Instant, TimeSpan } from '@/domain/calendar';
 import type { Money, Quantity } from '@/domain/money';
 import type { ContactType } from '@/domain/operations/facts';
-import type { RecordPath } from '@/domain/operations/record-kinds';
 import type { LikeLines } from '@/domain/profit';
 import type { Sql } from '../database';
 import { LIST } from './bulk';
-import { COUNTS } from './documents';
-import { DOCUMENT_TOTALS, type DocumentTotals } from './sales-figures';
-import { costOf, IN_STOCK_SPAN, stockSpan } from './stock-ledger';
+import { costOf, IN_STOCK_SPAN, PERIOD_BITS, periodOf, stockSpan } from './stock-ledger';
 
-const GROUP_KEYS = {
-  branch: 'branch_id',
-  author: 'author',
-  contact: "COALESCE(contact_id, '')",
-  none: "''",
-};
+const ENTRIES_AT_ONCE = 5000;
 
-export type DocumentGrouping = keyof typeof GROUP_KEYS;
-
-export interface DocumentGroup extends DocumentTotals {
-  /** The position of the span in the list asked for. */
-  span: number;
-  path: RecordPath;
-  key: string;
-}
-
-/** The totals of the records that count, for each span, kind and key that has any. */
-export function documentGroups(
-  sql: Sql,
-  paths: readonly RecordPath[],
-  grouping: DocumentGrouping,
-  branchIds: readonly string[],
-  spans: readonly TimeSpan[],
-): Promise<DocumentGroup[]> {
-  return sql.all(
-    `SELECT span.key AS span, documents.path AS path, ${GROUP_KEYS[grouping]} AS key, ${DOCUMENT_TOTALS}
-     FROM json_each(?) AS span CROSS JOIN documents
-       ON documents.path IN ${LIST} AND at >= span.value ->> 0 AND at < span.value ->> 1
-     WHERE ${COUNTS} AND branch_id IN ${LIST} GROUP BY 1, 2, 3`,
-    [
-      JSON.stringify(spans.map(({ start, end }) => [start, end])),
-      JSON.stringify(paths),
-      JSON.stringify(branchIds),
-    ],
+/**
+ * Where to cut a span for reading it in parts: at its start, and at the end of each period of the stock ledger by which
+ * enough entries have gathered. Every line sold, bought or counted is such an entry, so they measure all trade.
+ */
+export async function sliceStarts(sql: Sql, { start, end }: TimeSpan): Promise<Instant[]> {
+  const cuts = await sql.all<{ start: Instant }>(
+    `WITH RECURSIVE cut (period) AS (
+       SELECT ?1
+       UNION ALL
+       SELECT (SELECT period + 1 FROM stock_entries WHERE period >= cut.period AND period < ?2
+         ORDER BY period LIMIT 1 OFFSET ${ENTRIES_AT_ONCE})
+       FROM cut WHERE period IS NOT NULL)
+     SELECT period << ${PERIOD_BITS} AS start FROM cut WHERE period > ?1`,
+    [periodOf(start), periodOf(end - 1)],
   );
+  return [start, ...cuts.map((cut) => cut.start)];
 }
 
 /** What adjustments and counts changed in a span, at the buying price of that time. What went missing is negative. */
