@@ -6,7 +6,7 @@ import { METHODS, perMethod, type Method } from '@/domain/methods';
 import type { OperationOf } from '@/domain/operations/registry';
 import { Refusal } from '@/domain/refusal';
 import { plainAmount } from '@/domain/typed-numbers';
-import { recordIn } from '@/services/business/recording';
+import { recordCashUp } from '@/services/business/own-cash-ups';
 import { cashUpWords as words } from '@/utils/wording/cash-up';
 import type { FormStart } from './form-start';
 import { useDraftedForm } from './use-drafted-form';
@@ -62,7 +62,7 @@ export function useCashUpForm(
     start: { branchId, again },
     defaults: { ...perMethod(startOf), when: again?.at ?? null, note: again?.entered.note ?? '' },
     save: (values, tx) =>
-      recordIn(shop, tx, 'cash_up', {
+      recordCashUp(shop, tx, {
         branchId,
         rows: METHODS.filter((method) => values[method].counting).flatMap((method) =>
           rowsOf(method, values[method].rows),

@@ -3,6 +3,7 @@ import { Button, Card, Notice, Page, Text } from '@/components/base';
 import { AgainNotice, FormPage, TextField, WhenField } from '@/components/form';
 import { FreshnessNotice } from '@/components/money/freshness-notice';
 import { MethodCount } from '@/components/money/method-count';
+import { OwnSlips } from '@/components/money/own-slips';
 import { PrintActions } from '@/components/printout/print-actions';
 import { PrintoutView } from '@/components/printout/printout-view';
 import { FreshOrAgain } from '@/components/records/fresh-or-again';
@@ -10,15 +11,13 @@ import { useSession } from '@/contexts/session';
 import * as fields from '@/domain/fields';
 import { METHODS } from '@/domain/methods';
 import type { OperationOf } from '@/domain/operations/registry';
-import { postFamily } from '@/domain/posting';
 import type { FormStart } from '@/hooks/form-start';
 import { mayBackdate } from '@/domain/operations/admission';
+import { useBlindSlip } from '@/hooks/use-blind-slip';
 import { useCashUpForm } from '@/hooks/use-cash-up-form';
 import { useLiveQuery } from '@/hooks/use-live-query';
-import { useNaming } from '@/hooks/use-naming';
 import { useNav, useParams } from '@/hooks/use-nav';
 import { expectedAt } from '@/services/business/cash-ups';
-import { recordPrintout } from '@/utils/describe/record-printout';
 import { cashUpWords as words } from '@/utils/wording/cash-up';
 import { common } from '@/utils/wording/common';
 import { lateWords } from '@/utils/wording/payment-fields';
@@ -57,16 +56,14 @@ function CashUpForm({ onSaved, ...start }: FormStart<'cash_up'> & { onSaved: (ca
         {mayBackdate(access, 'cash_up') && <WhenField form={form} name="when" label={lateWords.when} />}
         <TextField form={form} name="note" label={common.note} optional schema={fields.note} />
       </Card>
+      <OwnSlips branchId={branchId} />
     </FormPage>
   );
 }
 
 function BlindSlip({ cashUp }: { cashUp: CashUp }) {
   const nav = useNav();
-  const { settings, business } = useSession();
-  const naming = useNaming({});
-  const postings = postFamily([cashUp], business.currency);
-  const slip = postings[0] && recordPrintout({ record: postings[0], postings }, naming, settings);
+  const slip = useBlindSlip(cashUp);
   return (
     <Page
       title={words.saved}
@@ -88,7 +85,7 @@ export function CashUpScreen() {
   const nav = useNav();
   const { can } = useSession();
   const againId = useParams<'CashUp'>()?.again;
-  // A blind count leaves the device once it is sent, so its slip is drawn from memory.
+  // A blind count has no record page, since it leaves the device's records once it is sent.
   const [blind, setBlind] = useState<CashUp>();
   const onSaved = (cashUp: CashUp) =>
     can('view_reports') ? nav.replace('Record', { id: cashUp.id }) : setBlind(cashUp);

@@ -1,6 +1,7 @@
 import type { Day } from '@/domain/calendar';
 import { countingOf, type Counting, type Touched } from '@/domain/late-entry';
 import { standingOperations } from '../database/repositories/document-lists';
+import { blindCashUpsIn } from './own-cash-ups';
 import { spanOfDays, type Shop } from './shop';
 
 /** The cash-ups and stock counts of a day that a record would change, oldest first. */
@@ -11,9 +12,13 @@ export async function countingsOn(
   const span = spanOfDays(shop, { from: day, to: day });
   const operations = await shop.db.read(async (sql) => [
     ...(touched.methods?.length ? await standingOperations(sql, 'cash_up', branchIds, span) : []),
+    ...(touched.methods?.length ? await blindCashUpsIn(shop, sql, branchIds) : []).filter(
+      ({ payload }) => payload.at >= span.start && payload.at < span.end,
+    ),
     ...(touched.productIds?.length ? await standingOperations(sql, 'count', branchIds, span) : []),
   ]);
-  return operations
+  // A blind cash-up that has not been sent yet is in both lists.
+  return [...new Map(operations.map((operation) => [operation.id, operation])).values()]
     .flatMap((operation) => countingOf(operation, touched) ?? [])
     .sort((a, b) => a.first - b.first);
 }

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { cancelRecord, correctPayment } from '@/services/business/amendments';
+import { addContact } from '@/services/business/contacts';
 import { listDocuments } from '@/services/business/document-lists';
 import { record } from '@/services/business/recording';
 import { moneyBalances } from '../support/device-figures';
@@ -113,4 +114,32 @@ test('a provider that the owner adds gets a row in the cash-up', async () => {
   await press('Cash-up');
   await press('Count bank', 'switch');
   expect(await screen.findByLabelText('CRDB')).toBeOnTheScreen();
+});
+
+test('a cashier finds their blind slip again, and is asked whether a payment came before it', async () => {
+  const { shop, server, sync, reopen } = await renderApp({
+    role: 'Cashier',
+    seed: async (seeded) => void (await addContact(seeded, 'customer', { name: 'Juma' })),
+  });
+  await sync();
+  await openRecords(/^Cash-up/);
+  await fill('Drawer', '5,300');
+  await press('Save cash-up');
+  await screen.findByText('Cash-up saved');
+  // As the real server does, this one sends a cashier no cash-up.
+  const page = { operations: [], cursor: '2', more: false, through: 2, head: 2, serverTime: Date.now() };
+  server.intercept = ({ path }) => (path.startsWith('/changes') ? { status: 200, body: page } : undefined);
+  await sync();
+  expect(await recorded(shop, 'cash_up')).toEqual([]);
+
+  await reopen();
+  await openRecords(/^Cash-up/);
+  await press(/^(Today|Yesterday), /);
+  expect(await screen.findByTestId('printout')).toHaveTextContent(/5,300/);
+
+  await reopen();
+  await press('Contacts');
+  await press(/^Juma/);
+  await press('Record Payment');
+  expect(await screen.findByText(/^Before or after the cash-up at/)).toBeOnTheScreen();
 });

@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { notifyManager } from '@tanstack/react-query';
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, configure, fireEvent, render, screen } from '@testing-library/react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Root } from '@/app/root';
 import { serverAddress } from '@/services/device/server-address';
@@ -11,6 +11,9 @@ const phone = {
   frame: { x: 0, y: 0, width: 360, height: 740 },
   insets: { top: 24, left: 0, right: 0, bottom: 16 },
 };
+
+// The default of a second is too short for a screen on a busy machine.
+configure({ asyncUtilTimeout: 15_000 });
 
 // Live queries answer on a timer, outside whatever the test is doing.
 notifyManager.setNotifyFunction((notify) => act(notify));

@@ -42,7 +42,10 @@ export const cashUpWords = {
     `${short} is short by ${amount} and ${over} is over by the same. A payment may have the wrong method: open it and correct it, and this cash-up comes right by itself.`,
   stale: (time: string, unsent: number) =>
     `Last synced: ${time}. ${unsent > 0 ? `This device has ${counted(unsent, 'unsent record')}. ` : ''}Records from other devices may be missing. Over or short updates when they arrive.`,
-  handIn: 'Print or share this slip now. It is not kept on this device.',
+  handIn:
+    'Print or share this slip. It stays under Cash-up for a week, unless you sign out or someone with another role signs in.',
+  ownSlips: 'Your recent slips',
+  slip: 'Your slip',
   history: 'Past cash-ups',
   add: 'New cash-up',
   none: 'No cash-ups yet',

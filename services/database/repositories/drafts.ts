@@ -39,6 +39,11 @@ export async function deleteDrafts(tx: Transaction, kind: string, branchId: stri
   await tx.run('DELETE FROM drafts WHERE kind = ? AND branch_id = ?', [kind, branchId]);
 }
 
+export async function deleteDraftsBefore(tx: Transaction, kind: string, at: Instant): Promise<void> {
+  tx.announce('drafts');
+  await tx.run('DELETE FROM drafts WHERE kind = ? AND saved_at < ?', [kind, at]);
+}
+
 export const formDraftKind = (uid: string, form: string): string => `form ${uid} ${form}`;
 
 /** Where a form's values hold buying prices, each with its blank. */
