@@ -1,5 +1,4 @@
 import { useEffect, useId, useSyncExternalStore } from 'react';
-import { useObserved } from '@/hooks/use-observed';
 import { Observable } from '@/utils/observable';
 
 export interface Confirmation {
@@ -31,9 +30,15 @@ interface Overlays {
   hosts: string[];
   question?: Question;
   toast?: Toast;
+  /** Where the toast was raised, so that a dialog which opens later is not covered by it. */
+  toastLevel: number;
 }
 
-const overlays = new Observable<Overlays>({ hosts: [] });
+const NONE: Overlays = { hosts: [], toastLevel: 0 };
+const overlays = new Observable(NONE);
+
+const useOverlay = <T>(part: (all: Overlays) => T): T =>
+  useSyncExternalStore(overlays.subscribe, () => part(overlays.get()));
 
 const update = (change: Partial<Overlays>) => overlays.set({ ...overlays.get(), ...change });
 
@@ -59,24 +64,32 @@ export async function choose<T extends string>(selection: Selection<T>): Promise
 }
 
 export const toast = (message: string, kind: Toast['kind'] = 'done'): void =>
-  update({ toast: { message, kind } });
+  update({ toast: { message, kind }, toastLevel: overlays.get().hosts.length - 1 });
 
 export const dismissToast = (): void => update({ toast: undefined });
 
 /** For screens with shortcuts, which must not act behind a question. */
-export const useQuestionOpen = (): boolean =>
-  useSyncExternalStore(overlays.subscribe, () => overlays.get().question !== undefined);
+export const useQuestionOpen = (): boolean => useOverlay(({ question }) => question !== undefined);
 
-/** What this host should draw. Only the newest host draws, since iOS shows a modal only from within the top one. */
-export function useHostedOverlays(): Omit<Overlays, 'hosts'> {
+/** Counts the caller among the hosts of questions and toasts. The app's root is level 0, and each dialog one more. */
+export function useOverlayLevel(): number {
   const id = useId();
   useEffect(() => {
     update({ hosts: [...overlays.get().hosts, id] });
     return () => {
-      const hosts = overlays.get().hosts.filter((host) => host !== id);
-      update(hosts.length > 0 ? { hosts } : { hosts, question: undefined, toast: undefined });
+      const { hosts: before, toastLevel } = overlays.get();
+      const hosts = before.filter((host) => host !== id);
+      if (hosts.length === 0) overlays.set(NONE);
+      else update({ hosts, toastLevel: Math.min(toastLevel, hosts.length - 1) });
     };
   }, [id]);
-  const current = useObserved(overlays);
-  return current.hosts.at(-1) === id ? current : {};
+  return useOverlay(({ hosts }) => hosts.indexOf(id));
 }
+
+/** Only the top level draws a question, since iOS shows a modal only from within the top one. */
+export const useQuestionAt = (level: number): Question | undefined =>
+  useOverlay(({ hosts, question }) => (level === hosts.length - 1 ? question : undefined));
+
+/** Without a level, the toast wherever it is drawn. */
+export const useToastAt = (level?: number): Toast | undefined =>
+  useOverlay(({ toast, toastLevel }) => ((level ?? toastLevel) === toastLevel ? toast : undefined));

@@ -8,10 +8,12 @@ import { Observable } from '@/utils/observable';
 export interface Preferences {
   paper: Paper;
   lowStockAlerts: boolean;
+  /** A keyboard scanner is connected to this phone. */
+  scanner: boolean;
   lastProviders: Partial<Record<ProviderMethod, string>>;
 }
 
-const DEFAULTS: Preferences = { paper: '80mm', lowStockAlerts: true, lastProviders: {} };
+const DEFAULTS: Preferences = { paper: '80mm', lowStockAlerts: true, scanner: false, lastProviders: {} };
 const KEY = 'preferences';
 
 const chosen = new Observable<Partial<Preferences>>({});

@@ -1,11 +1,12 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, type RefObject } from 'react';
+import type { RefObject } from 'react';
 import type { TextInput } from 'react-native';
 import { useQuestionOpen } from '@/contexts/overlays';
 import { looksLikeCode } from '@/services/business/shelf';
 import { hasKeyboard } from '@/services/device/keys';
 import { useKeys, useScanner } from './use-keys';
 import type { ProductEntry } from './use-product-entry';
+import { useScanFocus, type ScanFocus } from './use-scan-focus';
 
 interface TillKeys {
   box: RefObject<TextInput | null>;
@@ -16,12 +17,9 @@ interface TillKeys {
 }
 
 /** Whatever is typed or scanned at the till goes to the search box, wherever the last click left the focus. */
-export function useTillKeys({ box, entry, shortcuts, covered }: TillKeys): void {
+export function useTillKeys({ box, entry, shortcuts, covered }: TillKeys): ScanFocus {
   const asking = useQuestionOpen();
   const active = useIsFocused() && !covered && !asking;
-  useEffect(() => {
-    if (active && hasKeyboard()) box.current?.focus();
-  }, [active, box]);
 
   useScanner(entry.scan, !covered);
   useKeys(({ key, modified, repeat, inField }) => {
@@ -40,4 +38,5 @@ export function useTillKeys({ box, entry, shortcuts, covered }: TillKeys): void 
     if (!repeat) shortcuts[key]?.();
     return key in shortcuts;
   }, active);
+  return useScanFocus(box, active);
 }

@@ -1,6 +1,6 @@
 import { useCallback, useRef, useState } from 'react';
-import { StyleSheet, type TextInput } from 'react-native';
-import { Page, Row, Stack } from '@/components/base';
+import { StyleSheet, View, type TextInput } from 'react-native';
+import { Page, Row, ScreenToastLane, Stack } from '@/components/base';
 import { AtTill } from '@/components/till/at-till';
 import { CartPanel } from '@/components/till/cart-panel';
 import { CheckoutBar } from '@/components/till/checkout-bar';
@@ -58,7 +58,7 @@ function Counter({ till }: { till: Till }) {
   }
 
   useSentParam('scan', entry.scan);
-  useTillKeys({
+  const scanFocus = useTillKeys({
     box,
     entry,
     covered: dialog !== undefined,
@@ -77,6 +77,7 @@ function Counter({ till }: { till: Till }) {
   const finder = (
     <ProductFinder
       box={box}
+      scanFocus={scanFocus}
       entry={entry}
       onAddProduct={addProduct}
       onSubmit={(text) => entry.submit(text) || checkout()}
@@ -113,6 +114,7 @@ function Counter({ till }: { till: Till }) {
       branch="one"
       width="wide"
       scroll={false}
+      toasts={phone}
       actions={<HeldCartsButton count={held.length} onPress={() => setDialog({ kind: 'held' })} />}
       toolbar={phone && finder}
       // The keyboard leaves little room for what a search finds.
@@ -128,7 +130,10 @@ function Counter({ till }: { till: Till }) {
         <Row grow gap="lg" style={styles.beside}>
           <Stack grow>
             {finder}
-            {shelf}
+            <View style={styles.shelf}>
+              {shelf}
+              <ScreenToastLane />
+            </View>
             <Shortcuts keys={words.shortcuts} />
           </Stack>
           <Stack gap="sm" style={styles.cart}>
@@ -144,5 +149,6 @@ function Counter({ till }: { till: Till }) {
 
 const styles = StyleSheet.create({
   beside: { alignItems: 'stretch' },
+  shelf: { flex: 1 },
   cart: { width: '38%', minWidth: 320 },
 });

@@ -18,5 +18,6 @@ export { KeyValue, ListRow, MenuRow } from './rows';
 export { EmptyState, ErrorState, Loaded, LoadingState } from './states';
 export { Table, type Column } from './table';
 export { Heading, Text } from './text';
+export { ScreenToastLane, ToastLane } from './toast-lane';
 export { Toggle } from './toggle';
 export { Touchable } from './touchable';

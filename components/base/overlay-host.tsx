@@ -1,29 +1,34 @@
 import { useEffect } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { dismissToast, useHostedOverlays, type Question, type Toast } from '@/contexts/overlays';
-import { colors, radius, shadows, sizes, space, tones } from '@/theme';
+import { dismissToast, useOverlayLevel, useQuestionAt, useToastAt, type Question } from '@/contexts/overlays';
+import { colors, radius, space, tones } from '@/theme';
 import { common } from '@/utils/wording/common';
 import { Button } from './button';
 import { Icon } from './icon';
 import { Row, Stack } from './layout';
-import { noticeLooks } from './notice';
 import { Sheet } from './sheet';
 import { Text } from './text';
 import { Touchable } from './touchable';
 
 const TOAST_MS = { done: 3000, warning: 6000, failed: 8000 };
 
-/** Draws what `confirm`, `choose` and `toast` ask for. */
+/** Stands at the app's root. It times the toast, which a page or dialog draws in its `ToastLane`. */
 export function OverlayHost() {
-  const { question, toast } = useHostedOverlays();
-  return (
-    <>
-      {toast && <ToastBar toast={toast} />}
-      {question?.kind === 'confirm' && <ConfirmSheet {...question} />}
-      {question?.kind === 'choose' && <ChooseSheet {...question} />}
-    </>
-  );
+  const toast = useToastAt();
+  useEffect(() => {
+    if (!toast) return;
+    AccessibilityInfo.announceForAccessibility(toast.message);
+    const timer = setTimeout(dismissToast, TOAST_MS[toast.kind]);
+    return () => clearTimeout(timer);
+  }, [toast]);
+  return <Questions level={useOverlayLevel()} />;
+}
+
+/** Draws what `confirm` and `choose` ask. */
+export function Questions({ level }: { level: number }) {
+  const question = useQuestionAt(level);
+  if (question?.kind === 'confirm') return <ConfirmSheet {...question} />;
+  return question && <ChooseSheet {...question} />;
 }
 
 function ConfirmSheet({
@@ -75,26 +80,6 @@ function ChooseSheet({ title, message, options, selected, answer }: Question & {
   );
 }
 
-function ToastBar({ toast }: { toast: Toast }) {
-  const { top } = useSafeAreaInsets();
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(toast.message);
-    const timer = setTimeout(dismissToast, TOAST_MS[toast.kind]);
-    return () => clearTimeout(timer);
-  }, [toast]);
-  const { icon, tone } = noticeLooks[toast.kind];
-  return (
-    <View style={[styles.toastLane, { top: top + space.lg }]}>
-      <Row role="alert" style={styles.toast}>
-        <Icon name={icon} color={tones[tone].accent} />
-        <Text variant="label" style={styles.toastText}>
-          {toast.message}
-        </Text>
-      </Row>
-    </View>
-  );
-}
-
 const styles = StyleSheet.create({
   option: {
     minHeight: 52,
@@ -107,21 +92,4 @@ const styles = StyleSheet.create({
   },
   selected: { backgroundColor: tones.blue.tint },
   words: { flex: 1 },
-  // Taps pass through, so that a toast never holds up the till.
-  toastLane: {
-    position: 'absolute',
-    left: space.lg,
-    right: space.lg,
-    alignItems: 'center',
-    pointerEvents: 'none',
-  },
-  toast: {
-    maxWidth: sizes.dialog,
-    paddingHorizontal: space.lg,
-    paddingVertical: space.md,
-    borderRadius: radius.large,
-    backgroundColor: colors.text,
-    ...shadows.floating,
-  },
-  toastText: { color: colors.onFill },
 });

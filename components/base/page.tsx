@@ -13,6 +13,7 @@ import { Row, Stack } from './layout';
 import { ColumnWithMargin } from './side-margin';
 import { SyncBanner } from './sync-banner';
 import { Heading } from './text';
+import { ScreenToastLane } from './toast-lane';
 
 export interface PageProps {
   title: string;
@@ -26,6 +27,8 @@ export interface PageProps {
   footer?: ReactNode;
   /** False for content that scrolls by itself, such as a paged list. */
   scroll?: boolean;
+  /** False where the main button is in the content, which then holds a `ScreenToastLane` clear of it. */
+  toasts?: boolean;
   width?: keyof typeof pageWidths;
   children?: ReactNode;
 }
@@ -38,6 +41,7 @@ export function Page({
   toolbar,
   footer,
   scroll = true,
+  toasts = true,
   width = 'regular',
   children,
 }: PageProps) {
@@ -88,6 +92,7 @@ export function Page({
             {children}
           </ColumnWithMargin>
         )}
+        {toasts && <ScreenToastLane />}
         {footer && (
           <Stack gap="sm" style={[column, styles.footer, { paddingBottom: gutter }]}>
             {footer}

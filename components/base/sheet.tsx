@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useBackToClose } from '@/hooks/use-back-to-close';
 import { useFocusReturn } from '@/hooks/use-focus-return';
 import { useScreenWidth } from '@/hooks/use-screen-width';
 import { colors, radius, shadows, sizes, space } from '@/theme';
@@ -13,7 +14,7 @@ import { Heading } from './text';
 export interface SheetProps {
   /** Shown at the top, and the dialog's name for screen readers. */
   title: string;
-  /** Called by the close button, the backdrop, Escape and Android's back. */
+  /** Called by the close button, the backdrop, Escape and Back. */
   onClose: () => void;
   footer?: ReactNode;
   /** False for content that scrolls by itself, such as a paged list. The dialog is then tall. */
@@ -28,11 +29,13 @@ export function Sheet({
   footer,
   scroll = true,
   children,
+  toast,
   above,
-}: SheetProps & { above?: ReactNode }) {
+}: SheetProps & { toast?: ReactNode; above?: ReactNode }) {
   const phone = useScreenWidth() === 'phone';
   const insets = useSafeAreaInsets();
   useFocusReturn();
+  useBackToClose(onClose);
   return (
     <Modal
       transparent
@@ -68,6 +71,7 @@ export function Sheet({
                 <SideMargin value={0}>{children}</SideMargin>
               </Stack>
             )}
+            {toast}
             {footer && (
               <Stack gap="sm" style={styles.footer}>
                 {footer}

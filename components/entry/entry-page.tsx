@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Card, Heading, Icon, Row, Stack, Text } from '@/components/base';
+import { Card, Heading, Icon, Row, Stack, Text, ToastLane } from '@/components/base';
 import { useScreenWidth } from '@/hooks/use-screen-width';
 import { colors, radius, space, tones } from '@/theme';
 import { common } from '@/utils/wording/common';
@@ -24,7 +24,7 @@ export function EntryPage({ title, message, links, children }: EntryPageProps) {
       <ScrollView
         role="main"
         keyboardShouldPersistTaps="handled"
-        style={{ marginTop: insets.top, marginBottom: insets.bottom }}
+        style={{ marginTop: insets.top }}
         contentContainerStyle={styles.stage}
       >
         <Stack gap="xl" style={styles.column}>
@@ -49,6 +49,9 @@ export function EntryPage({ title, message, links, children }: EntryPageProps) {
           {links && <View style={styles.links}>{links}</View>}
         </Stack>
       </ScrollView>
+      <View style={{ marginBottom: insets.bottom }}>
+        <ToastLane />
+      </View>
     </KeyboardAvoidingView>
   );
 }

@@ -5,6 +5,7 @@ import { EmptyState, IconButton, Notice, Row, SearchBox, Stack } from '@/compone
 import { useSession } from '@/contexts/session';
 import { useObserved } from '@/hooks/use-observed';
 import type { Miss, ProductEntry } from '@/hooks/use-product-entry';
+import type { ScanFocus } from '@/hooks/use-scan-focus';
 import { looksLikeCode } from '@/services/business/shelf';
 import { BarcodeCamera } from '@/services/device/barcode-camera';
 import { colors, radius } from '@/theme';
@@ -22,9 +23,9 @@ function missWords({ text, partOfCode }: Miss) {
 
 /** The search box, the camera, which stays open for a run of scans, and word of a scan that found nothing. */
 export function ProductFinder(
-  props: FinderProps & { box: Ref<TextInput>; onSubmit: (text: string) => void },
+  props: FinderProps & { box: Ref<TextInput>; scanFocus: ScanFocus; onSubmit: (text: string) => void },
 ) {
-  const { entry, box, onSubmit, onAddProduct } = props;
+  const { entry, box, scanFocus, onSubmit, onAddProduct } = props;
   const { can } = useSession();
   const [cameraOn, setCameraOn] = useState(false);
   const onShow = useIsFocused();
@@ -33,6 +34,8 @@ export function ProductFinder(
   return (
     <Stack gap="sm">
       <SearchBox
+        key={scanFocus.key}
+        {...scanFocus.props}
         ref={box}
         label={words.search}
         value={text}

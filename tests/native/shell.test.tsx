@@ -1,6 +1,6 @@
 import './support/native-views';
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
-import { BackHandler, DeviceEventEmitter, KeyboardAvoidingView, StyleSheet } from 'react-native';
+import { BackHandler, DeviceEventEmitter, KeyboardAvoidingView, StyleSheet, TextInput } from 'react-native';
 import { fill, press, renderApp } from '../support/render-app';
 import { android } from './support/native-modules';
 
@@ -39,6 +39,27 @@ test('the keyboard lifts the form and its Save button, and an amount gets the de
   expect(styleOf(frame).paddingBottom).toBe(300);
   expect(within(frame).getByRole('button', { name: /^Save/ })).toBeOnTheScreen();
   expect(screen.getByLabelText('Selling price').props.inputMode).toBe('decimal');
+});
+
+test('with a keyboard scanner, the till holds the focus without the keyboard until its box is tapped', async () => {
+  await renderApp();
+  const focus = jest.mocked(TextInput.prototype.focus).mockClear();
+  const box = () => screen.findByLabelText('Search or scan a product');
+  await press('Sell');
+  await box();
+  expect(focus).not.toHaveBeenCalled();
+
+  await press('More');
+  await press(/^Settings/);
+  await press(/^Keyboard scanner/, 'switch');
+  await press('Back');
+  await press('Sell');
+  expect((await box()).props.showSoftInputOnFocus).toBe(false);
+  expect(focus).toHaveBeenCalledTimes(1);
+
+  fireEvent.press(await box());
+  expect((await box()).props).toMatchObject({ autoFocus: true });
+  expect((await box()).props.showSoftInputOnFocus).toBeUndefined();
 });
 
 if (android) {

@@ -10,6 +10,8 @@ export const settingsWords = {
   },
   device: 'This device',
   paper: 'Receipt paper',
+  scanner: 'Keyboard scanner',
+  scannerHint: 'Keeps the till ready for a USB or Bluetooth scanner',
   alerts: 'Low-stock alerts',
   alertsHint: 'When a product falls to its reorder level',
   account: 'Your account',
