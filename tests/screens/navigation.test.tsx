@@ -26,5 +26,5 @@ test('an open screen closes to a member whose role loses it', async () => {
   await screen.findByRole('heading', { name: 'Purchases' });
   server.profile.access.permissions = STARTING_ROLES.Cashier;
   await act(() => device.sync());
-  expect(await screen.findByText('Your role does not include this')).toBeOnTheScreen();
+  expect(await screen.findByText('Your role has changed, and no longer includes this')).toBeOnTheScreen();
 });
