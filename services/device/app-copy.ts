@@ -1,7 +1,7 @@
 // A phone has the app installed, and gets new versions from its store. See the web sibling.
 
-/** Keeps a copy of the app in the browser, so that it starts offline. Await it before opening the database. */
-export async function keepAppOffline(): Promise<void> {}
+/** Keeps a copy of the app in the browser, so that it starts offline. */
+export function keepAppOffline(): void {}
 
 /** Fetches the newest version and reloads into it. False where the app cannot do that by itself. */
 export async function restartIntoUpdate(): Promise<boolean> {

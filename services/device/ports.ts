@@ -13,7 +13,8 @@ import { sessionStore } from './session-store';
  * `onOtherTab` and waits. It may reject with one of `storage-errors.ts`.
  */
 export async function openDevicePorts(onOtherTab?: () => void): Promise<Ports> {
-  await Promise.all([keepAppOffline(), serverAddress.get()]);
+  keepAppOffline();
+  await serverAddress.get();
   return {
     driver: await openDeviceDatabase(onOtherTab),
     store: sessionStore,
