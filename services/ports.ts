@@ -11,7 +11,8 @@ export interface ServerRequest {
   method: 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
   path: string;
   token?: string;
-  body?: unknown;
+  /** JSON text. */
+  body?: string;
 }
 
 /** Rejects when no whole reply came. `body` is undefined when the reply is not JSON. */

@@ -1,3 +1,4 @@
+import type { z } from 'zod';
 import { inBranch, type Access } from '../access';
 import type { Instant } from '../calendar';
 import { parseFields } from '../fields';
@@ -14,19 +15,14 @@ export interface Submission {
   input: Stamped;
 }
 
-export function parseSubmission({
-  id,
-  path,
-  payload,
-}: {
-  id: string;
-  path: string;
-  payload?: unknown;
-}): Submission {
+export function parseSubmission(
+  { id, path, payload }: { id: string; path: string; payload?: unknown },
+  schemaOf = (known: Path): z.ZodType<Stamped> => kindOf(known).schema,
+): Submission {
   const version = (payload as { v?: unknown } | null | undefined)?.v;
   if (typeof version === 'number' && version > OPERATION_VERSION) refuse('newer_version');
   if (!isPath(path)) throw new Refusal('invalid_input', 'There is no such kind of operation.', 'path');
-  const input: Stamped & { derived?: unknown } = parseFields(kindOf(path).schema, payload);
+  const input: Stamped & { derived?: unknown } = parseFields(schemaOf(path), payload);
   if ('derived' in input) delete input.derived;
   return { id, path, input };
 }

@@ -1,10 +1,9 @@
-import { hash } from 'node:crypto';
 import type { Access } from '@/domain/access';
 import type { Instant } from '@/domain/calendar';
 import { settingsFrom } from '@/domain/edits';
 import { Admission, needsOf, type Submission } from '@/domain/operations/admission';
 import type { Subject } from '@/domain/operations/facts';
-import { familyOf } from '@/domain/operations/registry';
+import { familyOf, type Operation } from '@/domain/operations/registry';
 import { SETTINGS_FAMILY, startingSettings } from '@/domain/operations/settings';
 import { refuse } from '@/domain/refusal';
 import { listBranches } from '../business/branches';
@@ -12,10 +11,13 @@ import type { BusinessWrite } from '../business/writing';
 import { inChunks } from '../storage/chunks';
 import { flag, type Tables } from '../storage/tables';
 import { findEntries, readFamilies, type LogEntry } from './reading';
+import type { Received } from './submissions';
 
-/** Of what was sent rather than what is stored, since admission may lower a time and add figures. */
-export const fingerprintOf = ({ path, input }: Submission): string =>
-  hash('sha256', path + JSON.stringify(input), 'base64url').slice(0, 22);
+/** Most payloads are stored as they came, and their text is at hand. */
+function operationJson({ seq, id, path, by, payload }: Operation, { input, inputJson }: Received): string {
+  const envelope = JSON.stringify({ seq, id, path, by }).slice(0, -1);
+  return `${envelope},"payload":${payload === input ? inputJson : JSON.stringify(payload)}}`;
+}
 
 async function readSubjects({ db, businessId }: BusinessWrite, ids: string[]): Promise<Map<string, Subject>> {
   const rows = await inChunks(ids, (chunk) =>
@@ -55,9 +57,8 @@ export class Appender {
   }
 
   /** Gives the submission's position in the log, whether it is new or was applied before. Throws a Refusal. */
-  add(submission: Submission, author: { uid: string; access: Access }, now: Instant): number {
-    const { id } = submission;
-    const fingerprint = fingerprintOf(submission);
+  add(submission: Received, author: { uid: string; access: Access }, now: Instant): number {
+    const { id, fingerprint } = submission;
     const earlier = this.applied.get(id);
     if (earlier) return earlier.fingerprint === fingerprint ? earlier.seq : refuse('id_reused');
 
@@ -70,7 +71,7 @@ export class Appender {
       id,
       family: family === id ? null : family,
       fingerprint,
-      body: JSON.stringify(operation),
+      body: operationJson(operation, submission),
     };
     this.rows.push(row);
     this.applied.set(id, row);

@@ -1,13 +1,12 @@
-import { parseSubmission } from '@/domain/operations/admission';
 import { MEMBER_DEACTIVATED, type RequestOf } from '@/domain/protocol';
 import { attempt, type Attempt } from '@/domain/refusal';
 import { selectMembers } from '../business/members';
 import type { BusinessWrite } from '../business/writing';
 import { reject } from '../failure';
 import { SIZE_LIMITS } from '../limits';
-import { fingerprintOf } from './appending';
 import { findHeld, hold, type Holding } from './held';
 import { findEntries } from './reading';
+import { receive } from './submissions';
 
 /** A revoked token lasts for ever, and may be on a stolen phone. */
 async function chargeRevokedToken(
@@ -44,7 +43,7 @@ export async function handIn(write: BusinessWrite, { items }: RequestOf<'handIn'
     const handedInBy = author === seat.uid ? undefined : seat.uid;
     const reason = seat.deactivated ? MEMBER_DEACTIVATED : 'handed_in';
     // An item that does not parse is kept too: it may come from a newer app, and the device is about to drop it.
-    const fingerprint: Attempt<string> = attempt(() => fingerprintOf(parseSubmission({ id, path, payload })));
+    const fingerprint: Attempt<string> = attempt(() => receive({ id, path, payload }).fingerprint);
     holdings.set(id, {
       item: { id, path, payload, author, handedInBy, heldAt: now, reason },
       fingerprint: fingerprint.ok ? fingerprint.value : null,

@@ -1,10 +1,11 @@
-import { isHeldWhenForbidden, parseSubmission } from '@/domain/operations/admission';
+import { isHeldWhenForbidden } from '@/domain/operations/admission';
 import type { SyncItem, SyncResult } from '@/domain/protocol';
 import { attempt, Refusal } from '@/domain/refusal';
 import type { BusinessWrite } from '../business/writing';
 import { failureOf } from '../failure';
-import { Appender, fingerprintOf } from './appending';
+import { Appender } from './appending';
 import { findHeld, hold, release, type Holding } from './held';
+import { receive } from './submissions';
 
 const refused = (id: string, refusal: Refusal): SyncResult => ({
   ...failureOf(refusal),
@@ -15,7 +16,7 @@ const refused = (id: string, refusal: Refusal): SyncResult => ({
 /** Judges a device's items in order. Each is appended, refused, or refused and held for the owner. */
 export async function push(write: BusinessWrite, items: readonly SyncItem[]): Promise<SyncResult[]> {
   const { seat, now } = write;
-  const batch = items.map((item) => ({ item, parsed: attempt(() => parseSubmission(item)) }));
+  const batch = items.map((item) => ({ item, parsed: attempt(() => receive(item)) }));
   const submissions = batch.flatMap(({ parsed }) => (parsed.ok ? [parsed.value] : []));
   const appender = await Appender.prepare(write, submissions);
   const alreadyHeld = await findHeld(
@@ -37,7 +38,7 @@ export async function push(write: BusinessWrite, items: readonly SyncItem[]): Pr
     const { refusal } = added;
     if (refusal.code !== 'forbidden' || !isHeldWhenForbidden(parsed.value)) return refused(id, refusal);
 
-    const fingerprint = fingerprintOf(parsed.value);
+    const { fingerprint } = parsed.value;
     const earlier = alreadyHeld.get(id) ?? holdings.get(id);
     if (earlier && earlier.fingerprint !== fingerprint) return refused(id, new Refusal('id_reused'));
     if (!earlier)

@@ -1,5 +1,4 @@
 import { sql } from 'kysely';
-import { parseSubmission } from '@/domain/operations/admission';
 import type { HeldItem, SyncResult } from '@/domain/protocol';
 import type { Seat } from '../accounts/caller';
 import { requireOwner } from '../business/access';
@@ -9,6 +8,7 @@ import { SIZE_LIMITS } from '../limits';
 import type { Db } from '../storage/tables';
 import { Appender } from './appending';
 import { release, selectHeld } from './held';
+import { receive } from './submissions';
 
 const parseHeld = ({ body }: { body: string }): HeldItem => JSON.parse(body);
 
@@ -41,7 +41,7 @@ async function takeHeld(write: BusinessWrite, id: string): Promise<HeldItem> {
 /** A refusal rolls the transaction back, so the item stays held. */
 export async function acceptHeld(write: BusinessWrite, id: string): Promise<SyncResult> {
   const item = await takeHeld(write, id);
-  const submission = parseSubmission(item);
+  const submission = receive(item);
   const appender = await Appender.prepare(write, [submission]);
   // It cannot have been made after it reached the server.
   const seq = appender.add(submission, { uid: item.author, access: write.seat.access }, item.heldAt);

@@ -18,7 +18,7 @@ import { writing } from './writing';
 
 const DEFAULT_PAGE = 2000;
 
-const syncItems = z.array(syncItem);
+const syncItems = z.compile(z.array(syncItem));
 const changesQuery = z.object({
   since: z.string().optional(),
   limit: z.coerce

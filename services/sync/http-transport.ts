@@ -14,7 +14,7 @@ export const httpTransport =
           ...(token !== undefined && { authorization: `Bearer ${token}` }),
           ...(body !== undefined && { 'content-type': 'application/json' }),
         },
-        body: body === undefined ? undefined : JSON.stringify(body),
+        body,
         signal: abort.signal,
       });
       const isJson = response.headers.get('content-type')?.includes('json');

@@ -1,27 +1,31 @@
 import { LIMITS } from '@/domain/limits';
 import type { Operation } from '@/domain/operations/registry';
 import type { SyncReply } from '@/domain/protocol';
+import { toOperation, type OperationRow } from '../database/repositories/operations';
 import {
   countAttempt,
   failedItems,
   markFailed,
   markSent,
   pendingItems,
+  pendingRows,
   type FailedItem,
+  type Queued,
+  type SentItem,
 } from '../database/repositories/queue';
 import type { Clock } from './clock';
 import type { Replica } from './replica';
 import { letLeave, ServerError, UnreachableError, type ServerCall } from './server-calls';
 
-type Sent = { operation: Operation; loggedSeq: number };
-
-const asItem = ({ id, path, payload }: Operation) => ({ id, path, payload });
+/** The payload leaves as the text that the queue holds, without being parsed and written again. */
+const itemJson = ({ id, path, payload }: OperationRow) =>
+  `{"id":${JSON.stringify(id)},"path":${JSON.stringify(path)},"payload":${payload}}`;
 
 /** Sends the queue in order. An item stays pending until a reply names it. */
 export class Sender {
   private batchSize: number = LIMITS.batchItems;
   /** The last reply, which is written down while the server works on the next batch. Losing it only repeats a send. */
-  private answered?: { last?: Operation; sent: Sent[]; failed: FailedItem[] };
+  private answered?: { last?: Queued; sent: SentItem[]; failed: FailedItem[] };
 
   constructor(
     private readonly replica: Replica,
@@ -30,16 +34,18 @@ export class Sender {
 
   async sendAll(call: ServerCall): Promise<void> {
     const { db, profile } = this.replica;
-    const isOwn = (operation: Operation) => operation.by === profile.me.uid;
+    const isOwn = (row: OperationRow) => row.author === profile.me.uid;
     try {
       for (;;) {
-        const batch = await db.read((sql) => pendingItems(sql, this.batchSize, this.answered?.last));
+        const batch = await db.read((sql) => pendingRows(sql, this.batchSize, this.answered?.last));
         const [first] = batch;
         if (!first) return;
         // After a restore the queue can hold an earlier member's items, which must not go out under this name.
-        const end = batch.findIndex((operation) => isOwn(operation) !== isOwn(first));
+        const end = batch.findIndex((row) => isOwn(row) !== isOwn(first));
         const run = end < 0 ? batch : batch.slice(0, end);
-        await this.attempt(run, () => (isOwn(first) ? this.send(call, run) : this.handIn(call, run)));
+        await this.attempt(run, () =>
+          isOwn(first) ? this.send(call, run) : this.handIn(call, run.map(toOperation)),
+        );
       }
     } finally {
       await this.noteAnswers();
@@ -60,7 +66,7 @@ export class Sender {
   }
 
   /** Halves the batch when it may have been too large for the server or the line, and grows it back on success. */
-  private async attempt(batch: readonly Operation[], deliver: () => Promise<void>): Promise<void> {
+  private async attempt(batch: readonly Queued[], deliver: () => Promise<void>): Promise<void> {
     try {
       await deliver();
       this.batchSize = Math.min(LIMITS.batchItems, Math.ceil(this.batchSize * 1.5));
@@ -73,8 +79,8 @@ export class Sender {
     }
   }
 
-  private async send(call: ServerCall, batch: readonly Operation[]): Promise<void> {
-    const replying = call<Partial<SyncReply> | null>('POST', '/sync', batch.map(asItem));
+  private async send(call: ServerCall, batch: readonly OperationRow[]): Promise<void> {
+    const replying = call<Partial<SyncReply> | null>('POST', '/sync', `[${batch.map(itemJson).join()}]`);
     if (this.answered) {
       await letLeave(replying);
       await this.noteAnswers();
@@ -83,14 +89,14 @@ export class Sender {
     const results = new Map(
       Array.isArray(reply?.results) ? reply.results.map((result) => [result.id, result]) : [],
     );
-    const sent: Sent[] = [];
+    const sent: SentItem[] = [];
     const failed: FailedItem[] = [];
-    for (const operation of batch) {
-      const result = results.get(operation.id);
-      if (result?.status === 'accepted') sent.push({ operation, loggedSeq: result.seq });
+    for (const row of batch) {
+      const result = results.get(row.id);
+      if (result?.status === 'accepted') sent.push({ seq: row.seq, loggedSeq: result.seq });
       else if (result)
         failed.push({
-          operation,
+          operation: toOperation(row),
           code: result.code,
           message: result.message,
           held: result.status === 'held',
@@ -116,10 +122,10 @@ export class Sender {
   }
 
   private async handIn(call: ServerCall, batch: readonly Operation[]): Promise<void> {
-    const items = batch.map((operation) => ({ ...asItem(operation), author: operation.by }));
+    const items = batch.map(({ id, path, payload, by }) => ({ id, path, payload, author: by }));
     const reply = await call<{ held?: number } | null>('POST', '/sync/hand-in', { items });
     if (reply?.held === undefined) throw new ServerError(200);
-    const sent = batch.map((operation) => ({ operation, loggedSeq: 0 }));
+    const sent = batch.map(({ seq }) => ({ seq, loggedSeq: 0 }));
     await this.replica.db.transaction((tx) => markSent(tx, sent, this.clock.now()));
   }
 }

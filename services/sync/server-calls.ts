@@ -35,16 +35,18 @@ export const isTokenRefused = (error: unknown): boolean =>
 export const isConnectionFault = (error: unknown): boolean =>
   error instanceof UnreachableError || error instanceof ServerError;
 
+/** A `body` that is a string is JSON text already. */
 export type ServerCall = <Reply>(
   method: ServerRequest['method'],
   path: string,
-  body?: unknown,
+  body?: object | string,
 ) => Promise<Reply>;
 
 export const callsWith =
   (transport: Transport, token?: string): ServerCall =>
-  async <Reply>(method: ServerRequest['method'], path: string, body?: unknown) => {
-    const reply = await transport({ method, path, token, body }).catch((cause: unknown) => {
+  async <Reply>(method: ServerRequest['method'], path: string, body?: object | string) => {
+    const json = typeof body === 'object' ? JSON.stringify(body) : body;
+    const reply = await transport({ method, path, token, body: json }).catch((cause: unknown) => {
       throw new UnreachableError(cause);
     });
     // A hotspot's sign-in page answers 200 too, but not with JSON.

@@ -30,7 +30,7 @@ test("a first start on the phone's own ports: type the server's address, sign in
   globalThis.fetch = async (address, { method, body }) => {
     const { origin, pathname, search } = new URL(address);
     origins.add(origin);
-    const reply = await server.transport({ method, path: pathname + search, body: body && JSON.parse(body) });
+    const reply = await server.transport({ method, path: pathname + search, body });
     return {
       status: reply.status,
       headers: new Map([['content-type', 'application/json']]),

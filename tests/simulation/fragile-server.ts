@@ -23,7 +23,10 @@ export class FragileServer {
   }
 
   deliver = async ({ method, path, token, body }) => {
-    const headers = token === undefined ? {} : { authorization: `Bearer ${token}` };
+    const headers = {
+      ...(token !== undefined && { authorization: `Bearer ${token}` }),
+      ...(body !== undefined && { 'content-type': 'application/json' }),
+    };
     const reply = await this.app.inject({ method, url: path, headers, payload: body });
     return { status: reply.statusCode, body: reply.body === '' ? undefined : reply.json() };
   };

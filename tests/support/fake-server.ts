@@ -43,7 +43,7 @@ export class FakeServer {
 
   transport = async (request) => {
     if (this.offline) throw new Error('offline');
-    const sent = JSON.parse(JSON.stringify(request));
+    const sent = { ...request, body: request.body && JSON.parse(request.body) };
     this.requests.push(sent);
     if (this.delayMs > 0) await new Promise((resolve) => setTimeout(resolve, this.delayMs));
     const { status, body } = this.intercept(sent) ?? this.answer(sent);

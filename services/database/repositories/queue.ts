@@ -9,8 +9,11 @@ const PENDING = "state <> 'sent' AND state = 'pending'";
 const FAILED = "state <> 'sent' AND state = 'failed'";
 const AS_OPERATION = `position + ${UNSENT_SEQ} AS seq, id, path, author, payload`;
 
-const positionOf = (operation: Operation) => operation.seq - UNSENT_SEQ;
-const positionsOf = (operations: readonly Operation[]) => JSON.stringify(operations.map(positionOf));
+/** An item as an operation, or as its row. */
+export type Queued = Pick<Operation, 'seq'>;
+
+const positionOf = ({ seq }: Queued) => seq - UNSENT_SEQ;
+const positionsOf = (items: readonly Queued[]) => JSON.stringify(items.map(positionOf));
 
 const queueTable = tableWriter<Operation>({
   table: 'queue',
@@ -35,13 +38,15 @@ export function dequeue(tx: Transaction, operations: readonly Operation[]): Prom
   return queueTable.remove(tx, operations);
 }
 
-export async function pendingItems(sql: Sql, limit = -1, after?: Operation): Promise<Operation[]> {
-  const rows = await sql.all<OperationRow>(
+export function pendingRows(sql: Sql, limit = -1, after?: Queued): Promise<OperationRow[]> {
+  return sql.all<OperationRow>(
     `SELECT ${AS_OPERATION} FROM queue WHERE ${PENDING} AND position > ? ORDER BY position LIMIT ?`,
     [after ? positionOf(after) : 0, limit],
   );
-  return rows.map(toOperation);
 }
+
+export const pendingItems = async (sql: Sql, limit?: number): Promise<Operation[]> =>
+  (await pendingRows(sql, limit)).map(toOperation);
 
 export interface FailedItem {
   operation: Operation;
@@ -77,23 +82,21 @@ export async function countQueue(sql: Sql): Promise<QueueCounts> {
   return row ?? { pending: 0, failed: 0 };
 }
 
-export async function countAttempt(tx: Transaction, operations: readonly Operation[]): Promise<void> {
-  await tx.run(`UPDATE queue SET attempts = attempts + 1 WHERE position IN ${LIST}`, [
-    positionsOf(operations),
-  ]);
+export async function countAttempt(tx: Transaction, items: readonly Queued[]): Promise<void> {
+  await tx.run(`UPDATE queue SET attempts = attempts + 1 WHERE position IN ${LIST}`, [positionsOf(items)]);
 }
 
-export async function markSent(
-  tx: Transaction,
-  sent: readonly { operation: Operation; loggedSeq: number }[],
-  at: Instant,
-): Promise<void> {
+export interface SentItem extends Queued {
+  loggedSeq: number;
+}
+
+export async function markSent(tx: Transaction, sent: readonly SentItem[], at: Instant): Promise<void> {
   if (sent.length === 0) return;
   tx.announce('queue');
   await tx.run(
     `UPDATE queue SET state = 'sent', sent_at = ?, logged_seq = sent.value ->> 1
      FROM json_each(?) AS sent WHERE position = sent.value ->> 0`,
-    [at, JSON.stringify(sent.map(({ operation, loggedSeq }) => [positionOf(operation), loggedSeq]))],
+    [at, JSON.stringify(sent.map((item) => [positionOf(item), item.loggedSeq]))],
   );
 }
 
