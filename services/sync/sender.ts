@@ -17,6 +17,9 @@ import type { Clock } from './clock';
 import type { Replica } from './replica';
 import { letLeave, ServerError, UnreachableError, type ServerCall } from './server-calls';
 
+/** A reply within this time shows a line that can take a much larger batch. */
+const PROMPT_REPLY_MS = 2000;
+
 /** The payload leaves as the text that the queue holds, without being parsed and written again. */
 const itemJson = ({ id, path, payload }: OperationRow) =>
   `{"id":${JSON.stringify(id)},"path":${JSON.stringify(path)},"payload":${payload}}`;
@@ -68,8 +71,10 @@ export class Sender {
   /** Halves the batch when it may have been too large for the server or the line, and grows it back on success. */
   private async attempt(batch: readonly Queued[], deliver: () => Promise<void>): Promise<void> {
     try {
+      const started = performance.now();
       await deliver();
-      this.batchSize = Math.min(LIMITS.batchItems, Math.ceil(this.batchSize * 1.5));
+      const growth = performance.now() - started < PROMPT_REPLY_MS ? 8 : 1.5;
+      this.batchSize = Math.min(LIMITS.batchItems, Math.ceil(this.batchSize * growth));
     } catch (error) {
       const tooLarge = error instanceof ServerError && error.status === 413;
       if (tooLarge || error instanceof UnreachableError) this.batchSize = Math.ceil(batch.length / 2);

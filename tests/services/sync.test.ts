@@ -98,6 +98,19 @@ describe('sending', () => {
     expect(server.received).toHaveLength(9);
   });
 
+  test('after many tries with no line, a long queue still goes in a few requests', async () => {
+    const { server, device, shop, soap } = await openTill();
+    for (let sale = 0; sale < 200; sale++) await sellSoap(shop, soap);
+    server.offline = true;
+    for (let tries = 0; tries < 10; tries++) await device.sync();
+
+    server.offline = false;
+    server.requests.length = 0;
+    await device.sync();
+    const batches = server.requests.filter(({ path }) => path === '/sync');
+    expect(batches.map(({ body }) => body.length)).toEqual([1, 8, 64, 127]);
+  });
+
   test('a refused item leaves the figures and does not hold up the next; a retry brings it back', async () => {
     const { server, device, shop, soap } = await openTill();
     const refused = await sellSoap(shop, soap, { units: 5 });
