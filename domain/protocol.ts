@@ -40,6 +40,8 @@ export const requests = {
   }),
   chooseBusiness: z.object({ businessId: fields.recordId, deviceKey }),
   changeCurrency: z.object({ currency: fields.currency }),
+  seal: z.object({ ids: z.array(syncItem.shape.id).max(LIMITS.batchItems) }),
+  unseal: z.object({ copy: z.string() }),
   handIn: z.object({
     /** `author` is who the device says made the item, where that is not the token's member. */
     items: z.array(syncItem.extend({ author: fields.recordId.optional() })).max(LIMITS.batchItems),
@@ -124,6 +126,12 @@ export type SyncResult =
 export interface SyncReply {
   results: SyncResult[];
   serverTime: Instant;
+}
+
+export interface SealReply {
+  epoch: Profile['epoch'];
+  /** Text that only this business's server can read. */
+  copies: string[];
 }
 
 export interface ChangesReply {

@@ -8,6 +8,7 @@ import { userOf } from '../accounts/sessions';
 import type { Context } from '../context';
 import { reject } from '../failure';
 import { readFamilies } from '../log/reading';
+import { provideSealKey } from '../log/sealed';
 import type { Db } from '../storage/tables';
 import { OWNER_ROLE_ID, requireOwner } from './access';
 import { newUid } from './members';
@@ -44,6 +45,7 @@ async function enter(
 ): Promise<EntryReply> {
   const profile = await context.db.transaction().execute(async (db) => {
     const businessId = await open(db);
+    await provideSealKey({ db, businessId });
     const deviceCode = await registerDevice({ db, businessId }, deviceKey);
     await db
       .updateTable('tokens')

@@ -14,6 +14,7 @@ import { changesSince } from '../log/changes';
 import { handIn } from '../log/hand-in';
 import { push } from '../log/push';
 import { acceptHeld, discardHeld, listHeld } from '../log/review';
+import { seal, unseal } from '../log/sealed';
 import { writing } from './writing';
 
 const DEFAULT_PAGE = 2000;
@@ -61,6 +62,14 @@ export function logRoutes(app: FastifyInstance, context: Context): void {
       },
       anySeat,
     ),
+  });
+  app.post(
+    '/sync/seal',
+    writing(context, (write, request) => seal(write, bodyOf(request, requests.seal)), anySeat),
+  );
+  app.post('/sync/unseal', {
+    bodyLimit,
+    ...writing(context, (write, request) => unseal(write, bodyOf(request, requests.unseal))),
   });
   app.get('/changes', { onRequest: [member] }, async (request, reply) => {
     const query = parseFields(changesQuery, request.query);

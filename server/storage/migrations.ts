@@ -50,6 +50,7 @@ const migrations: string[][] = [
       ${ofBusiness}, id text not null, position bigint not null, fingerprint text, body text not null,
       primary key (business_id, id), unique (business_id, position))`,
   ],
+  ['alter table businesses add column seal_key text'],
 ];
 
 const DATABASE_VERSION = migrations.length;

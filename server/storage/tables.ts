@@ -32,6 +32,8 @@ export interface Tables {
     head: number;
     profile_version: number;
     last_device_code: number;
+    /** Opens the sealed copies that devices keep. No device is ever sent it. */
+    seal_key: string | null;
   };
   branches: { business_id: string; id: string; position: number; name: string; archived: Flag };
   roles: { business_id: string; id: string; position: number; name: string; permissions: string };

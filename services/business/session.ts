@@ -19,6 +19,7 @@ import {
 } from '../sync/server-calls';
 import { SyncLoop } from '../sync/sync-loop';
 import { isLeaving, saveCredentials, type Credentials, type SignedOutReason } from './credentials';
+import { returnSealed, sealDelivered } from './sealed-copies';
 
 export type SessionState = { signedIn: true } | { signedIn: false; reason?: SignedOutReason };
 
@@ -38,6 +39,8 @@ export class Session {
   readonly sync: SyncLoop;
   private readonly sender: Sender;
   private readonly puller: Puller;
+  /** Once after each start or sign-in is enough, since a restore makes everyone sign in again. */
+  private returnedSealed = false;
 
   constructor(
     private readonly ports: Ports,
@@ -74,20 +77,30 @@ export class Session {
       const handsOver = before !== null && !(sameBusiness && before.me.uid === profile.me.uid);
       const formerToken = this.credentials?.token;
       if (this.credentials && !this.credentials.ended) await this.end('switching');
+      const clears = handsOver && downloadKey(before) !== downloadKey(profile);
       if (handsOver) {
         if (wasRestored(before, profile)) await replica.db.transaction(requeueDelivered);
         await this.emptyQueue(sameBusiness ? token : undefined);
       }
+      if (clears && sameBusiness) {
+        await this.sealQueue(profile.epoch, token);
+      } else if (clears) {
+        await this.sealQueue(before.epoch).catch((error: unknown) => {
+          // The last business is gone from this server, or its restore lost the token. All its items were delivered once.
+          if (!isTokenRefused(error)) throw error;
+        });
+      }
 
       this.clock.heardFromServer(serverTime);
       await replica.db.transaction(async (tx) => {
-        if (handsOver && downloadKey(before) !== downloadKey(profile)) {
+        if (clears) {
           await clearQueue(tx);
           await clearDrafts(tx);
         }
         await replica.adopt(tx, profile, { anew: isLeaving(this.credentials) });
         await replica.save(tx, this.clock.state);
       });
+      this.returnedSealed = false;
       await this.keep({ token });
       this.state.set({ signedIn: true });
       this.sync.soon();
@@ -117,6 +130,8 @@ export class Session {
     if (isLeaving(this.credentials)) return this.leave();
     const call = callsWith(this.ports.transport, this.credentials.token);
     try {
+      if (!this.returnedSealed) await returnSealed(this.replica, call, this.clock.now());
+      this.returnedSealed = true;
       await this.sender.sendAll(call).catch(async (error: unknown) => {
         // A server that cannot take a batch may still have news.
         if (pull && error instanceof ServerError && !accessHasEnded(error)) await this.pull(call);
@@ -155,6 +170,7 @@ export class Session {
         await clearDrafts(tx);
       });
       await this.emptyQueue();
+      await this.sealQueue(replica.profile.epoch);
       await replica.db.transaction(async (tx) => {
         await clearQueue(tx);
         await replica.forgetProfile(tx);
@@ -179,6 +195,16 @@ export class Session {
       if (colleagueToken === undefined) throw new StrandedItemsError(this.replica.profile);
       return this.sender.handInAll(callsWith(transport, colleagueToken));
     });
+  }
+
+  /** Follows `emptyQueue`. What a restore since `epoch` has lost is delivered again first. */
+  private async sealQueue(epoch: string, colleagueToken?: string): Promise<void> {
+    const call = callsWith(this.ports.transport, colleagueToken ?? this.credentials?.token);
+    const found = await sealDelivered(this.replica, call, epoch, this.clock.now());
+    if (found === epoch) return;
+    await this.replica.db.transaction(requeueDelivered);
+    await this.emptyQueue(colleagueToken);
+    await this.sealQueue(found, colleagueToken);
   }
 
   private async revoke(token: string): Promise<void> {

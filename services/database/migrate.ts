@@ -1,8 +1,9 @@
 import type { Database } from './database';
 import { firstSchema } from './schemas/001-first-schema';
+import { sealedCopies } from './schemas/002-sealed-copies';
 
 /** A database's version is the number of these that it has run. A released one never changes. */
-const MIGRATIONS = [firstSchema];
+const MIGRATIONS = [firstSchema, sealedCopies];
 
 export class NewerDatabaseError extends Error {
   constructor() {

@@ -106,6 +106,10 @@ test('a spoilt request to any other endpoint is never a 500, and a refused one c
   const role = { name: 'Clerk', permissions: ['sell'] };
   const business = { name: 'Duka', currency: 'TZS', timeZone: 'UTC', branchName: 'Main', deviceKey: 'key' };
   const person = await owner.again();
+  const {
+    copies: [copy],
+  } = await owner.ok('POST', '/sync/seal', { ids: [items[0].id] });
+  expect(copy).toBeDefined();
   const requests = [
     [person, 'POST /auth/session', { body: { email: newEmail(), password: PASSWORD, displayName: 'Asha' } }],
     [person, 'POST /auth/password', { body: { currentPassword: 'not the password', newPassword: PASSWORD } }],
@@ -128,6 +132,8 @@ test('a spoilt request to any other endpoint is never a 500, and a refused one c
     [owner, 'DELETE /roles/:id', { id: 'cashier' }],
     [owner, 'POST /sync', { body: items[1] }],
     [owner, 'POST /sync/hand-in', { body: { items: [{ ...items[1], id: 'waiting', author: cashier.uid }] } }],
+    [owner, 'POST /sync/seal', { body: { ids: [items[1].id] } }],
+    [owner, 'POST /sync/unseal', { body: { copy } }],
     [owner, 'POST /held/:id/accept', { id: 'waiting' }],
     [owner, 'POST /held/:id/discard', { id: 'waiting' }],
     [owner, 'GET /changes?since=:id', { id: (await owner.page()).cursor }],

@@ -74,6 +74,8 @@ export class FakeServer {
       case 'POST /sync/hand-in':
         this.handedIn.push(...body.items);
         return ok({ held: body.items.length });
+      case 'POST /sync/seal':
+        return ok({ epoch: this.profile.epoch, copies: [] });
       case 'GET /changes':
         return ok(this.page(new URLSearchParams(query)));
       default:
