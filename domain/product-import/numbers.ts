@@ -11,6 +11,8 @@ const WRITTEN_WITH: Record<DecimalMark, RegExp> = {
 };
 /** `1,500` and `1.500`: one and a half, or fifteen hundred. */
 const TWO_WAYS = /^[1-9]\d{0,2}[.,]\d{3}$/;
+/** `1.25E+06`: how a spreadsheet shortens a number that is too wide for its column. */
+export const SCIENTIFIC = /^\d(?:[.,]\d+)?e\+\d+$/i;
 const NEGATIVE = /^[-−] ?(.+)$|^\((.+)\)$|^(.+\d)-$/;
 
 /** A cell without its sign and currency marks. */
@@ -90,6 +92,12 @@ function readNumber(cell: string, style: NumberStyle, currency: string) {
     throw new Refusal(
       'invalid_input',
       `${quoted} could mean ${whole}${fraction} or ${small}. Choose the file's decimal mark, or write it without a separator.`,
+    );
+  }
+  if (SCIENTIFIC.test(digits)) {
+    throw new Refusal(
+      'invalid_input',
+      `A spreadsheet has shortened this to ${quoted}, and may have rounded it. Format the column as Number, and save the file again.`,
     );
   }
   if (digits === '000')

@@ -9,7 +9,7 @@ import { withoutCodeGuard } from '../spreadsheet-text';
 import { foreignMark } from '../typed-numbers';
 import type { ImportField } from './headings';
 import { kindNamed, type Mapping } from './mapping';
-import { numberStyles, readAmount, readQuantity, type NumberStyle } from './numbers';
+import { numberStyles, readAmount, readQuantity, type NumberStyle, SCIENTIFIC } from './numbers';
 import { cellAt, valueAt, type Sheet, type SheetRow } from './sheet';
 
 export interface RowMessage {
@@ -66,7 +66,6 @@ const VARIANT_FIELDS: ImportField[] = ['variant', 'variant2', 'variant3'];
 const NO_VARIANT = /^(?:default|default title|regular)$/i;
 const TOTAL = /^(?:(?:grand |sub ?-?)?totals?|jumla(?: kuu)?) ?:?$/i;
 /** What a spreadsheet makes of a long barcode. The lost digits cannot be recovered. */
-const ROUNDED_CODE = /^\d(?:[.,]\d+)?e\+\d+$/i;
 
 const unusable = (message: string) => new Refusal('invalid_input', message);
 
@@ -143,9 +142,9 @@ export function readRows(sheet: Sheet, mapping: Mapping, currency: string): Read
     const notes: string[] = [];
     const name = readText('name', nameOf(row));
     const codes = codeCells.flatMap((cell) =>
-      ROUNDED_CODE.test(cell) ? [] : (readText('code', withoutCodeGuard(cell)) ?? []),
+      SCIENTIFIC.test(cell) ? [] : (readText('code', withoutCodeGuard(cell)) ?? []),
     );
-    const rounded = codeCells.find((cell) => ROUNDED_CODE.test(cell));
+    const rounded = codeCells.find((cell) => SCIENTIFIC.test(cell));
     if (rounded) {
       const cause = `A spreadsheet has rounded the code to ${rounded}.`;
       if (codes.length === 0) throw unusable(`${cause} Format the column as text and enter the code again.`);

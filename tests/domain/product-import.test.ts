@@ -69,6 +69,12 @@ describe('a file as people save it', () => {
     expect([plan.problems, plan.notes]).toEqual([[], []]);
   });
 
+  test('a price in scientific notation is not guessed at, and the message says how to mend it', () => {
+    expect(messages(planOf('Name,Price\nCement,1.25E+06').problems)).toEqual([
+      expect.stringMatching(/^2: Selling price: .*"1.25E\+06".*Format the column as Number/),
+    ]);
+  });
+
   test('rows are numbered as a spreadsheet shows them', () => {
     const plan = planOf(
       'sep=,\nMy shop\n\nName,Price,Remark\nSoap,1,"two\nlines"\n\nSalt,free,\n,5,\nTotal,6,\nOil,2,000,x',
