@@ -3,7 +3,6 @@ import { gunzipSync, gzipSync } from 'node:zlib';
 import { sql } from 'kysely';
 import { OWNER_ACCESS } from '@/domain/access';
 import { sum } from '@/domain/money';
-import { parseSubmission } from '@/domain/operations/admission';
 import type { HeldItem, RequestOf, SealReply, SyncItem } from '@/domain/protocol';
 import { attempt, Refusal } from '@/domain/refusal';
 import { randomId } from '../accounts/secrets';
@@ -15,6 +14,7 @@ import { Appender } from './appending';
 import { handIn } from './hand-in';
 import { findHeld, release, selectHeld } from './held';
 import { readOperations, selectOperations } from './reading';
+import { receive } from './submissions';
 
 // A device that is cleared keeps what it sent as sealed copies, for the day that the server is restored from a backup.
 // Only the server can open one, so it tells the next member nothing, and proves what the server had accepted.
@@ -118,7 +118,7 @@ export async function unseal(write: BusinessWrite, { copy }: RequestOf<'unseal'>
   const items = opened(copy, await keyOf(write));
   const members = new Set((await selectMembers(write).execute()).map(({ uid }) => uid));
   const vouched = items.flatMap((item) => {
-    const parsed = attempt(() => parseSubmission(item));
+    const parsed = attempt(() => receive(item));
     return item.accepted && members.has(item.author) && parsed.ok
       ? [{ ...parsed.value, uid: item.author }]
       : [];

@@ -82,6 +82,8 @@ export class Session {
         if (wasRestored(before, profile)) await replica.db.transaction(requeueDelivered);
         await this.emptyQueue(sameBusiness ? token : undefined);
       }
+      // Before the queue goes: the download holds copies of its items, under positions that would then be used again.
+      if (clears) await replica.db.transaction((tx) => replica.dropDownload(tx));
       if (clears && sameBusiness) {
         await this.sealQueue(profile.epoch, token);
       } else if (clears) {
