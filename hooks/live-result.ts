@@ -10,6 +10,8 @@ export interface Live<T> {
 }
 
 export interface LivePages<T> extends Live<T[]> {
+  /** Changes when the rows answer other parameters, but not when they are refreshed or grow. */
+  answers?: string;
   hasMore: boolean;
   loadMore: () => void;
 }

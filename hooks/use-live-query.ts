@@ -1,11 +1,14 @@
 import { useIsFocused } from '@react-navigation/native';
 import {
+  hashKey,
   keepPreviousData,
   useInfiniteQuery,
   useQuery,
   useQueryClient,
+  type InfiniteData,
   type UseQueryResult,
 } from '@tanstack/react-query';
+import { useMemo, useState } from 'react';
 import { useShop } from '@/contexts/shop';
 import type { Shop } from '@/services/business/shop';
 import type { Topic } from '@/services/database/database';
@@ -22,13 +25,17 @@ interface LiveOptions {
   enabled?: boolean;
 }
 
-function live<T>(
+/** The same object until something in it changes, so that a memoised list need not redraw. */
+function useLive<T>(
   result: Pick<UseQueryResult<T>, 'data' | 'error' | 'isPending' | 'isPlaceholderData'> & {
     refetch(): unknown;
   },
 ): Live<T> {
   const { data, error, isPending, isPlaceholderData, refetch } = result;
-  return { data, error, loading: isPending, outdated: isPlaceholderData, retry: () => void refetch() };
+  return useMemo(
+    () => ({ data, error, loading: isPending, outdated: isPlaceholderData, retry: () => void refetch() }),
+    [data, error, isPending, isPlaceholderData, refetch],
+  );
 }
 
 const queryOf = <T>(shop: Shop, key: Key, topics: readonly Topic[], read: Read<T>) => ({
@@ -37,6 +44,10 @@ const queryOf = <T>(shop: Shop, key: Key, topics: readonly Topic[], read: Read<T
   queryFn: async (reading: { signal: AbortSignal }) => ({ answer: await read(shop, reading) }),
   meta: { topics },
 });
+
+// A selector that is made anew on each render is also run on each.
+const unboxed = <T>({ answer }: { answer: T }) => answer;
+const allRows = <Row>({ pages }: InfiniteData<Row[]>) => pages.flat();
 
 const READ_AHEAD_KEPT_MS = 1000;
 
@@ -56,10 +67,10 @@ export function useStandingQuery<T>(
   { enabled = true }: LiveOptions = {},
 ): Live<T> {
   const shop = useShop();
-  return live(
+  return useLive(
     useQuery({
       ...queryOf(shop, key, topics, read),
-      select: ({ answer }) => answer,
+      select: unboxed<T>,
       placeholderData: keepPreviousData,
       enabled,
     }),
@@ -101,15 +112,24 @@ export function useLivePages<Row>(
       page.length < PAGE_SIZE
         ? undefined
         : { limit: PAGE_SIZE, offset: pages.length * PAGE_SIZE, after: page.at(-1) },
-    select: ({ pages }) => pages.flat(),
+    select: allRows<Row>,
     meta: { topics },
     placeholderData: keepPreviousData,
     enabled: useIsFocused() && enabled,
   });
-  return {
-    ...live<Row[]>(result),
-    hasMore: result.hasNextPage,
-    // Never in place of a refresh that is under way: the earlier pages would stay out of date.
-    loadMore: () => void (result.hasNextPage && result.fetchNextPage({ cancelRefetch: false })),
-  };
+  const live = useLive<Row[]>(result);
+  const asked = hashKey(key);
+  const [answers, setAnswers] = useState(asked);
+  if (!live.outdated && answers !== asked) setAnswers(asked);
+  const { hasNextPage: hasMore, fetchNextPage } = result;
+  return useMemo(
+    () => ({
+      ...live,
+      answers,
+      hasMore,
+      // Never in place of a refresh that is under way: the earlier pages would stay out of date.
+      loadMore: () => void (hasMore && fetchNextPage({ cancelRefetch: false })),
+    }),
+    [live, answers, hasMore, fetchNextPage],
+  );
 }

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { useBranch, type BranchMode } from '@/contexts/branch';
 import { choose } from '@/contexts/overlays';
@@ -8,7 +9,7 @@ import { Icon } from './icon';
 import { Text } from './text';
 import { Touchable } from './touchable';
 
-export function BranchSwitcher({ mode }: { mode: BranchMode }) {
+export const BranchSwitcher = memo(function BranchSwitcher({ mode }: { mode: BranchMode }) {
   const { scope, label, options, select } = useBranch(mode);
   const phone = useScreenWidth() === 'phone';
   async function open() {
@@ -26,7 +27,7 @@ export function BranchSwitcher({ mode }: { mode: BranchMode }) {
       <Icon name="chevron-down" size={14} color={tones.blue.ink} />
     </Touchable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   pill: {

@@ -1,11 +1,12 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors, radius, tones, type Tone } from '@/theme';
 
 export type IconName = keyof typeof Ionicons.glyphMap;
 
 /** Decoration only: whatever holds it carries the label. */
-export function Icon({
+export const Icon = memo(function Icon({
   name,
   size = 20,
   color = colors.muted,
@@ -19,7 +20,7 @@ export function Icon({
       <Ionicons name={name} size={size} color={color} />
     </View>
   );
-}
+});
 
 export function IconDisc({ name, tone = 'blue', size = 40 }: { name: IconName; tone?: Tone; size?: number }) {
   return (

@@ -1,6 +1,7 @@
-import { useContext, type ReactNode } from 'react';
+import { memo, useContext, type ReactNode } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import type { LivePages } from '@/hooks/live-result';
+import { useScreenfulFirst } from '@/hooks/use-screenful-first';
 import { colors, radius, space } from '@/theme';
 import { common } from '@/utils/wording/common';
 import { Button } from './button';
@@ -8,6 +9,8 @@ import { Card } from './card';
 import { Divider, Stack } from './layout';
 import { SideMargin } from './side-margin';
 import { Loaded } from './states';
+
+const LOWEST_ROW = 60;
 
 interface PagedListProps<T> {
   query: LivePages<T>;
@@ -20,17 +23,21 @@ interface PagedListProps<T> {
 
 /** A long list that draws only the rows in view and loads more near its end. It needs `<Page scroll={false}>`. */
 export function PagedList<T>({ query, keyOf, renderRow, empty, header }: PagedListProps<T>) {
-  const rows = query.error ? [] : (query.data ?? []);
+  const { rows, listProps } = useScreenfulFirst(query, LOWEST_ROW);
   const reach = useContext(SideMargin) + space.xs;
   return (
     <FlatList
+      {...listProps}
       data={rows}
       keyExtractor={keyOf}
       renderItem={({ item, index }) => (
-        <View style={[styles.row, index === 0 && styles.first, index === rows.length - 1 && styles.last]}>
-          {index > 0 && <Divider />}
-          {renderRow(item)}
-        </View>
+        <Cell
+          item={item}
+          renderRow={renderRow}
+          first={index === 0}
+          last={index === rows.length - 1}
+          outdated={query.outdated}
+        />
       )}
       ListHeaderComponent={header ? <Stack style={styles.header}>{header}</Stack> : null}
       ListEmptyComponent={
@@ -41,16 +48,41 @@ export function PagedList<T>({ query, keyOf, renderRow, empty, header }: PagedLi
       ListFooterComponent={
         query.hasMore ? <Button variant="quiet" label={common.showMore} onPress={query.loadMore} /> : null
       }
-      onEndReached={query.loadMore}
       onEndReachedThreshold={1}
-      initialNumToRender={14}
-      windowSize={9}
+      windowSize={5}
       keyboardShouldPersistTaps="handled"
       style={[styles.list, { marginHorizontal: -reach }]}
       contentContainerStyle={[styles.content, { paddingHorizontal: reach }]}
     />
   );
 }
+
+interface CellProps<T> extends Pick<PagedListProps<T>, 'renderRow'> {
+  item: T;
+  first: boolean;
+  last: boolean;
+  outdated: boolean;
+}
+
+function PlainCell<T>({ item, renderRow, first, last }: CellProps<T>) {
+  return (
+    <View style={[styles.row, first && styles.first, last && styles.last]}>
+      {!first && <Divider />}
+      {renderRow(item)}
+    </View>
+  );
+}
+
+/** Not redrawn when the list only scrolls or grows, nor while a search's answer is about to replace it. */
+const Cell = memo(
+  PlainCell,
+  (was, now) =>
+    now.outdated ||
+    (was.item === now.item &&
+      was.renderRow === now.renderRow &&
+      was.first === now.first &&
+      was.last === now.last),
+) as typeof PlainCell;
 
 const styles = StyleSheet.create({
   // The list reaches past its column, so that it does not clip shadows and focus rings.

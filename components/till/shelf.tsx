@@ -4,11 +4,13 @@ import { Badge, Card, cardSurface, Loaded, Row, Text, Touchable } from '@/compon
 import { useFormat } from '@/contexts/format';
 import type { Quantity } from '@/domain/money';
 import type { LivePages } from '@/hooks/live-result';
+import { useScreenfulFirst } from '@/hooks/use-screenful-first';
 import type { ShelfProduct } from '@/services/database/repositories/shelf';
 import { colors, space, tones } from '@/theme';
 import { tillWords as words } from '@/utils/wording/till';
 
 const TILE_WIDTH = 176;
+const LOWEST_LINE = 92;
 
 interface ShelfProps {
   query: LivePages<ShelfProduct>;
@@ -20,10 +22,11 @@ interface ShelfProps {
 }
 
 /** The products as tiles, as many to a line as fit. */
-export function Shelf({ query, inCart, marked, onPick, empty }: ShelfProps) {
+export const Shelf = memo(function Shelf({ query, inCart, marked, onPick, empty }: ShelfProps) {
   const [columns, setColumns] = useState(2);
   const list = useRef<FlatList<ShelfProduct>>(null);
-  const products = query.error ? [] : (query.data ?? []);
+  const { rows: products, listProps } = useScreenfulFirst(query, LOWEST_LINE, columns);
+  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [query.answers]);
   const markedLine =
     marked !== undefined && marked < products.length ? Math.floor(marked / columns) : undefined;
   useEffect(() => {
@@ -40,6 +43,7 @@ export function Shelf({ query, inCart, marked, onPick, empty }: ShelfProps) {
     >
       <FlatList
         key={columns}
+        {...listProps}
         ref={list}
         testID="shelf"
         data={products}
@@ -59,16 +63,14 @@ export function Shelf({ query, inCart, marked, onPick, empty }: ShelfProps) {
             <Loaded query={query}>{() => empty}</Loaded>
           </Card>
         }
-        onEndReached={query.loadMore}
         onEndReachedThreshold={0.5}
         onScrollToIndexFailed={() => {}}
-        initialNumToRender={8}
         windowSize={3}
         keyboardShouldPersistTaps="handled"
       />
     </View>
   );
-}
+});
 
 interface TileProps {
   product: ShelfProduct;
