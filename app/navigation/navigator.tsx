@@ -16,8 +16,10 @@ import { useSession } from '@/contexts/session';
 import { useAccessNotice } from '@/hooks/use-access-notice';
 import { useLowStockAlerts } from '@/hooks/use-low-stock-alerts';
 import type { ScreenName, ScreenParams, TabName, TabParams } from '@/hooks/use-nav';
+import { useObserved } from '@/hooks/use-observed';
 import { useScreenWidth } from '@/hooks/use-screen-width';
 import { colors } from '@/theme';
+import { Observable } from '@/utils/observable';
 import { routes } from './all-routes';
 import { NotFoundScreen, ScreenGate } from './dead-ends';
 import { linking, sellRoute, stackRoutes } from './linking';
@@ -53,14 +55,31 @@ function TabScreens() {
   );
 }
 
+interface Place {
+  tab?: string;
+  screen?: string;
+}
+
+interface SideMenuProps {
+  place: Observable<Place>;
+  onOpen: (tab: TabName, screen?: ScreenName) => void;
+}
+
+/** It alone follows the place, or every move would draw the navigators a second time. */
+function SideMenu({ place, onOpen }: SideMenuProps) {
+  const width = useScreenWidth();
+  const { tab, screen } = useObserved(place);
+  if (width === 'desktop') return <Rail current={screen} onOpen={onOpen} />;
+  return width === 'tablet' && <TabBar upright current={tab} onOpen={onOpen} />;
+}
+
 /** `atHome` ignores the URL, which after a sign-in is still that of whoever came before. */
 export function Navigator({ atHome }: { atHome: boolean }) {
   const { access, settings } = useSession();
   useLowStockAlerts();
   useAccessNotice();
-  const width = useScreenWidth();
   const container = useNavigationContainerRef<ScreenParams>();
-  const [place, setPlace] = useState<{ tab?: string; screen?: string }>({});
+  const [place] = useState(() => new Observable<Place>({}));
   const mayOpen = useCallback(
     (name: ScreenName | TabName) => routes.find((route) => route.name === name)?.allowed(access) ?? true,
     [access],
@@ -69,7 +88,7 @@ export function Navigator({ atHome }: { atHome: boolean }) {
   function notePlace() {
     const [tabs, first] = container.getRootState()?.routes ?? [];
     const tab = (tabs && getFocusedRouteNameFromRoute(tabs)) ?? 'Home';
-    setPlace({ tab, screen: first && tab !== 'Sell' ? first.name : tab });
+    place.set({ tab, screen: first && tab !== 'Sell' ? first.name : tab });
   }
 
   // One action replaces the stack, so that a form with unsaved input can still refuse it.
@@ -84,8 +103,7 @@ export function Navigator({ atHome }: { atHome: boolean }) {
   return (
     <MayOpenContext value={mayOpen}>
       <View style={styles.beside}>
-        {width === 'desktop' && <Rail current={place.screen} onOpen={open} />}
-        {width === 'tablet' && <TabBar upright current={place.tab} onOpen={open} />}
+        <SideMenu place={place} onOpen={open} />
         <View style={styles.fill}>
           <NavigationContainer
             ref={container}
