@@ -27,6 +27,8 @@ export function HomeScreen() {
     label: formatWeekday(day),
     value: salesTotal,
   }));
+  // An empty chart would push what to do next out of a new shop's sight.
+  const quietWeek = week?.every(({ value }) => value === 0);
   return (
     <Page title={shellWords.tabs.Home} branch="view" width="wide">
       <Loaded query={figures}>{(today) => <TodayTiles figures={today} />}</Loaded>
@@ -47,9 +49,11 @@ export function HomeScreen() {
           ))}
       </Grid>
       <Columns>
-        <Card title={homeWords.week}>
-          <LineGraph label={homeWords.week} points={week ?? []} />
-        </Card>
+        {!quietWeek && (
+          <Card title={homeWords.week}>
+            <LineGraph label={homeWords.week} points={week ?? []} />
+          </Card>
+        )}
         {mayOpen('Sales') && <RecentSales scope={scope} />}
       </Columns>
     </Page>

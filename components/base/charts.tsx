@@ -47,6 +47,8 @@ function axesFor(points: readonly ChartPoint[], height: number) {
     yAxisLabelWidth: AXIS_WIDTH,
     yAxisTextStyle: styles.tick,
     yAxisThickness: 0,
+    // Room for the top label. The default shrinks with the part above zero.
+    yAxisExtraHeight: space.sm,
     xAxisColor: colors.outline,
     xAxisLabelsHeight: 0,
     rulesColor: colors.line,
@@ -113,7 +115,8 @@ export function LineGraph(props: ChartProps) {
   const draw = (width: number, slot: number, height: number) => (
     <LineChart
       {...axesFor(props.points, height)}
-      data={props.points.map(({ value }) => ({ value }))}
+      // The axis would cut a dot at zero in half.
+      data={props.points.map(({ value }) => ({ value, hideDataPoint: value === 0 }))}
       width={width}
       spacing={slot}
       initialSpacing={slot / 2}

@@ -16,9 +16,11 @@ async function sellSoap(shop, branchId = 'A') {
 test('Home follows a new sale', async () => {
   const { shop } = await renderApp();
   await screen.findByLabelText('Sales today: 0 TZS');
+  expect(screen.queryByText('Sales in the last 7 days')).toBeNull();
   await act(() => sellSoap(shop));
   expect(await screen.findByLabelText('Sales today: 6,000 TZS')).toBeOnTheScreen();
   expect(await screen.findByText('A-1-000001')).toBeOnTheScreen();
+  expect(screen.getByText('Sales in the last 7 days')).toBeOnTheScreen();
 });
 
 test('Home catches up with a sale made while it was out of view', async () => {
