@@ -8,6 +8,7 @@ import { formatterFor } from '@/utils/format';
 import { shellWords } from '@/utils/wording/shell';
 import { BranchProvider } from './branch';
 import { FormatContext } from './format';
+import { RefresherContext } from './refresher';
 import { SessionContext, type Session } from './session';
 import { useShop } from './shop';
 import { tillOpener, TillsContext } from './tills';
@@ -51,14 +52,14 @@ export function WorkplaceProviders({ workplace, children }: { workplace: Workpla
   );
 
   const [client] = useState(createQueryClient);
+  const [refresher] = useState(() => queryRefresher(client, () => replica.state.downloading));
   useEffect(() => {
-    const refresher = queryRefresher(client, () => replica.state.downloading);
     const unsubscribe = db.changes.subscribe(refresher.announce);
     return () => {
       unsubscribe();
       refresher.stop();
     };
-  }, [client, db, replica]);
+  }, [db, refresher]);
   // Any query may depend on the day, the time zone or the member's branches.
   useEffect(() => void client.invalidateQueries(), [client, workplace, today]);
 
@@ -66,9 +67,11 @@ export function WorkplaceProviders({ workplace, children }: { workplace: Workpla
     <SessionContext value={session}>
       <FormatContext value={format}>
         <QueryClientProvider client={client}>
-          <BranchProvider>
-            <TillsContext value={openTill}>{children}</TillsContext>
-          </BranchProvider>
+          <RefresherContext value={refresher}>
+            <BranchProvider>
+              <TillsContext value={openTill}>{children}</TillsContext>
+            </BranchProvider>
+          </RefresherContext>
         </QueryClientProvider>
       </FormatContext>
     </SessionContext>

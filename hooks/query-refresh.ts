@@ -24,6 +24,7 @@ export function queryRefresher(client: QueryClient, isDownloading = () => false)
   const waiting = new Set<Query>();
   let pause: ReturnType<typeof setTimeout> | undefined;
   let wasDownloading = false;
+  let holds = 0;
 
   async function refresh(query: Query) {
     if (waiting.has(query)) return;
@@ -38,6 +39,7 @@ export function queryRefresher(client: QueryClient, isDownloading = () => false)
 
   function flush() {
     clearTimeout(pause);
+    if (holds > 0) return;
     wasDownloading = isDownloading();
     pause = pending.size > 0 ? setTimeout(flush, wasDownloading ? DOWNLOAD_MS : BURST_MS) : undefined;
     const touched = ({ meta }: Query) => (meta?.topics as string[]).some((topic) => pending.has(topic));
@@ -50,6 +52,19 @@ export function queryRefresher(client: QueryClient, isDownloading = () => false)
       for (const topic of topics) pending.add(topic);
       if (pause === undefined || wasDownloading !== isDownloading()) flush();
     },
-    stop: () => clearTimeout(pause),
+    /** Holds all refreshes back until the work ends, so that it has the database and the screen to itself. */
+    async after<Result>(work: () => Promise<Result>): Promise<Result> {
+      holds++;
+      try {
+        return await work();
+      } finally {
+        holds--;
+        flush();
+      }
+    },
+    stop() {
+      clearTimeout(pause);
+      pause = undefined;
+    },
   };
 }

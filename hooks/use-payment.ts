@@ -38,7 +38,7 @@ export function usePayment(till: Till, { onSold, onScan }: PaymentEvents) {
   const providers = useProviders();
   const state = useObserved(till.state);
   const customer = useContactBalance(state.cart.customerId);
-  const { sell, selling, failure } = useSell(till, onSold);
+  const { sell, slow, failure } = useSell(till, onSold);
 
   function judge({ cart, bill: { total } }: TillState) {
     const split = splitOf(cart.parts, total, currency);
@@ -98,7 +98,7 @@ export function usePayment(till: Till, { onSold, onScan }: PaymentEvents) {
     /** Credit is "From credit" while the customer's own credit covers all that goes on their account. */
     nameOf: (method: TenderMethod) =>
       method === 'credit' && onAccount > 0 && onAccount <= credit ? words.fromCredit : common.methods[method],
-    selling,
+    slow,
     failure,
     choose: (method: TenderMethod) =>
       editParts((parts) =>

@@ -49,20 +49,15 @@ export function useProductEntry(till: Till, onScanned: () => void) {
   const format = useFormat();
   const { add } = useCartEdits(till);
   const { branchId } = till;
-  const { cart, selling } = useObserved(till.state);
-  const cartId = cart.id;
+  const cartId = useObserved(till.state).cart.id;
   const { text, searched } = useSearchText();
   const [arrowedTo, setArrowedTo] = useState<number>();
   const [miss, setMiss] = useState<Miss>();
   const lookups = useRef<Promise<unknown>>(Promise.resolve());
   const codeEnteredAt = useRef(0);
 
-  const shelf = useLivePages<ShelfProduct>(
-    ['shelf', branchId, searched],
-    ['products', 'stock'],
-    (_, page) => browseShelf(shop, { branchId, text: searched, ...page }),
-    // The receipt is read first.
-    { enabled: !selling },
+  const shelf = useLivePages<ShelfProduct>(['shelf', branchId, searched], ['products', 'stock'], (_, page) =>
+    browseShelf(shop, { branchId, text: searched, ...page }),
   );
   const products = shelf.data ?? [];
 

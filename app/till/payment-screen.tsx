@@ -35,7 +35,6 @@ function Payment({ till }: { till: Till }) {
   const nav = useNav();
   const format = useFormat();
   const { cart } = useObserved(till.state);
-  const [cartId] = useState(cart.id);
   const { set } = useCartEdits(till);
   const payment = usePayment(till, {
     onSold: (id) => nav.replace('Receipt', { id, justSold: true }),
@@ -63,8 +62,7 @@ function Payment({ till }: { till: Till }) {
     const back = { label: words.backToSale, onPress: () => nav.openTab('Sell') };
     return (
       <Page title={words.title} width="narrow">
-        {/* A cart with another id means that this one has just been sold, and its receipt is on the way. */}
-        {cart.id === cartId && <EmptyState icon="cart-outline" title={tillWords.emptyCart} action={back} />}
+        <EmptyState icon="cart-outline" title={tillWords.emptyCart} action={back} />
       </Page>
     );
   }

@@ -36,7 +36,7 @@ function Counter({ till }: { till: Till }) {
   const [shownCartId, setShownCartId] = useState<string>();
   const showCart = useCallback(() => setShownCartId(till.state.get().cart.id), [till]);
   const entry = useProductEntry(till, showCart);
-  const { sell, failure } = useSell(till, (id) => {
+  const { sell, slow, failure } = useSell(till, (id) => {
     entry.type('');
     nav.navigate('Receipt', { id, justSold: true });
   });
@@ -89,7 +89,8 @@ function Counter({ till }: { till: Till }) {
       inCart={levels.wanted}
       marked={entry.marked}
       onPick={entry.pick}
-      empty={<EmptyShelf entry={entry} onAddProduct={addProduct} />}
+      // A new element on each render would redraw a full shelf.
+      empty={entry.shelf.data?.length === 0 && <EmptyShelf entry={entry} onAddProduct={addProduct} />}
     />
   );
   const panel = <CartPanel till={till} levels={levels} onOpen={setDialog} />;
@@ -101,6 +102,7 @@ function Counter({ till }: { till: Till }) {
     <CheckoutBar
       till={till}
       short={levels.short.size}
+      busy={slow}
       failure={failure}
       swap={phone ? { cartShown, onPress: swap } : undefined}
       onCash={takeCash}

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Badge, Button, Card, Divider, Heading, Row, Stack, Text } from '@/components/base';
 import { space } from '@/theme';
@@ -14,7 +14,7 @@ import { receiptWords } from '@/utils/wording/sales';
 /** A wholesale invoice can have a thousand lines, and its total must not be that far away. */
 const LINES_AT_FIRST = 30;
 
-function Line({ label, value, detail, strong, struck }: PrintLine) {
+const Line = memo(function Line({ label, value, detail, strong, struck }: PrintLine) {
   return (
     <View accessible>
       <Row spread top gap="lg">
@@ -30,7 +30,7 @@ function Line({ label, value, detail, strong, struck }: PrintLine) {
       {detail ? <Text variant="detail">{detail}</Text> : null}
     </View>
   );
-}
+});
 
 function Section({ heading, lines = [], table, note }: PrintSection) {
   const [whole, setWhole] = useState(false);

@@ -1,72 +1,34 @@
-import { useState } from 'react';
-import { Button, Columns, Notice, Page, Stack } from '@/components/base';
+import { useDeferredValue, useState } from 'react';
+import { Columns, Notice, Page } from '@/components/base';
 import { CashUpOutcome } from '@/components/money/cash-up-outcome';
-import { PrintActions } from '@/components/printout/print-actions';
 import { PrintoutView } from '@/components/printout/printout-view';
 import { SaleOutcome } from '@/components/sales/sale-outcome';
-import { useMayOpen } from '@/contexts/may-open';
-import { useSession } from '@/contexts/session';
-import { useEnterAgain } from '@/hooks/use-enter-again';
-import { useNextSale } from '@/hooks/use-next-sale';
-import { useOpenRecord } from '@/hooks/use-open-record';
 import { useRecordPrintout } from '@/hooks/use-record-printout';
 import type { RecordDetails } from '@/services/business/record-details';
 import { kindWords } from '@/utils/wording/record-kinds';
 import { recordWords } from '@/utils/wording/records';
 import { receiptWords } from '@/utils/wording/sales';
 import { RecordActions, type Amending } from './record-actions';
+import { RecordFooter } from './record-footer';
 import { RecordHistory } from './record-history';
 
 /** A sale's receipt, or the page of any other record. */
 export function RecordPage({ details, justSold }: { details: RecordDetails; justSold: boolean }) {
   const { operation, source, status } = details.record;
   const { printout, error } = useRecordPrintout(details);
-  const { access } = useSession();
-  const { replacementId } = details;
-  const openRecord = useOpenRecord();
-  const enterAgain = useEnterAgain();
   const [amending, setAmending] = useState<Amending>();
-  const nextSale = useNextSale({ justSold, listening: amending === undefined });
+  // The cashier is waiting for the change, and on a phone the actions are out of view.
+  const withActions = useDeferredValue(true, !justSold);
   const isSale = operation.path === 'sale';
-  const sells = useMayOpen()('Sell') && isSale;
   const whole = operation.path !== 'extract';
-  const again = status === 'cancelled' && access.owner;
 
   const footer = whole && (
-    <>
-      {/* Print appears where the till's Cash button was, and must not take the rest of a double tap. */}
-      <Stack style={{ pointerEvents: nextSale.ready ? 'auto' : 'none' }}>
-        <PrintActions printout={() => printout} />
-      </Stack>
-      {again && (
-        <>
-          {replacementId && (
-            <Notice
-              kind="warning"
-              message={recordWords.enteredAgain}
-              action={{
-                label: recordWords.openReplacement,
-                onPress: () => openRecord(replacementId, source),
-              }}
-            />
-          )}
-          <Button
-            icon="refresh"
-            variant={replacementId ? 'secondary' : 'primary'}
-            label={recordWords.enterAgain}
-            onPress={() => enterAgain(operation)}
-          />
-        </>
-      )}
-      {sells && !again && (
-        <Button
-          icon="add-circle"
-          label={receiptWords.newSale}
-          disabled={!nextSale.ready}
-          onPress={nextSale.start}
-        />
-      )}
-    </>
+    <RecordFooter
+      details={details}
+      printout={printout}
+      justSold={justSold}
+      covered={amending !== undefined}
+    />
   );
   return (
     <Page title={isSale ? receiptWords.title : kindWords[source]} footer={footer}>
@@ -79,7 +41,7 @@ export function RecordPage({ details, justSold }: { details: RecordDetails; just
         <PrintoutView printout={printout} />
         <>
           <RecordHistory details={details} />
-          <RecordActions details={details} amending={amending} onAmend={setAmending} />
+          {withActions && <RecordActions details={details} amending={amending} onAmend={setAmending} />}
         </>
       </Columns>
     </Page>

@@ -20,6 +20,7 @@ interface CheckoutBarProps {
   till: Till;
   /** How many of the cart's products would go below zero. */
   short: number;
+  busy: boolean;
   failure?: string;
   /** On a phone the total swaps the products for the cart, and back. */
   swap?: { cartShown: boolean; onPress: () => void };
@@ -45,9 +46,9 @@ function Total({ total, large }: { total: Money; large: boolean }) {
 }
 
 /** The total, and the two ways to take it: exact cash at once, or Checkout for anything else. */
-export function CheckoutBar({ till, short, failure, swap, onCash, onCheckout }: CheckoutBarProps) {
+export function CheckoutBar({ till, short, busy, failure, swap, onCash, onCheckout }: CheckoutBarProps) {
   const format = useFormat();
-  const { cart, bill, selling, unstored } = useObserved(till.state);
+  const { cart, bill, unstored } = useObserved(till.state);
   const { set } = useCartEdits(till);
   const count = cart.lines.length;
   return (
@@ -103,7 +104,7 @@ export function CheckoutBar({ till, short, failure, swap, onCash, onCheckout }: 
             label={words.exactCash}
             spokenLabel={words.exactCashSpoken(format.amount(bill.total))}
             disabled={count === 0}
-            busy={selling}
+            busy={busy}
             onPress={onCash}
             style={styles.fill}
           />

@@ -83,7 +83,7 @@ export function ConfirmBar({ payment, onChooseCustomer, children }: ConfirmBarPr
         icon="checkmark"
         label={words.confirm}
         disabled={obstacle !== undefined || !settledIn}
-        busy={payment.selling}
+        busy={payment.slow}
         onPress={payment.confirm}
       />
     </Stack>

@@ -35,10 +35,12 @@ export async function readNames(sql: Sql, entries: readonly Identified[]): Promi
   const mentions = entries.map(mentionsOf);
   const subjects = mentions.flatMap(({ subjects = [] }) => subjects.filter((id) => id !== undefined));
   const records = mentions.flatMap(({ records = [] }) => records);
-  const titled = (await recordTitles(sql, records)).map(({ id, path, receiptNo }) => ({
-    id,
-    name: receiptNo ? `${kindWords[path]} ${receiptNo}` : kindWords[path],
-  }));
+  const titled = (records.length === 0 ? [] : await recordTitles(sql, records)).map(
+    ({ id, path, receiptNo }) => ({
+      id,
+      name: receiptNo ? `${kindWords[path]} ${receiptNo}` : kindWords[path],
+    }),
+  );
   // A refused or held customer is in no table, though the sale beside it names them.
   const unsaved = (entries as Operation[]).flatMap(({ id, path, payload }) =>
     (path === 'contact' || path === 'product') && payload.set.name ? [{ id, name: payload.set.name }] : [],
@@ -62,10 +64,13 @@ export interface RecordDetails {
 
 export type Opened = RecordDetails | { subject: 'product' | 'contact'; id: string };
 
-/** What opening an operation leads to: the record that it is or amends, or the product or contact that it edits. */
-export function openOperation(shop: Shop, id: string): Promise<Opened | null> {
+/**
+ * What opening an operation leads to: the record that it is or amends, or the product or contact that it edits.
+ * Whoever has just made the record holds its whole family, which is then not read again.
+ */
+export function openOperation(shop: Shop, id: string, inHand?: Operation[]): Promise<Opened | null> {
   return shop.db.read(async (sql) => {
-    const family = await recordsWithFamilies(sql, [id]);
+    const family = inHand ?? (await recordsWithFamilies(sql, [id]));
     const opened = family.find((operation) => operation.id === id);
     if (!opened) return null;
     const familyId = familyOf(opened);

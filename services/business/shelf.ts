@@ -13,11 +13,12 @@ export const browseShelf = (
   shop.db.read((sql) => shelfProducts(sql, { ...page, terms: searchTerms(text) }));
 
 /** The branch's stock of these products, by id. Null for a service. */
-export const shelfStock = (
+export const shelfStock = async (
   shop: Shop,
   branchId: string,
   productIds: readonly string[],
-): Promise<Record<string, Quantity | null>> => shop.db.read((sql) => stockOnShelf(sql, branchId, productIds));
+): Promise<Record<string, Quantity | null>> =>
+  productIds.length === 0 ? {} : shop.db.read((sql) => stockOnShelf(sql, branchId, productIds));
 
 /** One word with at least three digits: more likely a code than a name. */
 export const looksLikeCode = (text: string): boolean => /^\S*\d{3}\S*$/.test(text.trim());

@@ -12,7 +12,6 @@ export interface TillState {
   cart: Cart;
   bill: Bill;
   held: readonly Cart[];
-  selling: boolean;
   /** The carts could not be written, so a crash would lose the latest changes. */
   unstored: boolean;
 }
@@ -31,7 +30,7 @@ export class Till {
   ) {
     const cart = carts.findLast(({ heldAt }) => heldAt === undefined) ?? emptyCart(shop.newId());
     const held = carts.filter((other) => other !== cart);
-    this.state = new Observable<TillState>({ ...this.billed(cart), held, selling: false, unstored: false });
+    this.state = new Observable<TillState>({ ...this.billed(cart), held, unstored: false });
   }
 
   static async open(shop: Shop, branchId: string): Promise<Till> {
@@ -90,13 +89,12 @@ export class Till {
           await onSaved?.(sale).catch(() => {});
           return this.billed(emptyCart(this.shop.newId()));
         },
-        () => ({}),
+        () => undefined,
       )
       .then((next) => {
         this.sale = undefined;
-        this.update({ ...next, selling: false });
+        if (next) this.update(next);
       });
-    this.update({ selling: true });
     await this.sale;
     return making;
   }

@@ -59,3 +59,20 @@ test('another topic causes no read', async () => {
   await jest.advanceTimersByTimeAsync(500);
   expect(stock.reads).toBe(1);
 });
+
+test.each(['succeeds', 'fails'])(
+  'changes wait for work that holds them back, and show when it %s',
+  async (end) => {
+    const { stock, shown, announce, after } = watchStock();
+    await jest.advanceTimersByTimeAsync(50);
+    await after(async () => {
+      stock.qty = 2;
+      announce(['stock']);
+      await jest.advanceTimersByTimeAsync(500);
+      if (end === 'fails') throw new Error('Full');
+    }).catch(() => {});
+    expect(shown()).toBe(1);
+    await jest.advanceTimersByTimeAsync(50);
+    expect(shown()).toBe(2);
+  },
+);

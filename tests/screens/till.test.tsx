@@ -40,3 +40,21 @@ test('credit asks for the customer on the spot, and says what they will owe', as
   await press(/Juma/);
   expect(await screen.findByText('Juma will owe 2,500 in all.')).toBeOnTheScreen();
 });
+
+test('a slow save shows as busy, and the receipt waits for it', async () => {
+  const { shop } = await renderApp({ seed: addSoap });
+  await press('Sell');
+  await press(/^Soap, 2,000/);
+  let free;
+  const freed = new Promise((resolve) => (free = resolve));
+  void shop.db.read(() => freed);
+  await press('Cash 2,000');
+  await waitFor(() => expect(screen.getByRole('button', { name: 'Cash 2,000' })).toBeBusy());
+  expect(screen.queryByText('Sale saved')).toBeNull();
+  free();
+  expect(await screen.findByText('Sale saved')).toBeOnTheScreen();
+  expect(await screen.findByText('Void sale')).toBeOnTheScreen();
+  await press('Back');
+  expect(await screen.findByRole('button', { name: 'Soap, 2,000, Out of stock' })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Cash 0' })).not.toBeBusy();
+});

@@ -80,7 +80,7 @@ describe('carts', () => {
     await expect(till.sell([{ method: 'credit', amount: 2000_00 }])).rejects.toMatchObject({
       code: 'customer_required',
     });
-    expect(till.state.get()).toMatchObject({ selling: false, bill: { total: 2000_00 } });
+    expect(till.state.get()).toMatchObject({ bill: { total: 2000_00 } });
     expect((await sellForCash()).payload.receiptNo).toBe('A-1-000001');
   });
 

@@ -1,0 +1,71 @@
+import { Button, Notice, Stack } from '@/components/base';
+import { PrintActions } from '@/components/printout/print-actions';
+import { useMayOpen } from '@/contexts/may-open';
+import { useSession } from '@/contexts/session';
+import { useEnterAgain } from '@/hooks/use-enter-again';
+import { useNextSale } from '@/hooks/use-next-sale';
+import { useOpenRecord } from '@/hooks/use-open-record';
+import type { RecordDetails } from '@/services/business/record-details';
+import type { Printout } from '@/utils/printout/model';
+import { recordWords } from '@/utils/wording/records';
+import { receiptWords } from '@/utils/wording/sales';
+
+interface RecordFooterProps {
+  details: RecordDetails;
+  printout: Printout;
+  justSold: boolean;
+  /** A dialog has the keyboard. */
+  covered: boolean;
+}
+
+/** Printing and sharing, and then the next sale or entering a cancelled record again. */
+export function RecordFooter({
+  details: { record, replacementId },
+  printout,
+  justSold,
+  covered,
+}: RecordFooterProps) {
+  const { operation, source, status } = record;
+  const { access } = useSession();
+  const openRecord = useOpenRecord();
+  const enterAgain = useEnterAgain();
+  const nextSale = useNextSale({ justSold, listening: !covered });
+  const sells = useMayOpen()('Sell') && operation.path === 'sale';
+  const again = status === 'cancelled' && access.owner;
+  return (
+    <>
+      {/* Print appears where the till's Cash button was, and must not take the rest of a double tap. */}
+      <Stack style={{ pointerEvents: nextSale.ready ? 'auto' : 'none' }}>
+        <PrintActions printout={() => printout} />
+      </Stack>
+      {again && (
+        <>
+          {replacementId && (
+            <Notice
+              kind="warning"
+              message={recordWords.enteredAgain}
+              action={{
+                label: recordWords.openReplacement,
+                onPress: () => openRecord(replacementId, source),
+              }}
+            />
+          )}
+          <Button
+            icon="refresh"
+            variant={replacementId ? 'secondary' : 'primary'}
+            label={recordWords.enterAgain}
+            onPress={() => enterAgain(operation)}
+          />
+        </>
+      )}
+      {sells && !again && (
+        <Button
+          icon="add-circle"
+          label={receiptWords.newSale}
+          disabled={!nextSale.ready}
+          onPress={nextSale.start}
+        />
+      )}
+    </>
+  );
+}
