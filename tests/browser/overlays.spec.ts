@@ -63,7 +63,8 @@ test("Android's Back does the same, and Escape closes no more than one dialog", 
   await expectEachBackToCloseOne(owner, () => owner.evaluate(() => self.newestWatcher.requestClose()));
 
   await typeNewCustomer(owner);
-  await owner.keyboard.press('Escape');
+  // Held as by a person, so that a second answer to the key would find the question open, and close it.
+  await owner.keyboard.press('Escape', { delay: 300 });
   await press(owner, 'Keep editing');
   await expect(field(owner, 'Name')).toHaveValue('Juma');
 });
