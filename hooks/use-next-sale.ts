@@ -1,3 +1,4 @@
+import { getFocusedRouteNameFromRoute } from '@react-navigation/native';
 import { useEffect, useRef, useState } from 'react';
 import { useKeys, useScanner } from './use-keys';
 import { useNav } from './use-nav';
@@ -15,7 +16,12 @@ export function useNextSale({ justSold, listening }: { justSold: boolean; listen
     return () => clearTimeout(timer);
   }, []);
 
-  const start = () => nav.openTab('Sell');
+  function start() {
+    const [bottom] = nav.getState().routes;
+    // Naming the tab would draw the tabs twice more, though the till is usually the one on top.
+    if (bottom && getFocusedRouteNameFromRoute(bottom) === 'Sell') nav.popToTop();
+    else nav.openTab('Sell');
+  }
   useScanner((scan) => nav.openTill({ scan }), justSold && listening);
   useKeys(({ key, repeat, modified }) => {
     // After Tab, Enter belongs to the button that has the focus.
