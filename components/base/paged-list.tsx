@@ -1,4 +1,4 @@
-import { memo, useContext, type ReactNode } from 'react';
+import { memo, useContext, useEffect, useRef, type ReactNode } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import type { LivePages } from '@/hooks/live-result';
 import { useScreenfulFirst } from '@/hooks/use-screenful-first';
@@ -25,9 +25,18 @@ interface PagedListProps<T> {
 export function PagedList<T>({ query, keyOf, renderRow, empty, header }: PagedListProps<T>) {
   const { rows, listProps } = useScreenfulFirst(query, LOWEST_ROW);
   const reach = useContext(SideMargin) + space.xs;
+  const list = useRef<FlatList<T>>(null);
+  const scrolled = useRef(0);
+  const headerHeight = useRef(0);
+  // A new search starts at the top, but a filter in the header stays under the finger that changed it.
+  useEffect(() => {
+    if (scrolled.current > headerHeight.current) list.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [query.answers]);
   return (
     <FlatList
       {...listProps}
+      ref={list}
+      onScroll={({ nativeEvent }) => (scrolled.current = nativeEvent.contentOffset.y)}
       data={rows}
       keyExtractor={keyOf}
       renderItem={({ item, index }) => (
@@ -39,7 +48,16 @@ export function PagedList<T>({ query, keyOf, renderRow, empty, header }: PagedLi
           outdated={query.outdated}
         />
       )}
-      ListHeaderComponent={header ? <Stack style={styles.header}>{header}</Stack> : null}
+      ListHeaderComponent={
+        header ? (
+          <Stack
+            style={styles.header}
+            onLayout={({ nativeEvent }) => (headerHeight.current = nativeEvent.layout.height)}
+          >
+            {header}
+          </Stack>
+        ) : null
+      }
       ListEmptyComponent={
         <Card flush>
           <Loaded query={query}>{() => empty}</Loaded>

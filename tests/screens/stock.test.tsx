@@ -1,10 +1,12 @@
-import { act, renderHook, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, renderHook, screen, waitFor } from '@testing-library/react-native';
+import { FlatList } from 'react-native';
 import { usePreference } from '@/hooks/use-preference';
 import { getProductInFull } from '@/services/business/product-history';
 import { productCounts } from '@/services/business/product-list';
 import { getProduct, saveProduct } from '@/services/business/products';
 import { record } from '@/services/business/recording';
 import { askToNotify, notify } from '@/services/device/notifications';
+import { addSoap } from '../support/everyday';
 import { FakeServer } from '../support/fake-server';
 import { fill, press, renderApp } from '../support/render-app';
 
@@ -118,4 +120,18 @@ test('stock below zero in one branch takes nothing off the value of another’s'
   await press('All branches', 'radio');
   await openSoap();
   expect(await screen.findByTestId('stock-value')).toHaveTextContent(/10,500$/);
+});
+
+test('a search in a list that was scrolled down starts at the top', async () => {
+  await renderApp({
+    seed: async (shop) => void (await Promise.all(['Rice', 'Salt'].map((name) => addSoap(shop, { name })))),
+  });
+  await press('Products');
+  await screen.findByText('Rice');
+  const list = screen.UNSAFE_getByType(FlatList);
+  const scrollTo = jest.spyOn(list.instance, 'scrollToOffset');
+  fireEvent.scroll(list, { nativeEvent: { contentOffset: { y: 900 } } });
+  await fill('Search by name or code', 'salt');
+  await waitFor(() => expect(scrollTo).toHaveBeenCalledWith({ offset: 0, animated: false }));
+  expect(screen.queryByText('Rice')).toBeNull();
 });
