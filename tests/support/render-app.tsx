@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { notifyManager } from '@tanstack/react-query';
+import { notifyManager, timeoutManager } from '@tanstack/react-query';
 import { act, configure, fireEvent, render, screen } from '@testing-library/react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Root } from '@/app/root';
@@ -27,6 +27,14 @@ for (const name of ['setTimeout', 'setInterval']) {
       delay,
     );
 }
+
+// A query that was read ahead is kept for a second after its screen has gone, which is longer than Jest waits for a worker.
+timeoutManager.setTimeoutProvider({
+  setTimeout: (fire, delay) => setTimeout(fire, delay).unref(),
+  setInterval: (fire, delay) => setInterval(fire, delay).unref(),
+  clearTimeout,
+  clearInterval,
+});
 
 const opened = [];
 afterEach(async () => {
