@@ -1,5 +1,5 @@
 import { memo } from 'react';
-import { Badge, ListRow } from '@/components/base';
+import { Badge, ListRow, Stack } from '@/components/base';
 import { SettlementBadge } from '@/components/contacts/settlement-badge';
 import { recordLooks, StatusBadge } from '@/components/records/record-looks';
 import { useFormat } from '@/contexts/format';
@@ -22,10 +22,10 @@ function badgeOf({ path, status, balance, settlement }: ListedDocument) {
   if (path === 'return') return <Badge label={kindWords.return} tone="orange" />;
   if (settlement) {
     return (
-      <>
+      <Stack gap="xs" style={{ alignItems: 'flex-end' }}>
         <StatusBadge status={status} />
         <SettlementBadge settlement={settlement} />
-      </>
+      </Stack>
     );
   }
   if (status !== 'standing') return <StatusBadge status={status} />;
