@@ -6,17 +6,17 @@ import { parseFields, recordId } from '@/domain/fields';
 import { reject } from '../failure';
 import { SIZE_LIMITS } from '../limits';
 
+const [QUOTE, BACKSLASH, OPEN_LIST, CLOSE_LIST, OPEN_OBJECT, CLOSE_OBJECT] = Buffer.from('"\\[]{}');
+
 /** Counts brackets outside strings, so that a body is refused before anything is built from it. */
-function isTooDeep(json: string): boolean {
+function isTooDeep(json: Buffer): boolean {
   let depth = 0;
-  let inString = false;
   for (let at = 0; at < json.length; at++) {
-    const character = json[at];
-    if (inString && character === '\\') at++;
-    else if (character === '"') inString = !inString;
-    else if (inString) continue;
-    else if (character === ']' || character === '}') depth--;
-    else if ((character === '[' || character === '{') && ++depth > SIZE_LIMITS.nesting) return true;
+    const byte = json[at];
+    if (byte === QUOTE) {
+      while (++at < json.length && json[at] !== QUOTE) if (json[at] === BACKSLASH) at++;
+    } else if (byte === CLOSE_LIST || byte === CLOSE_OBJECT) depth--;
+    else if ((byte === OPEN_LIST || byte === OPEN_OBJECT) && ++depth > SIZE_LIMITS.nesting) return true;
   }
   return false;
 }
@@ -42,9 +42,9 @@ export function acceptOnlyJson(app: FastifyInstance): void {
     'application/json',
     { parseAs: 'buffer' },
     async (request: FastifyRequest, body: Buffer) => {
-      const json = (await unpack(request, body)).toString();
+      const json = await unpack(request, body);
       if (isTooDeep(json)) reject('too_deep');
-      return json === '' ? undefined : parseJson(request, json);
+      return json.length === 0 ? undefined : parseJson(request, json.toString());
     },
   );
 }
