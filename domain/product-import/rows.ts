@@ -65,7 +65,6 @@ const VARIANT_FIELDS: ImportField[] = ['variant', 'variant2', 'variant3'];
 /** What shop programs call the only variant of a product. */
 const NO_VARIANT = /^(?:default|default title|regular)$/i;
 const TOTAL = /^(?:(?:grand |sub ?-?)?totals?|jumla(?: kuu)?) ?:?$/i;
-/** What a spreadsheet makes of a long barcode. The lost digits cannot be recovered. */
 
 const unusable = (message: string) => new Refusal('invalid_input', message);
 
